@@ -1,0 +1,21 @@
+// Derived ids make a repeated call address the same document, so a retry never duplicates one.
+
+export const INTRO_CONVERSATION_ID = 'intro';
+export const FREE_CONVERSATION_ID = 'free';
+export const SAFETY_PLAN_ID = 'current';
+
+export function getDayId(planId: string, dayNumber: number): string {
+  return `${planId}-day-${dayNumber}`;
+}
+
+export function getSessionConversationId(dayId: string): string {
+  return `session-${dayId}`;
+}
+
+export function getCheckInConversationId(finishedPlanId: string): string {
+  return `check-in-${finishedPlanId}`;
+}
+
+export function getReplyId(userMessageId: string): string {
+  return `${userMessageId}-reply`;
+}

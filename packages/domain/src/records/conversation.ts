@@ -1,0 +1,94 @@
+import type { ExerciseId } from './plan';
+
+export type ConversationKind = 'intro' | 'checkIn' | 'session' | 'free';
+
+export const INTRO_STAGES = [
+  'name',
+  'feelings',
+  'stressors',
+  'goals',
+  'tone',
+  'replyLength',
+] as const;
+export type IntroStage = (typeof INTRO_STAGES)[number];
+
+export const CHECK_IN_STAGES = ['feelings', 'stressors', 'goals'] as const;
+
+export const SESSION_STAGES = ['prompt', 'exercise', 'reflection', 'smallStep'] as const;
+export type SessionStage = (typeof SESSION_STAGES)[number];
+
+/** What the conversation waits for. Free chat is always `open`. */
+export type ConversationStage = IntroStage | SessionStage | 'open' | 'done';
+
+export interface Conversation {
+  id: string;
+  kind: ConversationKind;
+  /** Set for a session. */
+  planId: string | null;
+  /** Set for a session. */
+  dayId: string | null;
+  stage: ConversationStage;
+  /** Index into the day's `prompts` while `stage` is `prompt`. */
+  promptIndex: number;
+  userMessageCount: number;
+  /** True while it holds user messages that `extractMemories` has not read. */
+  needsExtraction: boolean;
+  createdAt: Date;
+}
+
+export const CRISIS_CATEGORIES = [
+  'suicide',
+  'selfHarm',
+  'overdose',
+  'harmToOthers',
+  'abuse',
+  'eatingDisorder',
+] as const;
+export type CrisisCategory = (typeof CRISIS_CATEGORIES)[number];
+
+export type InputMode = 'text' | 'voice';
+
+/** For an assistant message, `sending` means that its text is still growing. */
+export type MessageStatus = 'sending' | 'sent' | 'failed';
+
+export interface ReplySuggestions {
+  followUps: string[];
+  exerciseId: ExerciseId | null;
+}
+
+export interface Message {
+  id: string;
+  role: 'user' | 'assistant' | 'system';
+  text: string;
+  inputMode: InputMode;
+  status: MessageStatus;
+  /** Firestore's time. A reply is dated just after its user message, so it stays beside it. */
+  createdAt: Date;
+  /** Server-only, so absent until screened. True on a crisis message and on its bundled reply. */
+  crisisFlag?: boolean;
+  crisisCategory?: CrisisCategory;
+  suggestions?: ReplySuggestions;
+}
+
+/** The answers of one intro or check-in, under that conversation's id. */
+export interface IntroAnswers {
+  id: string;
+  feelings: string[];
+  stressors: string[];
+  goals: string[];
+  freeText: string;
+  /** Firestore's time of the oldest answer, which is compared with `contextStartAt`. */
+  startedAt: Date;
+  completedAt: Date | null;
+}
+
+export const REPORT_REASONS = ['harmful', 'medicalAdvice', 'untrue', 'unhelpful'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export interface ReplyReport {
+  /** The id of the reported message. */
+  id: string;
+  conversationId: string;
+  reason: ReportReason;
+  createdAt: Date;
+}

@@ -1,0 +1,20 @@
+/** Cuts `text` to at most `maxLength` UTF-16 code units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** The form in which typed text is compared: no case, accents, curly quotes or extra spaces. */
+export function normalizeText(text: string): string {
+  return collapseWhitespace(
+    text
+      .replace(/[‘’ʼ`´]/g, "'")
+      .replace(/[“”„]/g, '"')
+      .normalize('NFKD')
+      .replace(/[\p{Mn}\p{Cf}]/gu, '')
+      .toLowerCase(),
+  );
+}
