@@ -1,0 +1,46 @@
+import { hasSubscription } from '@tendril/domain/access';
+import { AI_CONSENT_VERSION } from '@tendril/domain/limits';
+import { getProfilePath } from '@tendril/domain/paths';
+import type { Preferences, Profile } from '@tendril/domain/records';
+import { doc, serverTimestamp, updateDoc, type UpdateData } from 'firebase/firestore';
+
+import { confirmWrite } from '@/lib/confirm-write';
+import { useIsOnline } from '@/lib/connectivity';
+import { useMirroredDocument, type QueryResult } from '@/lib/mirror/use-mirrored-query';
+import { useServices } from '@/lib/services';
+import { useUid } from '@/lib/signed-in-user';
+
+import { useServerNow } from './server-clock';
+
+export function useProfile(): QueryResult<Profile | null> {
+  return useMirroredDocument<Profile>(getProfilePath);
+}
+
+export function useIsSubscribed(): boolean {
+  const profile = useProfile().data;
+  const now = useServerNow();
+  return profile !== null && hasSubscription(profile, now);
+}
+
+/** The returned function rejects when offline, refused or timed out. */
+export function useUpdatePreferences(): (changes: UpdateData<Preferences>) => Promise<void> {
+  const { firestore } = useServices().firebase;
+  const uid = useUid();
+  const isOnline = useIsOnline();
+  return async (changes) => {
+    if (uid === null || !isOnline) {
+      throw new Error('Updating preferences requires a signed-in user and a connection');
+    }
+    await confirmWrite(updateDoc(doc(firestore, getProfilePath(uid)), changes));
+  };
+}
+
+export function useSetAiConsent(): (hasConsent: boolean) => Promise<void> {
+  const updatePreferences = useUpdatePreferences();
+  return (hasConsent) =>
+    updatePreferences(
+      hasConsent
+        ? { aiConsentVersion: AI_CONSENT_VERSION, aiConsentAt: serverTimestamp() }
+        : { aiConsentVersion: null, aiConsentAt: null },
+    );
+}

@@ -1,0 +1,33 @@
+import { getDaysPath, getUserCollectionPath } from '@tendril/domain/paths';
+import type { Plan, PlanDay, SmallStep } from '@tendril/domain/records';
+
+import { useProfile } from '@/features/account/profile-data';
+import {
+  useMirroredDocument,
+  useMirroredQuery,
+  type QueryResult,
+} from '@/lib/mirror/use-mirrored-query';
+
+/** The newest plan. Its `data` is null, and its status `ready`, before the first plan. */
+export function useCurrentPlan(): QueryResult<Plan | null> {
+  const profile = useProfile();
+  const planId = profile.data?.currentPlanId;
+  const plan = useMirroredDocument<Plan>((uid) =>
+    planId ? `${getUserCollectionPath(uid, 'plans')}/${planId}` : null,
+  );
+  return planId ? plan : { ...profile, data: null };
+}
+
+export function usePlanDays(planId: string | null): QueryResult<PlanDay[]> {
+  return useMirroredQuery<PlanDay>((uid) =>
+    planId ? { collectionPath: getDaysPath(uid, planId), orderBy: ['dayNumber', 'asc'] } : null,
+  );
+}
+
+/** The steps of all plans, the newest first. */
+export function useSmallSteps(): QueryResult<SmallStep[]> {
+  return useMirroredQuery<SmallStep>((uid) => ({
+    collectionPath: getUserCollectionPath(uid, 'smallSteps'),
+    orderBy: ['createdAt', 'desc'],
+  }));
+}

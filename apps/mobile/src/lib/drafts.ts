@@ -1,0 +1,71 @@
+import { create } from 'zustand';
+
+import { clearMirror } from './mirror/mirror-storage';
+import { useSignedInUser } from './signed-in-user';
+import {
+  listUserValueNames,
+  readUserValue,
+  removeUserValues,
+  writeUserValue,
+} from './user-storage';
+
+const NAME_PREFIX = 'draft:';
+
+/**
+ * What the user wrote and the server has not confirmed, by draft key. Each change is stored at
+ * once, and the drafts are loaded before the first private screen renders.
+ */
+export const useDraftStore = create<Record<string, unknown>>(() => ({}));
+
+export async function readDrafts(uid: string): Promise<Record<string, unknown>> {
+  const names = await listUserValueNames(uid, NAME_PREFIX);
+  const entries = await Promise.all(
+    names.map(
+      async (name) => [name.slice(NAME_PREFIX.length), await readUserValue(uid, name)] as const,
+    ),
+  );
+  return Object.fromEntries(entries.filter(([, value]) => value !== null));
+}
+
+async function storeDraft(uid: string, key: string): Promise<void> {
+  const value = useDraftStore.getState()[key];
+  if (value === undefined) await removeUserValues(uid, [NAME_PREFIX + key]);
+  else await writeUserValue(uid, NAME_PREFIX + key, value);
+}
+
+async function persistDraft(key: string): Promise<void> {
+  const { uid } = useSignedInUser.getState();
+  if (!uid) return;
+  try {
+    await storeDraft(uid, key);
+  } catch {
+    // Storage is full. The mirror can be downloaded again and a draft cannot.
+    await clearMirror(uid);
+    await storeDraft(uid, key);
+  }
+}
+
+/** `value` must survive JSON; fields named `…At` may be Dates. */
+export function saveDraft(key: string, value: unknown): void {
+  useDraftStore.setState({ [key]: value });
+  void persistDraft(key);
+}
+
+export function deleteDraft(key: string): void {
+  useDraftStore.setState(({ [key]: _deleted, ...otherDrafts }) => otherDrafts, true);
+  void persistDraft(key);
+}
+
+export function useHasDrafts(): boolean {
+  return useDraftStore((drafts) => Object.keys(drafts).length > 0);
+}
+
+/** Like `useState('')` for text that survives Back and a restart. Empty text deletes the draft. */
+export function useDraft(key: string): [text: string, setText: (text: string) => void] {
+  const draft = useDraftStore((drafts) => drafts[key]);
+  const setText = (text: string): void => {
+    if (text === '') deleteDraft(key);
+    else saveDraft(key, text);
+  };
+  return [typeof draft === 'string' ? draft : '', setText];
+}

@@ -1,0 +1,4 @@
+import { z } from 'zod';
+
+/** Excludes `/` and Firestore's reserved `__name__` form, so an id cannot address another path. */
+export const documentIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
