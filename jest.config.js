@@ -1,0 +1,76 @@
+const { emulators } = require('./firebase.test.json');
+
+// Workers inherit these. The Admin SDK finds the emulators through them.
+Object.assign(process.env, {
+  GCLOUD_PROJECT: 'demo-tendril-test',
+  FIRESTORE_EMULATOR_HOST: `${emulators.firestore.host}:${emulators.firestore.port}`,
+  FIREBASE_AUTH_EMULATOR_HOST: `${emulators.auth.host}:${emulators.auth.port}`,
+  METADATA_SERVER_DETECTION: 'none',
+});
+
+const SETUP_DIRECTORY = '<rootDir>/test/support/jest';
+const ESM_PACKAGES = ['firebase', '@firebase', '@shopify/flash-list', 'p-timeout'];
+const modulePathIgnorePatterns = ['<rootDir>/(.cache|(apps|dev|services)/[^/]+/dist)/'];
+
+function createNodeProject(displayName, testMatch) {
+  const babelOptions = {
+    presets: ['@babel/preset-typescript'],
+    plugins: ['@babel/plugin-transform-modules-commonjs'],
+  };
+  return {
+    displayName,
+    testMatch,
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/mobile/'],
+    modulePathIgnorePatterns,
+    transform: { '\\.ts$': ['babel-jest', babelOptions] },
+    setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-node.ts`],
+  };
+}
+
+function createPhoneProject(displayName, platform, testMatch) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const createTransformer = (supportsReactCompiler) => [
+    'babel-jest',
+    {
+      presets: ['babel-preset-expo'],
+      caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler },
+    },
+  ];
+  return {
+    ...preset,
+    displayName,
+    testMatch,
+    modulePathIgnorePatterns,
+    resolver: `${SETUP_DIRECTORY}/phone-resolver.js`,
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
+    transform: {
+      // The first matching pattern wins: app source is compiled as it is in a release.
+      '/apps/mobile/src/.*(?<!\\.test)\\.tsx?$': createTransformer(true),
+      '\\.m?[jt]sx?$': createTransformer(false),
+      ...preset.transform,
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+    ),
+    setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-phone.ts`],
+  };
+}
+
+function createAcceptanceProject(platform) {
+  return createPhoneProject(`acceptance-${platform}`, platform, [
+    '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
+  ]);
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', ['<rootDir>/{packages,services,dev,scripts,test/eval}/**/*.test.ts']),
+    createPhoneProject('app', 'ios', ['<rootDir>/{apps,dev}/mobile/**/*.test.{ts,tsx}']),
+    createNodeProject('rules', ['<rootDir>/test/rules/**/*.test.ts']),
+    createNodeProject('integration', ['<rootDir>/test/integration/**/*.test.ts']),
+    createAcceptanceProject('ios'),
+    createAcceptanceProject('android'),
+  ],
+};

@@ -1,0 +1,2 @@
+// Handlers log expected failures. A test reads them through `jest.mocked(logger.error)`.
+jest.mock('firebase-functions/logger');
