@@ -30,10 +30,17 @@ export interface Conversation {
   stage: ConversationStage;
   /** Index into the day's `prompts` while `stage` is `prompt`. */
   promptIndex: number;
+  /** Answered user messages, without crisis messages. */
   userMessageCount: number;
-  /** True while it holds user messages that `extractMemories` has not read. */
+  /** True while `unextractedMessageIds` is not empty. */
   needsExtraction: boolean;
   createdAt: Date;
+  /** The answered user messages that `extractMemories` has not read. */
+  unextractedMessageIds?: string[];
+  /** Firestore's time of the current question. An older message is not an answer to it. */
+  stageStartedAt?: Date;
+  /** Firestore's time of the last `clearChat`. An older message gets no reply. */
+  clearedAt?: Date;
 }
 
 export const CRISIS_CATEGORIES = [
@@ -68,6 +75,13 @@ export interface Message {
   crisisFlag?: boolean;
   crisisCategory?: CrisisCategory;
   suggestions?: ReplySuggestions;
+  /** Server-only: the `chatReply` call that holds the lease on this user message. */
+  attemptId?: string;
+  leaseExpiresAt?: Date;
+  /** Server-only: the id of the usage counter that counted this user message. */
+  usageCounterId?: string;
+  /** Server-only: the reply is complete. `status` cannot tell, because the owner writes it too. */
+  isAnswered?: boolean;
 }
 
 /** The answers of one intro or check-in, under that conversation's id. */

@@ -1,0 +1,31 @@
+import type { IntroStage } from '../records';
+
+export interface ChipGroup {
+  labels: readonly string[];
+  /** True when chips toggle and are sent together. False when a tap sends the label. */
+  isMultiSelect: boolean;
+}
+
+/** The chips of each intro stage. The check-in uses the same ones for its three stages. */
+export const INTRO_CHIPS: Record<IntroStage, ChipGroup> = {
+  name: { labels: ['I’d rather not say'], isMultiSelect: false },
+  feelings: {
+    labels: ['Overwhelmed', 'Anxious', 'Tired', 'Low', 'Lonely', 'On edge', 'Mostly okay'],
+    isMultiSelect: true,
+  },
+  stressors: {
+    labels: ['Work', 'Sleep', 'Money', 'Family', 'A relationship', 'Health', 'Feeling alone'],
+    isMultiSelect: true,
+  },
+  goals: {
+    labels: ['Feel calmer', 'Sleep better', 'Worry less', 'Be kinder to myself', 'Set boundaries'],
+    isMultiSelect: true,
+  },
+  tone: { labels: ['Gentle', 'Direct', 'Playful'], isMultiSelect: false },
+  replyLength: { labels: ['Short and simple', 'A little longer'], isMultiSelect: false },
+};
+
+/** The text of the message for selected chips and typed text. Either may be empty. */
+export function formatChipAnswer(selectedLabels: readonly string[], typedText: string): string {
+  return [selectedLabels.join(', '), typedText.trim()].filter(Boolean).join('\n');
+}

@@ -1,0 +1,31 @@
+import type { Profile } from '@tendril/domain/records';
+
+import type { UserContext } from '../dependencies';
+import { requireProfile } from '../lib/require-profile';
+import { getProfileRef } from '../lib/user-refs';
+import { readUsage, recordUsage } from './usage-counter';
+import { findUsageRefusal, SCREENING_COST, type UsageCost } from './usage-limits';
+
+function claimUsage(context: UserContext, cost: UsageCost): Promise<Profile> {
+  return context.firestore.runTransaction(async (transaction) => {
+    const profile = requireProfile(await transaction.get(getProfileRef(context)));
+    const usage = await readUsage(context, transaction, profile);
+    const refusal = findUsageRefusal(usage, cost);
+    if (refusal) throw refusal;
+    recordUsage(context, transaction, usage, cost);
+    return profile;
+  });
+}
+
+/**
+ * Counts one call of an AI-backed function that makes up to `modelCallCount` model requests.
+ * Throws a `Refusal` without a profile or consent, and at the rate limit or the daily limit.
+ */
+export function claimAiCall(context: UserContext, modelCallCount = 1): Promise<Profile> {
+  return claimUsage(context, { modelCallCount, messageCount: 0, countsTowardRate: true });
+}
+
+/** Like `claimAiCall` for one screening request, which the rate limit never refuses. */
+export function claimScreeningCall(context: UserContext): Promise<Profile> {
+  return claimUsage(context, SCREENING_COST);
+}
