@@ -5,6 +5,8 @@ const useConnectivity = create(() => ({ isOnline: true }));
 
 /** Starts following the device's connection. Returns a function that stops it. */
 export function watchConnectivity(): () => void {
+  // By default NetInfo polls a Google address. The app needs only the device's own state.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return NetInfo.addEventListener(({ isConnected }) => {
     useConnectivity.setState({ isOnline: isConnected !== false });
   });

@@ -2,12 +2,7 @@ import { create } from 'zustand';
 
 import { clearMirror } from './mirror/mirror-storage';
 import { useSignedInUser } from './signed-in-user';
-import {
-  listUserValueNames,
-  readUserValue,
-  removeUserValues,
-  writeUserValue,
-} from './user-storage';
+import { parseStoredJson, readUserEntries, removeUserValues, writeUserValue } from './user-storage';
 
 const NAME_PREFIX = 'draft:';
 
@@ -17,14 +12,14 @@ const NAME_PREFIX = 'draft:';
  */
 export const useDraftStore = create<Record<string, unknown>>(() => ({}));
 
-export async function readDrafts(uid: string): Promise<Record<string, unknown>> {
-  const names = await listUserValueNames(uid, NAME_PREFIX);
-  const entries = await Promise.all(
-    names.map(
-      async (name) => [name.slice(NAME_PREFIX.length), await readUserValue(uid, name)] as const,
-    ),
-  );
-  return Object.fromEntries(entries.filter(([, value]) => value !== null));
+/** Replaces the drafts in memory with the stored drafts of `uid`. Null unloads them. */
+export async function loadDrafts(uid: string | null): Promise<void> {
+  const drafts: Record<string, unknown> = {};
+  for (const [key, json] of uid === null ? [] : await readUserEntries(uid, NAME_PREFIX)) {
+    const value = parseStoredJson(json);
+    if (value !== null) drafts[key] = value;
+  }
+  useDraftStore.setState(drafts, true);
 }
 
 async function storeDraft(uid: string, key: string): Promise<void> {

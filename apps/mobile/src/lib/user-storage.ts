@@ -13,14 +13,43 @@ function reviveInstant(fieldName: string, value: unknown): unknown {
   return fieldName.endsWith('At') && typeof value === 'string' ? new Date(value) : value;
 }
 
-/** Returns null for a missing, unreadable or corrupt value. Fields named `…At` become Dates. */
-export async function readUserValue(uid: string, name: string): Promise<unknown> {
+/** Returns null for corrupt JSON. Fields named `…At` become Dates. */
+export function parseStoredJson(json: string): unknown {
   try {
-    const json = await AsyncStorage.getItem(getStorageKey(uid, name));
-    return json === null ? null : JSON.parse(json, reviveInstant);
+    return JSON.parse(json, reviveInstant);
   } catch {
     return null;
   }
+}
+
+function readStoredJson(key: string): Promise<string | null> {
+  return AsyncStorage.getItem(key).catch(() => null);
+}
+
+/** Returns null for a missing, unreadable or corrupt value. */
+export async function readUserValue(uid: string, name: string): Promise<unknown> {
+  const json = await readStoredJson(getStorageKey(uid, name));
+  return json === null ? null : parseStoredJson(json);
+}
+
+/** The JSON of each readable value under `namePrefix`, by the rest of its name. */
+export async function readUserEntries(
+  uid: string,
+  namePrefix: string,
+): Promise<Map<string, string>> {
+  const keyPrefix = getStorageKey(uid, namePrefix);
+  const allKeys = await AsyncStorage.getAllKeys().catch(() => []);
+  const entries = new Map<string, string>();
+  // One read for each key, so an unreadable entry spares the others.
+  await Promise.all(
+    allKeys
+      .filter((key) => key.startsWith(keyPrefix))
+      .map(async (key) => {
+        const json = await readStoredJson(key);
+        if (json !== null) entries.set(key.slice(keyPrefix.length), json);
+      }),
+  );
+  return entries;
 }
 
 /** Does nothing once `uid` has signed out, so a late write cannot leave data on the phone. */
@@ -31,13 +60,6 @@ export async function writeUserValue(uid: string, name: string, value: unknown):
 
 export async function removeUserValues(uid: string, names: string[]): Promise<void> {
   await Promise.all(names.map((name) => AsyncStorage.removeItem(getStorageKey(uid, name))));
-}
-
-export async function listUserValueNames(uid: string, namePrefix: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys
-    .filter((key) => key.startsWith(getStorageKey(uid, namePrefix)))
-    .map((key) => key.slice(getStorageKey(uid, '').length));
 }
 
 /** Removes the stored values of every user. */

@@ -1,8 +1,9 @@
 import type { StoredRecord } from '@tendril/domain/records';
 
+import { useSignedInUser } from '../signed-in-user';
 import {
-  listUserValueNames,
-  readUserValue,
+  parseStoredJson,
+  readUserEntries,
   removeUserValues,
   writeUserValue,
 } from '../user-storage';
@@ -11,70 +12,82 @@ const NAME_PREFIX = 'mirror:';
 
 // Android's AsyncStorage holds 6 MB in all and cannot read an entry over 2 MB. A UTF-16 code unit
 // takes up to 3 bytes there, and drafts and Firebase's stored user need room too.
-export const MAX_ENTRY_LENGTH = 600_000;
+export const MAX_ENTRY_LENGTH = 500_000;
 export const MAX_MIRROR_LENGTH = 1_500_000;
 
-const INDEX_NAME = `${NAME_PREFIX}index`;
+// Single documents such as the profile are smaller. Launch needs them, and they free no space.
+const MIN_EVICTABLE_LENGTH = 2000;
 
-/** One mirrored query. The index lists them from the most to the least recently written. */
-interface IndexEntry {
-  name: string;
-  length: number;
-}
+/** The signed-in user's mirror as JSON by query key, the least recently used first. */
+let entries = new Map<string, string>();
 
 function isStoredRecord(value: unknown): value is StoredRecord {
   return typeof value === 'object' && value !== null && 'id' in value;
 }
 
-function isIndexEntry(value: unknown): value is IndexEntry {
-  return typeof value === 'object' && value !== null && 'name' in value && 'length' in value;
+function setMostRecentEntry(queryKey: string, json: string): void {
+  entries.delete(queryKey);
+  entries.set(queryKey, json);
 }
 
-/** The leading items whose lengths add up to at most `maxLength`. */
-function takeWithinLength<T>(items: T[], getLength: (item: T) => number, maxLength: number): T[] {
+function takeLeadingRecords(records: StoredRecord[]): StoredRecord[] {
   let totalLength = 0;
-  return items.filter((item) => {
-    totalLength += getLength(item);
-    return totalLength <= maxLength;
+  return records.filter((record) => {
+    totalLength += JSON.stringify(record).length + 1;
+    return totalLength < MAX_ENTRY_LENGTH;
   });
 }
 
-function getJsonLength(value: unknown): number {
-  return JSON.stringify(value).length;
+function selectKeysToEvict(): string[] {
+  let totalLength = [...entries.values()].reduce((sum, json) => sum + json.length, 0);
+  const queryKeys: string[] = [];
+  for (const [queryKey, json] of entries) {
+    if (totalLength <= MAX_MIRROR_LENGTH) break;
+    if (json.length < MIN_EVICTABLE_LENGTH) continue;
+    queryKeys.push(queryKey);
+    totalLength -= json.length;
+  }
+  return queryKeys;
 }
 
-async function storeRecords(uid: string, name: string, records: StoredRecord[]): Promise<void> {
-  const keptRecords = takeWithinLength(records, getJsonLength, MAX_ENTRY_LENGTH);
-  const storedIndex = await readUserValue(uid, INDEX_NAME);
-  const olderEntries = Array.isArray(storedIndex) ? storedIndex.filter(isIndexEntry) : [];
-  const entries = [
-    { name, length: getJsonLength(keptRecords) },
-    ...olderEntries.filter((entry) => entry.name !== name),
-  ];
-  const keptEntries = takeWithinLength(entries, (entry) => entry.length, MAX_MIRROR_LENGTH);
-  const evictedNames = entries.slice(keptEntries.length).map((entry) => entry.name);
-
-  await removeUserValues(uid, evictedNames);
-  await writeUserValue(uid, INDEX_NAME, keptEntries);
-  await writeUserValue(uid, name, keptRecords);
+function removeEntries(uid: string, queryKeys: string[]): Promise<void> {
+  for (const queryKey of queryKeys) entries.delete(queryKey);
+  return removeUserValues(
+    uid,
+    queryKeys.map((queryKey) => NAME_PREFIX + queryKey),
+  );
 }
 
-// Writes run one at a time, because each one reads and rewrites the index.
-let lastWrite: Promise<void> = Promise.resolve();
-
-/** Keeps the leading records that fit, and evicts the queries that were written longest ago. */
-export function writeMirror(uid: string, queryKey: string, records: StoredRecord[]): Promise<void> {
-  const startWrite = (): Promise<void> => storeRecords(uid, NAME_PREFIX + queryKey, records);
-  lastWrite = lastWrite.then(startWrite, startWrite);
-  return lastWrite;
+/** Reads the mirror into memory, so a screen's first render has its records. Null unloads it. */
+export async function loadMirror(uid: string | null): Promise<void> {
+  entries = uid === null ? new Map<string, string>() : await readUserEntries(uid, NAME_PREFIX);
 }
 
 /** Returns null when the query is not mirrored or its entry is corrupt. */
-export async function readMirror(uid: string, queryKey: string): Promise<StoredRecord[] | null> {
-  const records = await readUserValue(uid, NAME_PREFIX + queryKey);
+export function readMirror(queryKey: string): StoredRecord[] | null {
+  const json = entries.get(queryKey);
+  if (json === undefined) return null;
+  setMostRecentEntry(queryKey, json);
+  const records = parseStoredJson(json);
   return Array.isArray(records) ? records.filter(isStoredRecord) : null;
 }
 
-export async function clearMirror(uid: string): Promise<void> {
-  await removeUserValues(uid, await listUserValueNames(uid, NAME_PREFIX));
+/** Keeps the leading records that fit in one entry, and evicts the least recently used queries. */
+export async function writeMirror(
+  uid: string,
+  queryKey: string,
+  records: StoredRecord[],
+): Promise<void> {
+  const keptRecords = takeLeadingRecords(records);
+  const json = JSON.stringify(keptRecords);
+  if (useSignedInUser.getState().uid !== uid || entries.get(queryKey) === json) return;
+  setMostRecentEntry(queryKey, json);
+  await Promise.all([
+    removeEntries(uid, selectKeysToEvict()),
+    writeUserValue(uid, NAME_PREFIX + queryKey, keptRecords),
+  ]);
+}
+
+export function clearMirror(uid: string): Promise<void> {
+  return removeEntries(uid, [...entries.keys()]);
 }

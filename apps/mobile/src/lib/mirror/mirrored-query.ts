@@ -27,7 +27,10 @@ export class MirroredQuery {
     private readonly services: Services,
     private readonly uid: string,
     private readonly target: ListenerTarget,
-  ) {}
+  ) {
+    const records = readMirror(JSON.stringify(target));
+    if (records) this.state = { records, status: 'ready', isSynced: false };
+  }
 
   readonly getState = (): QueryState => this.state;
 
@@ -46,7 +49,7 @@ export class MirroredQuery {
   /** Starts the listener unless it runs or nobody reads it. Firestore ends one after an error. */
   readonly startListener = (): void => {
     if (this.stopListener || this.subscribers.size === 0) return;
-    if (this.state.status !== 'ready') void this.loadMirror();
+    if (this.state.status !== 'ready') this.updateState({ status: 'loading' });
     this.stopListener = listenToTarget(this.services.firebase.firestore, this.target, {
       onRecords: (records, metadata) => {
         this.receiveRecords(records, metadata);
@@ -57,12 +60,6 @@ export class MirroredQuery {
       },
     });
   };
-
-  private async loadMirror(): Promise<void> {
-    if (this.state.status !== 'loading') this.updateState({ status: 'loading' });
-    const records = await readMirror(this.uid, JSON.stringify(this.target));
-    if (records && this.state.status !== 'ready') this.updateState({ records, status: 'ready' });
-  }
 
   private receiveRecords(records: StoredRecord[], metadata: SnapshotMetadata): void {
     // Before the server has answered, Firestore's memory cache is empty or partial.

@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+
+import { getRefusalReason, useCallable } from '@/lib/callable';
+import { getDeviceCountry, getDeviceTimeZone } from '@/lib/device-region';
+import { restartFailedQueries } from '@/lib/mirror/query-registry';
+
+import { setServerTime } from './server-clock';
+import { useSignOut } from './use-sign-out';
+
+const useSyncState = create(() => ({ hasFailed: false }));
+
+export function useHasSyncFailed(): boolean {
+  return useSyncState((state) => state.hasFailed);
+}
+
+/** The returned function never rejects: a failure shows in `useHasSyncFailed`. */
+export function useSyncAccount(): () => Promise<void> {
+  const syncAccount = useCallable('syncAccount');
+  const signOut = useSignOut();
+  return async () => {
+    useSyncState.setState({ hasFailed: false });
+    try {
+      setServerTime(
+        await syncAccount({ timezone: getDeviceTimeZone(), country: getDeviceCountry() }),
+      );
+      // The rules refuse a listener that started before the profile existed.
+      restartFailedQueries();
+    } catch (error) {
+      if (getRefusalReason(error) === 'accountDeleted') await signOut();
+      else useSyncState.setState({ hasFailed: true });
+    }
+  };
+}

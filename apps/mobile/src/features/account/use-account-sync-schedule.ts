@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useCurrentPlan } from '@/features/plan/plan-data';
+import { useIsOnline } from '@/lib/connectivity';
+import { useAppStateChange } from '@/lib/use-app-state-change';
+
+import { useHasSyncFailed, useSyncAccount } from './account-sync-data';
+import { getNextSyncTimeMs } from './get-next-sync-time';
+import { useProfile } from './profile-data';
+import { getServerNow, refreshServerNow, useServerTime } from './server-clock';
+
+const RETRY_DELAY_MS = 30_000;
+const CLOCK_REFRESH_INTERVAL_MS = 60_000;
+
+/** Calls `syncAccount` at launch, reconnect and foreground, and when a day or an expiry is due. */
+export function useAccountSyncSchedule(): void {
+  const syncAccount = useSyncAccount();
+  const isOnline = useIsOnline();
+  const hasFailed = useHasSyncFailed();
+  const lastSync = useServerTime();
+  const profile = useProfile();
+  const plan = useCurrentPlan().data;
+
+  const nextSyncTimeMs =
+    lastSync &&
+    getNextSyncTimeMs(lastSync, [plan?.nextUnlockAt, profile.data?.subscriptionExpiresAt]);
+  // The account was deleted on another device. The refused sync signs this one out.
+  const isProfileMissing = lastSync !== null && profile.isSynced && profile.data === null;
+
+  function startSync(): void {
+    refreshServerNow();
+    if (isOnline) void syncAccount();
+  }
+  const startScheduledSync = useEffectEvent(startSync);
+
+  useAppStateChange('active', startSync);
+
+  useEffect(() => {
+    startScheduledSync();
+  }, [isOnline, isProfileMissing]);
+
+  useEffect(() => {
+    const dueDelayMs = nextSyncTimeMs === null ? null : nextSyncTimeMs - getServerNow().getTime();
+    const delayMs = hasFailed ? RETRY_DELAY_MS : dueDelayMs;
+    if (delayMs === null) return;
+    const timer = setTimeout(() => {
+      startScheduledSync();
+    }, delayMs);
+    return () => {
+      clearTimeout(timer);
+    };
+  }, [lastSync, nextSyncTimeMs, hasFailed]);
+
+  useEffect(() => {
+    const timer = setInterval(refreshServerNow, CLOCK_REFRESH_INTERVAL_MS);
+    return () => {
+      clearInterval(timer);
+    };
+  }, []);
+}

@@ -1,0 +1,37 @@
+import { INTRO_CONVERSATION_ID } from '@tendril/domain/ids';
+import { getUserCollectionPath } from '@tendril/domain/paths';
+import type { Conversation, Plan } from '@tendril/domain/records';
+import { useState } from 'react';
+
+import { useProfile } from '@/features/account/profile-data';
+import { useCurrentPlan } from '@/features/plan/plan-data';
+import { useMirroredDocument } from '@/lib/mirror/use-mirrored-query';
+import { useUid } from '@/lib/signed-in-user';
+
+type AccountStage = 'signedOut' | 'loading' | 'intro' | 'creatingPlan' | 'ready';
+
+function isPastFirstGeneration({ planNumber, status }: Plan): boolean {
+  return planNumber > 1 || status === 'active' || status === 'finished';
+}
+
+/** Which part of the app the user is in. It follows stored data, so every device agrees. */
+export function useAccountStage(): AccountStage {
+  const uid = useUid();
+  const profile = useProfile().data;
+  const plan = useCurrentPlan().data;
+  const isReady = plan !== null && isPastFirstGeneration(plan);
+  const intro = useMirroredDocument<Conversation>((profileId) =>
+    profile && !profile.currentPlanId
+      ? `${getUserCollectionPath(profileId, 'conversations')}/${INTRO_CONVERSATION_ID}`
+      : null,
+  );
+  // Between the profile naming the first plan and that plan's arrival, the stage must not change.
+  const [uidWithFinishedIntro, setUidWithFinishedIntro] = useState<string | null>(null);
+  if (intro.data?.stage === 'done' && uidWithFinishedIntro !== uid) setUidWithFinishedIntro(uid);
+
+  if (uid === null) return 'signedOut';
+  if (!profile) return 'loading';
+  if (isReady) return 'ready';
+  if (plan || uidWithFinishedIntro === uid) return 'creatingPlan';
+  return profile.currentPlanId ? 'loading' : 'intro';
+}
