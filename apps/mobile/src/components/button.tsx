@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import {
+  BORDER_WIDTHS,
+  createThemedStyles,
+  RADII,
+  SIZES,
+  SPACING,
+  useColors,
+} from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { useControlColors, type ControlVariant } from './control-colors';
+import { Icon, type IconName } from './icon';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  variant?: ControlVariant;
+  size?: 'medium' | 'small';
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  size = 'medium',
+  icon,
+  busy = false,
+  style,
+  ...touchableProps
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
+  const { backgroundColor, foreground } = useControlColors(variant);
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      style={[
+        styles.button,
+        styles[size],
+        variant === 'surface' && styles.bordered,
+        { backgroundColor },
+        style,
+      ]}
+      {...touchableProps}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !busy && <Icon name={icon} color={foreground} size={size} />}
+      <AppText
+        variant={size === 'small' ? 'labelSmall' : 'label'}
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+  },
+  medium: { minHeight: SIZES.button, paddingHorizontal: SPACING.lg },
+  small: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
+  bordered: { borderWidth: BORDER_WIDTHS.thin, borderColor: colors.border },
+  label: { flexShrink: 1 },
+}));

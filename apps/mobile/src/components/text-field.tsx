@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BORDER_WIDTHS, createThemedStyles, RADII, SIZES, SPACING } from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { AppTextInput, type AppTextInputProps } from './app-text-input';
+import { CharacterCounter } from './character-counter';
+import { FieldError } from './field-error';
+import { Icon, type IconName } from './icon';
+
+const MULTILINE_MIN_HEIGHT = 112;
+
+interface TextFieldProps extends Omit<AppTextInputProps, 'maxLength'> {
+  label: string;
+  /** Keeps `label` as the accessible name only. */
+  isLabelHidden?: boolean;
+  value: string;
+  error?: string | null;
+  icon?: IconName;
+  /** Shows a counter near and over this length. The text is never cut. */
+  characterLimit?: number;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  icon,
+  characterLimit,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const { length } = inputProps.value;
+  const isInvalid = Boolean(error) || length > (characterLimit ?? Infinity);
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <AppText variant="labelSmall">{label}</AppText>}
+      <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
+        {icon && <Icon name={icon} color="textMuted" />}
+        <AppTextInput
+          aria-label={label}
+          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+      </View>
+      {error ? <FieldError message={error} /> : null}
+      {characterLimit !== undefined && <CharacterCounter length={length} limit={characterLimit} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: SPACING.sm },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.md,
+    borderWidth: BORDER_WIDTHS.thick,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  input: { flex: 1, minWidth: 0, minHeight: SIZES.touchTarget, paddingVertical: SPACING.md },
+  multiline: { minHeight: MULTILINE_MIN_HEIGHT, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,59 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { createThemedStyles, GUTTER, RADII, SIZES, SPACING } from '@/constants/theme';
+
+import { AppText } from './app-text';
+
+const TOAST_DURATION_MS = 4000;
+// Below the header, a toast covers neither "Get help" nor the composer, and no keyboard hides it.
+const HEADER_OFFSET = SIZES.touchTarget + SPACING.xl;
+
+const useToast = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
+
+export function showToast(message: string): void {
+  useToast.setState({ toast: { message } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Mounted once, after the root navigator. */
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToast((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => useToast.setState({ toast: null }), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <Animated.View
+      entering={FadeInUp}
+      exiting={FadeOut}
+      style={[styles.toast, { top: insets.top + HEADER_OFFSET }]}
+    >
+      <AppText role="status" variant="labelSmall" color="background" align="center">
+        {toast.message}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    start: GUTTER,
+    end: GUTTER,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.md,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+}));
