@@ -50,6 +50,8 @@ export interface UsageCounter {
   messagesSent: number;
   modelCallCount: number;
   hasCrisis: boolean;
+  /** Times of the AI-backed calls of the last minute. */
+  recentCallTimesMs?: number[];
 }
 
 export interface Memory {

@@ -1,0 +1,54 @@
+import type { Entitlement } from '@tendril/domain/callables';
+
+import { getServerNow } from '@/features/account/server-clock';
+import { callFunction } from '@/lib/callable';
+import type { Billing, BillingPlan, FirebaseClient, PurchaseOutcome } from '@/lib/services';
+
+export type FakePurchaseOutcome = PurchaseOutcome | 'failed';
+
+export interface FakeBilling extends Billing {
+  /** Applies to the next purchase only. `restore` completes a pending purchase. */
+  setNextOutcome(outcome: FakePurchaseOutcome): void;
+}
+
+const PLANS: BillingPlan[] = [
+  { id: 'weekly', displayPrice: '$4.99' },
+  { id: 'monthly', displayPrice: '$12.99' },
+  { id: 'twelveWeek', displayPrice: '$29.99' },
+];
+
+/** A store that charges nothing. The dev functions' `fakePurchaseVerifier` accepts its receipts. */
+export function createFakeBilling({ auth, functions }: FirebaseClient): FakeBilling {
+  const receiptsByUid = new Map<string, string>();
+  let nextOutcome: FakePurchaseOutcome = 'purchased';
+
+  function getUid(): string {
+    if (!auth.currentUser) throw new Error('The fake store requires a signed-in user');
+    return auth.currentUser.uid;
+  }
+
+  function syncEntitlement(receipt: string | null): Promise<Entitlement> {
+    return callFunction(functions, 'syncEntitlement', { receipt });
+  }
+
+  return {
+    getPlans: () => Promise.resolve(PLANS),
+    getEntitlement: () => syncEntitlement(null),
+    restore: async () => syncEntitlement(receiptsByUid.get(getUid()) ?? null),
+    async purchase(planId) {
+      const outcome = nextOutcome;
+      nextOutcome = 'purchased';
+      if (outcome === 'failed') throw new Error('The fake store declined the purchase');
+      if (outcome === 'cancelled') return outcome;
+
+      const uid = getUid();
+      const receipt = `uid=${uid}&planId=${planId}&purchasedAt=${getServerNow().toISOString()}`;
+      receiptsByUid.set(uid, receipt);
+      if (outcome === 'purchased') await syncEntitlement(receipt);
+      return outcome;
+    },
+    setNextOutcome(outcome) {
+      nextOutcome = outcome;
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { FREE_CONVERSATION_ID } from '@tendril/domain/ids';
+import { DATA_FORMAT_VERSION, type Profile } from '@tendril/domain/records';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { UserContext } from '../dependencies';
+import { getProfileRef, getUserCollection } from '../lib/user-refs';
+
+/** Writes the documents of a new account: the profile and the free conversation. */
+export function createAccount(
+  transaction: Transaction,
+  context: UserContext,
+  location: Pick<Profile, 'timezone' | 'country'>,
+  now: Date,
+): void {
+  transaction.set(getProfileRef(context), {
+    id: context.uid,
+    formatVersion: DATA_FORMAT_VERSION,
+    ...location,
+    displayName: '',
+    tone: 'gentle',
+    replyLength: 'short',
+    voiceEnabled: true,
+    reminderTime: null,
+    aiConsentVersion: null,
+    aiConsentAt: null,
+    // The app offers sign-in only after the disclaimer is accepted.
+    disclaimerAcceptedAt: now,
+    isSubscriber: false,
+    subscriptionPlanId: null,
+    subscriptionExpiresAt: null,
+    currentPlanId: null,
+    contextStartAt: null,
+    lastCrisisAt: null,
+    createdAt: now,
+  });
+  transaction.set(getUserCollection(context, 'conversations').doc(FREE_CONVERSATION_ID), {
+    id: FREE_CONVERSATION_ID,
+    kind: 'free',
+    planId: null,
+    dayId: null,
+    stage: 'open',
+    promptIndex: 0,
+    userMessageCount: 0,
+    needsExtraction: false,
+    createdAt: now,
+  });
+}

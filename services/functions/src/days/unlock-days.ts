@@ -1,0 +1,56 @@
+import type { Plan } from '@tendril/domain/records';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+import type { Dependencies } from '../dependencies';
+import { createConverter } from '../lib/converter';
+import { logFailure } from '../lib/log-failure';
+import { readPages } from '../lib/read-pages';
+import { getProfileRef } from '../lib/user-refs';
+import { applyAccessRules, getNextDayRef } from './access-state';
+
+// A page is one transaction, which locks three documents per plan for three round trips.
+const PAGE_SIZE = 100;
+
+async function unlockPage(
+  firestore: Firestore,
+  planRefs: DocumentReference<Plan>[],
+  now: Date,
+): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
+    // Read again under lock: a plan can advance or be deleted after the query.
+    const entries = (await transaction.getAll(...planRefs)).flatMap((snapshot) => {
+      const plan = snapshot.data();
+      const uid = snapshot.ref.parent.parent?.id;
+      return plan && uid ? [{ plan, uid }] : [];
+    });
+    if (entries.length === 0) return;
+    const [profiles, nextDays] = await Promise.all([
+      transaction.getAll(...entries.map(({ uid }) => getProfileRef({ firestore, uid }))),
+      transaction.getAll(...entries.map(({ uid, plan }) => getNextDayRef(firestore, uid, plan))),
+    ]);
+    for (const [index, { plan }] of entries.entries()) {
+      const profile = profiles[index]?.data();
+      const nextDay = nextDays[index]?.data();
+      if (profile) applyAccessRules(transaction, firestore, { profile, plan, nextDay }, now);
+    }
+  });
+}
+
+/** Applies expiry and unlocking to each plan whose `nextUnlockAt` has passed, and to no other. */
+export async function unlockDays({ firestore, clock }: Dependencies): Promise<void> {
+  const now = clock.getNow();
+  const duePlans = firestore
+    .collectionGroup('plans')
+    .withConverter(createConverter<Plan>())
+    .where('nextUnlockAt', '<=', now)
+    .orderBy('nextUnlockAt');
+  for await (const page of readPages(duePlans, PAGE_SIZE)) {
+    const planRefs = page.map((snapshot) => snapshot.ref);
+    try {
+      await unlockPage(firestore, planRefs, now);
+    } catch (error) {
+      // The page's plans stay due, so the next run retries them.
+      logFailure('unlockPage', error);
+    }
+  }
+}
