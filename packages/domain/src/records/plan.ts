@@ -29,7 +29,7 @@ export interface Plan {
   status: PlanStatus;
   startedAt: Date;
   completedDayCount: number;
-  /** When the next day is due. Null while a day is available, and after the last day. */
+  /** When the next day is due. Null once that instant is processed, and after the last day. */
   nextUnlockAt: Date | null;
   /** While `generating`: after this instant the attempt counts as dead and can be retried. */
   leaseExpiresAt: Date | null;

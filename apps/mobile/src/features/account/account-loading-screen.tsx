@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { Skeleton } from '@/components/skeleton';
+import { SkeletonGroup } from '@/components/skeleton-group';
+import { StateView } from '@/components/state-view';
+import { useCurrentPlan } from '@/features/plan/plan-data';
+import { useIsOnline } from '@/lib/connectivity';
+import { useHasDrafts } from '@/lib/drafts';
+
+import { useHasSyncFailed, useSyncAccount } from './account-sync-data';
+import { useSignOut } from './use-sign-out';
+
+/** Shown to a signed-in user whose profile and plan are not on this phone yet. */
+export function AccountLoadingScreen(): ReactElement {
+  const isOnline = useIsOnline();
+  const hasSyncFailed = useHasSyncFailed();
+  const { status } = useCurrentPlan();
+  const hasDrafts = useHasDrafts();
+  const syncAccount = useSyncAccount();
+  const signOut = useSignOut();
+  const hasFailed = !isOnline || hasSyncFailed || status === 'error' || status === 'offline';
+
+  return (
+    <Screen header={<ScreenHeader leading="avatar" title="Tendril" />}>
+      {hasFailed ? (
+        <StateView
+          kind={isOnline ? 'error' : 'offline'}
+          title={isOnline ? 'We couldn’t open your account' : 'You’re offline'}
+          message="Check your connection and we’ll pick up from here. “Get help” works without one."
+          onRetry={isOnline ? syncAccount : undefined}
+        >
+          {!hasDrafts && <Button label="Sign out" variant="plain" onPress={signOut} />}
+        </StateView>
+      ) : (
+        <SkeletonGroup label="Opening your account">
+          <Skeleton shape="heading" />
+          <Skeleton shape="card" />
+          <Skeleton shape="row" />
+          <Skeleton shape="row" />
+        </SkeletonGroup>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RootScreenFrame } from './root-screen-frame';
+import { useAccountStage } from './use-account-stage';
+import { useStackOptions } from './use-stack-options';
+
+const MODAL_OPTIONS = { presentation: 'modal' } as const;
+const STAGE_OPTIONS = { animation: 'fade' } as const;
+
+/** When a guard turns false, the router opens the first screen whose guard is true. */
+export function RootNavigator(): ReactElement {
+  const stage = useAccountStage();
+  const screenOptions = useStackOptions();
+
+  return (
+    <Stack
+      screenOptions={screenOptions}
+      screenLayout={({ route, children }) => (
+        <RootScreenFrame routeName={route.name}>{children}</RootScreenFrame>
+      )}
+    >
+      <Stack.Protected guard={stage === 'ready'}>
+        <Stack.Screen name="(member)" options={STAGE_OPTIONS} />
+        <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'creatingPlan' || stage === 'ready'}>
+        <Stack.Screen name="creating-plan" options={STAGE_OPTIONS} />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'intro'}>
+        <Stack.Screen name="intro" options={STAGE_OPTIONS} />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'loading'}>
+        <Stack.Screen name="loading" options={STAGE_OPTIONS} />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'signedOut'}>
+        <Stack.Screen name="welcome" options={STAGE_OPTIONS} />
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage !== 'signedOut'}>
+        <Stack.Screen name="safety-plan" options={MODAL_OPTIONS} />
+      </Stack.Protected>
+      <Stack.Screen name="exercise/[exerciseId]" />
+      <Stack.Screen name="crisis" options={MODAL_OPTIONS} />
+    </Stack>
+  );
+}
