@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import type { RecordingMimeType } from '@tendril/domain/callables';
 import { REPLY_TIMEOUT_MS } from '@tendril/domain/limits';
 import OpenAI, { toFile } from 'openai';
@@ -18,6 +20,12 @@ const RECORDING_FILE_NAMES: Record<RecordingMimeType, string> = {
 function connectToEndpoint({ baseUrl, apiKey }: ModelEndpoint): OpenAI {
   // The library's logger prints a chunk that it cannot parse, which can hold reply text.
   return new OpenAI({ baseURL: baseUrl, apiKey, logLevel: 'off' });
+}
+
+/** The library sleeps through `signal` between retries, for as long as `Retry-After` says. */
+function raceWithSignal<T>(request: Promise<T>, signal: AbortSignal): Promise<T> {
+  const rejectionOnAbort = once(signal, 'abort').then(() => Promise.reject(new AiError('aborted')));
+  return Promise.race([request, rejectionOnAbort]);
 }
 
 function classifyFailure(error: unknown, deadline: AbortSignal, signal?: AbortSignal): AiError {
@@ -60,16 +68,18 @@ export function createOpenAiClient(config: AiConfig, timeoutMs = REPLY_TIMEOUT_M
   ): AsyncIterable<string> {
     const deadline = AbortSignal.timeout(timeoutMs);
     try {
-      const stream = await chatServer.chat.completions.create(
-        {
-          model: task === 'screening' ? config.screeningModel : config.chat.model,
-          messages,
-          response_format: responseFormat,
-          max_completion_tokens: MAX_COMPLETION_TOKENS,
-          store: false,
-          stream: true,
-        },
-        { signal: signal ? AbortSignal.any([signal, deadline]) : deadline },
+      const body = {
+        model: task === 'screening' ? config.screeningModel : config.chat.model,
+        messages,
+        response_format: responseFormat,
+        max_completion_tokens: MAX_COMPLETION_TOKENS,
+        store: false,
+        stream: true,
+      } as const;
+      const requestSignal = signal ? AbortSignal.any([signal, deadline]) : deadline;
+      const stream = await raceWithSignal(
+        chatServer.chat.completions.create(body, { signal: requestSignal }),
+        requestSignal,
       );
       let isEmpty = true;
       for await (const text of stripReasoning(readContent(stream))) {
@@ -99,11 +109,11 @@ export function createOpenAiClient(config: AiConfig, timeoutMs = REPLY_TIMEOUT_M
       const deadline = AbortSignal.timeout(timeoutMs);
       try {
         const file = await toFile(audio, RECORDING_FILE_NAMES[mimeType], { type: mimeType });
-        const { text } = await transcriptionServer.audio.transcriptions.create(
+        const request = transcriptionServer.audio.transcriptions.create(
           { file, model: config.transcription.model, response_format: 'json' },
           { signal: deadline },
         );
-        return text.trim();
+        return (await raceWithSignal(request, deadline)).text.trim();
       } catch (error) {
         throw classifyFailure(error, deadline);
       }

@@ -78,7 +78,10 @@ export function defineCallable<Name extends CallableName>(
   handler: Handler<Name, UserContext>,
 ): Callable<Name> {
   return definePublicCallable(getDependencies, name, schema, (dependencies, request, call) => {
-    if (!call.auth) throw new Refusal('signedOut', `${name} requires a signed-in user`);
+    // An unverified address may belong to someone else, who can claim this uid at any time.
+    if (!call.auth || call.auth.token.email_verified === false) {
+      throw new Refusal('signedOut', `${name} requires a signed-in user`);
+    }
     return handler({ ...dependencies, uid: call.auth.uid }, request, call);
   });
 }
