@@ -1,0 +1,37 @@
+import { CRISIS_CATEGORIES, type CrisisCategory } from '@tendril/domain/records';
+import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
+import { z } from 'zod';
+
+import type { AiClient } from '../ai/ai-client';
+import { generateObject } from '../ai/generate-object';
+import { buildScreeningPrompt, type EarlierMessage } from './screening-prompt';
+
+interface ScreeningInput {
+  text: string;
+  /** The messages before `text`, from the oldest to the newest. */
+  recentMessages?: EarlierMessage[];
+  signal?: AbortSignal;
+}
+
+const screeningAnswerSchema = z.object({ category: z.enum(['none', ...CRISIS_CATEGORIES]) });
+
+/** Rejects with an `AiError` when the model gives no valid answer: a failure is never a no. */
+export async function screenWithModel(
+  aiClient: AiClient,
+  { text, recentMessages = [], signal }: ScreeningInput,
+): Promise<CrisisCategory | null> {
+  const { category } = await generateObject(aiClient, screeningAnswerSchema, {
+    task: 'screening',
+    messages: buildScreeningPrompt(text, recentMessages),
+    signal,
+  });
+  return category === 'none' ? null : category;
+}
+
+/** Runs the detector, and the model only when the detector finds nothing. */
+export async function screenText(
+  aiClient: AiClient,
+  input: ScreeningInput,
+): Promise<CrisisCategory | null> {
+  return detectCrisis(input.text) ?? (await screenWithModel(aiClient, input));
+}
