@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/constants/theme';
+
+import { useAppLockStore, useIsAppLocked } from './app-lock-store';
+import { LockScreen } from './lock-screen';
+
+/** While locked, `children` stay mounted and keep their state, but nobody can see or reach them. */
+export function AppLockGate({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const isLocked = useIsAppLocked();
+  const isEnabled = useAppLockStore((state) => state.isEnabled);
+
+  return (
+    <View style={styles.container}>
+      <View
+        aria-hidden={isLocked}
+        // A flattened view would be recreated by the style change, and its children with it.
+        collapsable={false}
+        style={[styles.content, isLocked && styles.hidden]}
+      >
+        {children}
+      </View>
+      {isLocked && <View style={styles.cover}>{isEnabled && <LockScreen />}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1 },
+  content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
+}));

@@ -1,0 +1,91 @@
+import type { BillingPlanId } from '@tendril/domain/records';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { Heading } from '@/components/heading';
+import { IconBadge } from '@/components/icon-badge';
+import { RadioCard } from '@/components/radio-card';
+import { Skeleton } from '@/components/skeleton';
+import { SkeletonGroup } from '@/components/skeleton-group';
+import { SPACING } from '@/constants/theme';
+
+import { PLAN_TERMS } from './plan-terms';
+import type { BillingPlans } from './use-billing-plans';
+
+const EMPTY_STATES = {
+  unavailable: {
+    icon: 'leaf',
+    title: 'Subscriptions aren’t available right now',
+    message: 'Day 1, five messages a day, every exercise and your journal are still yours.',
+  },
+  offline: {
+    icon: 'offline',
+    title: 'You’re offline',
+    message: 'The plans will appear here as soon as you’re connected.',
+  },
+  error: {
+    icon: 'error',
+    title: 'We couldn’t load the plans',
+    message: 'The store didn’t answer. Please try again.',
+  },
+} as const;
+
+interface PlanPickerProps extends Pick<BillingPlans, 'plans' | 'status'> {
+  selectedPlanId: BillingPlanId | undefined;
+  disabled: boolean;
+  onSelect: (planId: BillingPlanId) => void;
+}
+
+export function PlanPicker({
+  plans,
+  status,
+  selectedPlanId,
+  disabled,
+  onSelect,
+}: PlanPickerProps): ReactElement {
+  if (status === 'loading') {
+    return (
+      <SkeletonGroup label="Loading plans" style={styles.plans}>
+        {Object.keys(PLAN_TERMS).map((planId) => (
+          <Skeleton key={planId} shape="row" />
+        ))}
+      </SkeletonGroup>
+    );
+  }
+  if (status !== 'ready') {
+    const { icon, title, message } = EMPTY_STATES[status];
+    return (
+      <Card variant="tinted" style={styles.emptyState}>
+        <IconBadge icon={icon} variant="surface" />
+        <Heading variant="title" align="center">
+          {title}
+        </Heading>
+        <AppText color="textMuted" align="center">
+          {message}
+        </AppText>
+      </Card>
+    );
+  }
+  return (
+    <View role="radiogroup" aria-label="Plans" style={styles.plans}>
+      {plans.map(({ id, displayPrice }) => (
+        <RadioCard
+          key={id}
+          label={PLAN_TERMS[id].name}
+          description={PLAN_TERMS[id].billingText}
+          value={displayPrice}
+          selected={id === selectedPlanId}
+          disabled={disabled}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: SPACING.md, marginTop: SPACING.xs },
+  emptyState: { alignItems: 'center', marginTop: SPACING.xs, padding: SPACING.xl },
+});

@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+
+import { useIsOnline } from '@/lib/connectivity';
+import { useServices, type BillingPlan } from '@/lib/services';
+
+export interface BillingPlans {
+  plans: BillingPlan[];
+  status: 'loading' | 'ready' | 'unavailable' | 'error' | 'offline';
+  retry: () => void;
+}
+
+export function useBillingPlans(): BillingPlans {
+  const { billing, crashReporter } = useServices();
+  const isOnline = useIsOnline();
+  const [result, setResult] = useState<BillingPlan[] | 'loading' | 'error'>('loading');
+  const shouldLoad = isOnline && result === 'loading';
+
+  useEffect(() => {
+    if (!shouldLoad) return;
+    billing.getPlans().then(setResult, (error: unknown) => {
+      crashReporter.reportError('getPlans', error);
+      setResult('error');
+    });
+  }, [billing, crashReporter, shouldLoad]);
+
+  function retry(): void {
+    setResult('loading');
+  }
+
+  if (!isOnline) return { plans: [], status: 'offline', retry };
+  if (typeof result === 'string') return { plans: [], status: result, retry };
+  return { plans: result, status: result.length > 0 ? 'ready' : 'unavailable', retry };
+}
