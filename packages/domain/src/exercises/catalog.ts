@@ -1,6 +1,6 @@
 import type { ExerciseId } from '../records';
 import { BOX_BREATHING, CYCLIC_SIGHING, LONG_EXHALE } from './breathing-exercises';
-import type { Exercise } from './exercise';
+import type { Exercise, ExerciseNeed } from './exercise';
 import { FIVE_SENSES, MUSCLE_RELEASE, NOTICE_AND_REFOCUS } from './grounding-exercises';
 import {
   BEDTIME_LIST,
@@ -29,4 +29,8 @@ export const EXERCISES: Record<ExerciseId, Exercise> = {
 /** Looks up an id from outside the type system, such as a route parameter. */
 export function findExercise(exerciseId: string): Exercise | undefined {
   return Object.values(EXERCISES).find((exercise) => exercise.id === exerciseId);
+}
+
+export function listExercisesForNeed(need: ExerciseNeed): Exercise[] {
+  return Object.values(EXERCISES).filter((exercise) => exercise.needs.includes(need));
 }

@@ -10,6 +10,7 @@ interface ExerciseDetails {
   summary: string;
   /** Exact for breathing; an estimate for the self-paced types. */
   durationSec: number;
+  /** The first is the primary need, under which the unfiltered library lists the exercise. */
   needs: ExerciseNeed[];
   /** Visible for the whole exercise. */
   caution: string;
@@ -62,4 +63,10 @@ export type Exercise = BreathingExercise | GroundingExercise | WrittenExercise;
 
 export function isWrittenExercise(exercise: Exercise): exercise is WrittenExercise {
   return exercise.type === 'journaling' || exercise.type === 'reframe';
+}
+
+export function getStep<Step>(steps: Step[], stepIndex: number): Step {
+  const step = steps[stepIndex];
+  if (!step) throw new RangeError(`stepIndex must be 0-${steps.length - 1}, got ${stepIndex}`);
+  return step;
 }

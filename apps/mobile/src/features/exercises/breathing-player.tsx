@@ -1,0 +1,124 @@
+import { hasHolds } from '@tendril/domain/exercises/breath-timeline';
+import type { BreathingExercise } from '@tendril/domain/exercises/exercise';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Chip } from '@/components/chip';
+import { IconButton } from '@/components/icon-button';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { SPACING } from '@/constants/theme';
+
+import { BreathingRing } from './breathing-ring';
+import { ExerciseCaution } from './exercise-caution';
+import { useBreathClock } from './use-breath-clock';
+import { useBreathCues } from './use-breath-cues';
+
+const LEAD_IN_TEXT = { cue: 'Settle in', hint: 'however you are is fine' };
+const PAUSED_TEXT = { cue: 'Paused', hint: 'take all the time you need' };
+
+/** The height of the header, the cue and the controls. */
+const RESERVED_HEIGHT = 376;
+const MIN_RING_DIAMETER = 160;
+
+interface BreathingPlayerProps {
+  exercise: BreathingExercise;
+  onComplete: () => void;
+  onClose: () => void;
+}
+
+function WakeLock(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function BreathingPlayer({
+  exercise,
+  onComplete,
+  onClose,
+}: BreathingPlayerProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const clock = useBreathClock(exercise, onComplete);
+  const [hasHaptics, setHasHaptics] = useState(true);
+  const [hasSpeech, setHasSpeech] = useState(false);
+  useBreathCues(clock.activePhase, { hasHaptics, hasSpeech });
+
+  const { cue, hint } = clock.activePhase ?? (clock.isPaused ? PAUSED_TEXT : LEAD_IN_TEXT);
+  const availableDiameter = Math.min(width - 2 * SPACING.xxl, height - RESERVED_HEIGHT);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          leading="close"
+          onLeadingPress={onClose}
+          title={exercise.title}
+          subtitle={`Breath ${clock.breathNumber} of ${exercise.breathCount}`}
+        />
+      }
+      footer={
+        <>
+          <View style={styles.controls}>
+            <IconButton
+              role="switch"
+              aria-checked={hasHaptics}
+              label="Vibration"
+              icon="vibration"
+              variant={hasHaptics ? 'tinted' : 'muted'}
+              onPress={() => setHasHaptics(!hasHaptics)}
+            />
+            <IconButton
+              label={clock.isPaused ? 'Resume' : 'Pause'}
+              icon={clock.isPaused ? 'play' : 'pause'}
+              variant="primary"
+              size="large"
+              onPress={clock.togglePause}
+            />
+            <IconButton
+              role="switch"
+              aria-checked={hasSpeech}
+              label="Spoken cues"
+              icon={hasSpeech ? 'speaker' : 'speakerOff'}
+              variant={hasSpeech ? 'tinted' : 'muted'}
+              onPress={() => setHasSpeech(!hasSpeech)}
+            />
+          </View>
+          <ExerciseCaution exercise={exercise} />
+        </>
+      }
+      contentStyle={styles.content}
+    >
+      {!clock.isPaused && <WakeLock />}
+      <BreathingRing
+        diameter={Math.max(MIN_RING_DIAMETER, availableDiameter)}
+        phase={clock.activePhase}
+        progress={clock.progress}
+      />
+      <View style={styles.cue}>
+        <AppText variant="display" align="center">
+          {cue}
+        </AppText>
+        <AppText variant="handwriting" align="center">
+          {hint}
+        </AppText>
+      </View>
+      {hasHolds(exercise) && (
+        <Chip label="Skip the holds" selected={clock.skipsHolds} onPress={clock.toggleHolds} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'center' },
+  cue: { alignSelf: 'stretch', gap: SPACING.xs, marginTop: SPACING.md },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    marginBottom: SPACING.sm,
+  },
+});

@@ -1,0 +1,101 @@
+import { getStep, type WrittenExercise } from '@tendril/domain/exercises/exercise';
+import { MAX_ANSWER_LENGTH } from '@tendril/domain/exercises/written-answers';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { CompanionAvatar } from '@/components/companion-avatar';
+import { Heading } from '@/components/heading';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { StepProgress } from '@/components/step-progress';
+import { SPACING, useIsCompactLayout } from '@/constants/theme';
+import { useAnnouncement } from '@/lib/use-announcement';
+
+import { AnswerField } from './answer-field';
+import { AnswerScrollView } from './answer-scroll-view';
+import { ExerciseCaution } from './exercise-caution';
+import { StepControls } from './step-controls';
+import { ThoughtCard } from './thought-card';
+import type { AnswerDrafts } from './use-answer-drafts';
+
+interface ReframePlayerProps {
+  exercise: WrittenExercise;
+  drafts: AnswerDrafts;
+  /** Called before each step after the first. */
+  onAdvance: () => void;
+  onSave: () => void;
+  onClose: () => void;
+}
+
+/** Asks one question at a time about the thought from the first step, which stays in view. */
+export function ReframePlayer({
+  exercise,
+  drafts,
+  onAdvance,
+  onSave,
+  onClose,
+}: ReframePlayerProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const lastAnsweredIndex = drafts.answers.findLastIndex((text) => text !== '');
+  const [stepIndex, setStepIndex] = useState(Math.max(0, lastAnsweredIndex));
+  const stepCount = exercise.steps.length;
+  const step = getStep(exercise.steps, stepIndex);
+  const answer = drafts.answers[stepIndex] ?? '';
+  const isBlank = answer.trim() === '';
+  const isSkippable = stepIndex > 0;
+  useAnnouncement(step.question);
+
+  function advanceStep(): void {
+    onAdvance();
+    setStepIndex(stepIndex + 1);
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <ScreenHeader
+          leading="close"
+          onLeadingPress={onClose}
+          title={exercise.title}
+          subtitle={`Step ${stepIndex + 1} of ${stepCount}`}
+        />
+      }
+      footer={
+        <StepControls stepIndex={stepIndex} onStepChange={setStepIndex}>
+          {stepIndex === stepCount - 1 ? (
+            <Button label="Save to journal" disabled={!drafts.isValid} onPress={onSave} />
+          ) : (
+            <Button
+              label={isBlank && isSkippable ? 'Skip' : 'Next'}
+              variant={isBlank && isSkippable ? 'tinted' : 'primary'}
+              disabled={(isBlank && !isSkippable) || answer.length > MAX_ANSWER_LENGTH}
+              onPress={advanceStep}
+            />
+          )}
+        </StepControls>
+      }
+    >
+      <AnswerScrollView>
+        <StepProgress stepNumber={stepIndex + 1} stepCount={stepCount} />
+        {stepIndex > 0 && <ThoughtCard kind="original" text={drafts.answers[0]} />}
+        <View style={styles.prompt}>
+          {!isCompact && <CompanionAvatar />}
+          <View style={styles.question}>
+            <Heading variant="title">{step.question}</Heading>
+            <AppText color="textMuted">{step.guidance}</AppText>
+          </View>
+        </View>
+        <AnswerField key={stepIndex} step={step} draftKey={drafts.getDraftKey(stepIndex)} />
+        <ExerciseCaution exercise={exercise} />
+      </AnswerScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.sm },
+  question: { flex: 1, gap: SPACING.xs },
+});
