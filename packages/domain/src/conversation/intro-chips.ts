@@ -1,4 +1,5 @@
 import type { IntroStage } from '../records';
+import { collapseWhitespace, normalizeText } from '../text';
 
 export interface ChipGroup {
   labels: readonly string[];
@@ -28,4 +29,15 @@ export const INTRO_CHIPS: Record<IntroStage, ChipGroup> = {
 /** The text of the message for selected chips and typed text. Either may be empty. */
 export function formatChipAnswer(selectedLabels: readonly string[], typedText: string): string {
   return [selectedLabels.join(', '), typedText.trim()].filter(Boolean).join('\n');
+}
+
+/** The inverse of `formatChipAnswer`: each selected label, then the typed text as one item. */
+export function parseChipAnswer(stage: IntroStage, text: string): string[] {
+  const [firstLine = '', ...otherLines] = text.trim().split('\n');
+  const items = firstLine.split(',').map(normalizeText);
+  const selectedLabels = items.flatMap((item) =>
+    INTRO_CHIPS[stage].labels.filter((label) => normalizeText(label) === item),
+  );
+  if (selectedLabels.length < items.length) return [collapseWhitespace(text)];
+  return [...selectedLabels, collapseWhitespace(otherLines.join(' '))].filter(Boolean);
 }

@@ -28,7 +28,7 @@ export interface Conversation {
   /** Set for a session. */
   dayId: string | null;
   stage: ConversationStage;
-  /** Index into the day's `prompts` while `stage` is `prompt`. */
+  /** Index of the question within `stage`: for `prompt`, an index into the day's `prompts`. */
   promptIndex: number;
   /** Answered user messages, without crisis messages. */
   userMessageCount: number;

@@ -13,10 +13,10 @@ export interface Usage {
   now: Date;
 }
 
-/** What one call takes from each limit. A limit that it takes nothing from cannot refuse it. */
+/** What one call takes from each limit. */
 export interface UsageCost {
   modelCallCount: number;
-  /** Messages of the free conversation. */
+  /** Messages taken from a free user's daily quota. */
   messageCount: number;
   countsTowardRate: boolean;
 }
@@ -51,11 +51,11 @@ export function findUsageRefusal(usage: Usage, cost: UsageCost): Refusal | null 
   if (!hasAiConsent(profile)) {
     return new Refusal('consentRequired', 'The profile has no current aiConsentVersion');
   }
-  const isFreeUser = !hasSubscription(profile, now);
-  if (isFreeUser && cost.messageCount > countRemainingMessages(counter)) {
+  if (cost.messageCount > countRemainingMessages(counter)) {
     return new Refusal('messageQuotaExceeded', `No free messages remain on ${counter.id}`);
   }
-  if (isFreeUser && counter.modelCallCount + cost.modelCallCount > MAX_FREE_MODEL_CALLS_PER_DAY) {
+  const modelCallCount = counter.modelCallCount + cost.modelCallCount;
+  if (!hasSubscription(profile, now) && modelCallCount > MAX_FREE_MODEL_CALLS_PER_DAY) {
     const message = `The limit is ${MAX_FREE_MODEL_CALLS_PER_DAY} model calls a day`;
     return new Refusal('modelQuotaExceeded', message);
   }
@@ -67,12 +67,11 @@ export function findUsageRefusal(usage: Usage, cost: UsageCost): Refusal | null 
 
 /** Returns the counter after a call of `cost`. */
 export function addUsage(usage: Usage, cost: UsageCost): Usage['counter'] {
-  const { profile, counter, now } = usage;
+  const { counter, now } = usage;
   const callTimesMs = getCallTimesInWindow(usage);
   return {
     ...counter,
-    // A subscription that expires during the day leaves the whole free quota.
-    messagesSent: counter.messagesSent + (hasSubscription(profile, now) ? 0 : cost.messageCount),
+    messagesSent: counter.messagesSent + cost.messageCount,
     modelCallCount: counter.modelCallCount + cost.modelCallCount,
     recentCallTimesMs: cost.countsTowardRate ? [...callTimesMs, now.getTime()] : callTimesMs,
   };

@@ -1,0 +1,18 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns';
+
+interface LocalTime {
+  date: string;
+  weekday: string;
+  time: string;
+}
+
+/** An instant as a prompt states it. Server only, because Hermes cannot run `@date-fns/tz`. */
+export function describeLocalTime(instant: Date, timeZone: string): LocalTime {
+  const localInstant = new TZDate(instant, timeZone);
+  return {
+    date: format(localInstant, 'd MMMM yyyy'),
+    weekday: format(localInstant, 'EEEE'),
+    time: format(localInstant, 'HH:mm'),
+  };
+}

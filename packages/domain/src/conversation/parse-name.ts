@@ -1,0 +1,84 @@
+import { MAX_NAME_LENGTH } from '../limits';
+import { collapseWhitespace, normalizeText } from '../text';
+
+const MAX_NAME_WORD_COUNT = 5;
+
+/** Punctuation, emoji and conjunctions. The period of a title or an initial is no separator. */
+const CLAUSE_SEPARATOR =
+  /[^\p{L}\p{M}\p{N} '.-]|(?<!\b(?:dr|mr|mrs|ms|mx|[a-z]))\.| -+ | (?:and|but|or) /iu;
+const EMOJI_MODIFIERS = /\u200D|\uFE0F/g;
+
+const LEADING_FILLER =
+  /^(?:(?:(?:hi+|hey+|hello|hiya|yo|hola|bonjour|salut|hallo|olá|good (?:morning|afternoon|evening))(?: there)?(?: pip)?|u+m+|u+h+|h+m+|oh|well|ok(?:ay)?|yes|yeah|sure|just|maybe|please)(?: |$))+/i;
+const TRAILING_FILLER =
+  /(?: (?:please|pls|thanks|thank you|here|is (?:fine|good|great|ok(?:ay)?)|works|will do|for (?:short|now)|i guess|if you (?:like|want)|nice to meet you|how are you|btw|lol|haha))+$/i;
+
+/** In order of precedence: "I'm Samantha, but call me Sam" gives Sam. */
+const NAME_PATTERNS = [
+  /(?<!(?:n'?t|not|never) )\b(?:calls? me|go by|i prefer) (?:just )?(.+)/i,
+  /\b(?:name(?: is|'?s)|i'?m called|me llamo|mi nombre es|m'appelle|hei(?:ß|ss)e|meu nome [ée]|me chamo) (.+)/i,
+  /^(?:i'?m|i am|it'?s|it is|this is|soy|ich bin) (?:just )?(.+)/i,
+];
+
+const NAME_SHAPE = /^\p{L}[\p{L}\p{M}\p{N} '.-]*$/u;
+
+/** Words that mark a phrase as a feeling, a question or a refusal. */
+const NON_NAME_WORDS = new Set(
+  `i i'm im i'd i've me my you your it it's this that is are am was be been not no nope none nothing
+  don't dont can't cant what why who how does whatever anything idk dunno skip pass name help need
+  thanks sorry so very really too pretty quite kind kinda bit of to at in with for here new just
+  feel feeling having going doing trying looking struggling fine good bad awful terrible great
+  tired exhausted stressed anxious overwhelmed sad depressed lonely alone scared worried nervous
+  angry upset lost low down numb broken confused done ready burnt burned work life everything`.split(
+    /\s+/,
+  ),
+);
+
+const REFUSAL =
+  /\b(?:rather not|prefer not|don'?t want to|no name|anonymous|skip|doesn'?t matter|no thanks)\b|^(?:no|nope|none|nothing|pass)\W*$/;
+
+function isName(candidate: string): boolean {
+  const words = normalizeText(candidate).split(' ');
+  return (
+    NAME_SHAPE.test(candidate) &&
+    words.length <= MAX_NAME_WORD_COUNT &&
+    !words.some((word) => NON_NAME_WORDS.has(word)) &&
+    !isNameDeclined(candidate)
+  );
+}
+
+/** Keeps deliberate capitals, as in "McKay" and "JJ". */
+function capitalizeName(name: string): string {
+  const isLowerCase = name === name.toLowerCase();
+  const isUpperCase = name === name.toUpperCase() && name.length > 2;
+  if (!isLowerCase && !isUpperCase) return name;
+  return name
+    .toLowerCase()
+    .replace(/(?<=^|[ .-]|\b[od]')\p{L}/gu, (letter) => letter.toUpperCase());
+}
+
+function splitClauses(text: string): string[] {
+  return text
+    .normalize('NFC')
+    .replace(/[‘’ʼ`´]/g, "'")
+    .replace(EMOJI_MODIFIERS, '')
+    .replace(/[^\S\n]+/g, ' ')
+    .split(CLAUSE_SEPARATOR)
+    .map((clause) => collapseWhitespace(clause.replace(/(?<!\S)'|'(?!\S)/g, '')))
+    .map((clause) => clause.replace(LEADING_FILLER, '').replace(TRAILING_FILLER, ''))
+    .filter((clause) => clause !== '');
+}
+
+export function isNameDeclined(text: string): boolean {
+  return REFUSAL.test(normalizeText(text));
+}
+
+/** Finds the name in an answer to "What should I call you?". Returns null when it holds none. */
+export function parseName(text: string): string | null {
+  const clauses = splitClauses(text);
+  const introducedNames = NAME_PATTERNS.flatMap((pattern) =>
+    clauses.flatMap((clause) => pattern.exec(clause)?.[1] ?? []),
+  );
+  const names = [...introducedNames, ...clauses.slice(0, 1)].filter(isName).map(capitalizeName);
+  return names.find((name) => name.length <= MAX_NAME_LENGTH) ?? null;
+}

@@ -1,0 +1,99 @@
+import {
+  CONTEXT_MEMORY_COUNT,
+  CONTEXT_MESSAGE_COUNT,
+  MAX_PINNED_MEMORIES,
+} from '@tendril/domain/limits';
+import type { Message, Profile } from '@tendril/domain/records';
+import { truncateText } from '@tendril/domain/text';
+
+import type { UserContext } from '../dependencies';
+import { getMessagesCollection, getUserCollection } from '../lib/user-refs';
+
+// About 6,000 tokens. Only a history of unusually long messages reaches it.
+const MAX_HISTORY_LENGTH = 24_000;
+
+/** Stored records before filtering. Both lists are ordered from the oldest to the newest. */
+export interface ContextRecords {
+  facts: string[];
+  messages: Message[];
+}
+
+/** What a prompt may contain. */
+export interface PromptContext {
+  facts: string[];
+  /** Screened user messages and complete assistant messages. */
+  history: Message[];
+  /** Also holds user messages that are not screened yet, since a cue can span several. */
+  screeningHistory: Message[];
+}
+
+/** Returns the facts of the pinned and the newest memories. */
+export async function loadFacts(context: UserContext): Promise<string[]> {
+  const memories = getUserCollection(context, 'memories');
+  const [pinned, newest] = await Promise.all([
+    memories.where('isPinned', '==', true).limit(MAX_PINNED_MEMORIES).get(),
+    memories.orderBy('createdAt', 'desc').limit(CONTEXT_MEMORY_COUNT).get(),
+  ]);
+  const snapshots = [...pinned.docs, ...newest.docs.toReversed()];
+  return [...new Set(snapshots.map((snapshot) => snapshot.data().fact))];
+}
+
+export async function loadRecentMessages(
+  context: UserContext,
+  conversationId: string,
+  messageCount: number,
+): Promise<Message[]> {
+  const messages = getMessagesCollection(context, conversationId);
+  const newest = await messages.orderBy('createdAt', 'desc').limit(messageCount).get();
+  return newest.docs.map((snapshot) => snapshot.data()).reverse();
+}
+
+/** Runs bounded queries in parallel. It needs no profile, so it can run beside a claim. */
+export async function loadContextRecords(
+  context: UserContext,
+  conversationId: string,
+  messageCount = CONTEXT_MESSAGE_COUNT,
+): Promise<ContextRecords> {
+  const [facts, messages] = await Promise.all([
+    loadFacts(context),
+    loadRecentMessages(context, conversationId, messageCount),
+  ]);
+  return { facts, messages };
+}
+
+/** False for text from before the last deleted memory, which no prompt may contain. */
+export function isAfterContextStart(
+  { contextStartAt }: Pick<Profile, 'contextStartAt'>,
+  writtenAt: Date,
+): boolean {
+  return contextStartAt === null || writtenAt > contextStartAt;
+}
+
+function isUsableInPrompt({ role, status, crisisFlag }: Message): boolean {
+  return role === 'user' ? crisisFlag !== undefined : role === 'assistant' && status === 'sent';
+}
+
+function limitHistoryLength(messages: Message[]): Message[] {
+  const totalLength = messages.reduce((sum, { text }) => sum + text.length, 0);
+  if (totalLength <= MAX_HISTORY_LENGTH) return messages;
+  const maxTextLength = Math.floor(MAX_HISTORY_LENGTH / messages.length);
+  return messages.map((message) => ({
+    ...message,
+    text: truncateText(message.text, maxTextLength),
+  }));
+}
+
+/** The one filter between stored records and the prompts that quote a conversation. */
+export function buildPromptContext(
+  profile: Pick<Profile, 'contextStartAt'>,
+  { facts, messages }: ContextRecords,
+): PromptContext {
+  const allowedMessages = messages.filter(({ createdAt }) =>
+    isAfterContextStart(profile, createdAt),
+  );
+  return {
+    facts,
+    history: limitHistoryLength(allowedMessages.filter(isUsableInPrompt)),
+    screeningHistory: allowedMessages,
+  };
+}

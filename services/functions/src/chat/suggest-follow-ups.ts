@@ -1,0 +1,76 @@
+import type { CallableRequest } from '@tendril/domain/callables';
+import { FREE_CONVERSATION_ID } from '@tendril/domain/ids';
+import { EXERCISE_IDS, type Message, type ReplySuggestions } from '@tendril/domain/records';
+import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
+import { containsMedicalAdvice } from '@tendril/domain/safety/output-check';
+import { collapseWhitespace } from '@tendril/domain/text';
+import { z } from 'zod';
+
+import { generateObject } from '../ai/generate-object';
+import type { UserContext } from '../dependencies';
+import { getMessagesCollection } from '../lib/user-refs';
+import { claimAiCall } from '../usage/claim-ai-call';
+import { buildPromptContext, loadRecentMessages } from './prompt-context';
+import { buildSuggestionsPrompt, MAX_FOLLOW_UP_COUNT } from './prompts/suggestions-prompt';
+
+const RECENT_MESSAGE_COUNT = 6;
+const MAX_FOLLOW_UP_LENGTH = 60;
+
+const suggestionsSchema = z.object({
+  followUps: z.array(z.string()),
+  exerciseId: z.enum(EXERCISE_IDS).nullable(),
+});
+
+/** True when `replyId` is the newest message, complete, and not close after a crisis. */
+function needsSuggestions(recentMessages: Message[], replyId: string): boolean {
+  const reply = recentMessages.at(-1);
+  return (
+    reply?.id === replyId &&
+    reply.role === 'assistant' &&
+    reply.status === 'sent' &&
+    reply.suggestions === undefined &&
+    !recentMessages.some(({ crisisFlag }) => crisisFlag)
+  );
+}
+
+function isUsableFollowUp(text: string): boolean {
+  const fitsChip = text !== '' && text.length <= MAX_FOLLOW_UP_LENGTH;
+  return fitsChip && detectCrisis(text) === null && !containsMedicalAdvice(text);
+}
+
+function filterSuggestions(
+  { followUps, exerciseId }: ReplySuggestions,
+  history: Message[],
+): ReplySuggestions {
+  const distinctFollowUps = [...new Set(followUps.map(collapseWhitespace))];
+  const wasJustOffered = history.some(({ suggestions }) => suggestions?.exerciseId === exerciseId);
+  return {
+    followUps: distinctFollowUps.filter(isUsableFollowUp).slice(0, MAX_FOLLOW_UP_COUNT),
+    exerciseId: wasJustOffered ? null : exerciseId,
+  };
+}
+
+export async function suggestFollowUps(
+  context: UserContext,
+  { replyId }: CallableRequest<'suggestFollowUps'>,
+): Promise<null> {
+  const messages = await loadRecentMessages(context, FREE_CONVERSATION_ID, RECENT_MESSAGE_COUNT);
+  if (!needsSuggestions(messages, replyId)) return null;
+
+  const profile = await claimAiCall(context);
+  const { history } = buildPromptContext(profile, { facts: [], messages });
+  if (history.length === 0) return null;
+  const answer = await generateObject(context.aiClient, suggestionsSchema, {
+    task: 'suggestions',
+    messages: buildSuggestionsPrompt(history),
+  });
+
+  const replyRef = getMessagesCollection(context, FREE_CONVERSATION_ID).doc(replyId);
+  await context.firestore.runTransaction(async (transaction) => {
+    const reply = (await transaction.get(replyRef)).data();
+    // The chat can have been cleared, or a second device's chips can be on screen already.
+    if (!reply || reply.suggestions) return;
+    transaction.update(replyRef, { suggestions: filterSuggestions(answer, history) });
+  });
+  return null;
+}

@@ -1,0 +1,47 @@
+import type { CrisisCategory, Message } from '@tendril/domain/records';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { UserContext } from '../../dependencies';
+import { requireProfile } from '../../lib/require-profile';
+import { getUserCollection } from '../../lib/user-refs';
+import { selectCrisisReply } from '../../safety/crisis-replies';
+import { recordCrisis } from '../../safety/record-crisis';
+import { buildReply, readCurrentRecords, RELEASED_LEASE, type Turn } from './turn';
+
+/**
+ * Flags the message and writes its bundled reply. The conversation is left as it is, so the message
+ * advances no script and is never extracted. A yes stands even when the lease has passed on.
+ */
+export async function commitCrisis(
+  context: UserContext,
+  turn: Turn,
+  crisisCategory: CrisisCategory,
+  recentMessages: Message[],
+): Promise<void> {
+  const { refs } = turn;
+  const recentTexts = recentMessages.map(({ text }) => text);
+  const reply = buildReply(turn, selectCrisisReply(crisisCategory, recentTexts));
+  const crisisFields = { crisisFlag: true, crisisCategory };
+
+  await context.firestore.runTransaction(async (transaction) => {
+    const profile = requireProfile(await transaction.get(refs.profile));
+    const current = await readCurrentRecords(transaction, turn);
+    if (current?.message.crisisFlag) return;
+    recordCrisis(context, transaction, profile, crisisCategory);
+    if (!current) return;
+
+    transaction.set(refs.reply, { ...reply, ...crisisFields });
+    transaction.update(refs.message, {
+      ...crisisFields,
+      ...RELEASED_LEASE,
+      status: 'sent',
+      isAnswered: true,
+      usageCounterId: FieldValue.delete(),
+    });
+    const { usageCounterId } = current.message;
+    if (usageCounterId === undefined) return;
+    transaction.update(getUserCollection(context, 'usageCounters').doc(usageCounterId), {
+      messagesSent: FieldValue.increment(-1),
+    });
+  });
+}

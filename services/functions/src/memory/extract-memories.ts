@@ -1,0 +1,70 @@
+import { CONTEXT_MESSAGE_COUNT } from '@tendril/domain/limits';
+import type { Conversation, Message } from '@tendril/domain/records';
+
+import { buildPromptContext, loadContextRecords } from '../chat/prompt-context';
+import type { UserContext } from '../dependencies';
+import { getUserCollection } from '../lib/user-refs';
+import { claimAiCall } from '../usage/claim-ai-call';
+import { commitExtraction } from './commit-extraction';
+import type { SourceMessage } from './memory-prompt';
+import { requestFacts } from './request-facts';
+
+// Three model timeouts fit in the callable's timeout. The next call reads the other conversations.
+const MAX_CONVERSATIONS_PER_CALL = 3;
+
+// The user message, its reply and the script's next question.
+const MESSAGES_PER_TURN = 3;
+
+async function hasGeneratedPlan(context: UserContext): Promise<boolean> {
+  const plans = getUserCollection(context, 'plans');
+  const generatedPlans = await plans.where('status', 'in', ['active', 'finished']).limit(1).get();
+  return !generatedPlans.empty;
+}
+
+async function listDueConversations(context: UserContext): Promise<Conversation[]> {
+  const { docs } = await getUserCollection(context, 'conversations')
+    .where('needsExtraction', '==', true)
+    .limit(MAX_CONVERSATIONS_PER_CALL)
+    .get();
+  const conversations = docs.map((snapshot) => snapshot.data());
+  const isIntroUnfinished =
+    conversations.some(({ kind }) => kind === 'intro') && !(await hasGeneratedPlan(context));
+  return conversations.filter(({ kind }) => !(kind === 'intro' && isIntroUnfinished));
+}
+
+function selectSourceMessages(history: Message[], queuedIds: string[]): SourceMessage[] {
+  return history.flatMap(({ id, text, createdAt, crisisFlag }, index) => {
+    if (!queuedIds.includes(id) || crisisFlag) return [];
+    const previous = history[index - 1];
+    const question = previous?.role === 'assistant' && !previous.crisisFlag ? previous.text : null;
+    return { id, text, createdAt, question };
+  });
+}
+
+async function extractConversation(
+  context: UserContext,
+  conversation: Conversation,
+): Promise<void> {
+  const queuedIds = conversation.unextractedMessageIds ?? [];
+  // The margin covers failed and flagged messages between the queued ones.
+  const messageCount = queuedIds.length * MESSAGES_PER_TURN + CONTEXT_MESSAGE_COUNT;
+  const profile = await claimAiCall(context);
+  const records = await loadContextRecords(context, conversation.id, messageCount);
+  const { facts: knownFacts, history } = buildPromptContext(profile, records);
+
+  const sourceMessages = selectSourceMessages(history, queuedIds);
+  const facts = await requestFacts(context.aiClient, sourceMessages, knownFacts, profile.timezone);
+  await commitExtraction(context, profile, conversation, facts);
+}
+
+/** A failure leaves the messages queued for the next call. */
+export async function extractMemories(context: UserContext): Promise<null> {
+  const errors: unknown[] = [];
+  // In sequence, so that each prompt lists the facts that the previous one added.
+  for (const conversation of await listDueConversations(context)) {
+    // A conversation that the model always refuses must not block the others.
+    await extractConversation(context, conversation).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) throw errors[0];
+  return null;
+}

@@ -1,0 +1,53 @@
+import { createHash } from 'node:crypto';
+
+import { MAX_MEMORIES_PER_EXTRACTION, MAX_MEMORY_LENGTH } from '@tendril/domain/limits';
+import type { Memory } from '@tendril/domain/records';
+import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
+import { collapseWhitespace, normalizeText } from '@tendril/domain/text';
+import { z } from 'zod';
+
+import type { AiClient } from '../ai/ai-client';
+import { generateObject } from '../ai/generate-object';
+import { buildMemoryPrompt, type SourceMessage } from './memory-prompt';
+
+export type ExtractedFact = Pick<Memory, 'id' | 'fact' | 'sourceMessageId'>;
+
+const factsSchema = z.object({
+  facts: z.array(z.object({ fact: z.string(), messageIndex: z.number() })),
+});
+
+/** Equal facts get equal ids, so a repeat is found even when the prompt did not list the first. */
+function getMemoryId(fact: string): string {
+  const comparableFact = normalizeText(fact.replace(/\p{P}/gu, ' '));
+  return createHash('sha256').update(comparableFact).digest('hex').slice(0, 32);
+}
+
+function isStorableFact(fact: string): boolean {
+  return fact !== '' && fact.length <= MAX_MEMORY_LENGTH && detectCrisis(fact) === null;
+}
+
+/** Asks the model for new facts. An unusable fact is dropped and spares the others. */
+export async function requestFacts(
+  aiClient: AiClient,
+  sourceMessages: SourceMessage[],
+  knownFacts: string[],
+  timeZone: string,
+): Promise<ExtractedFact[]> {
+  if (sourceMessages.length === 0) return [];
+  const answer = await generateObject(aiClient, factsSchema, {
+    task: 'memories',
+    messages: buildMemoryPrompt(sourceMessages, knownFacts, timeZone),
+  });
+
+  const usedIds = new Set(knownFacts.map(getMemoryId));
+  const facts: ExtractedFact[] = [];
+  for (const item of answer.facts) {
+    const fact = collapseWhitespace(item.fact);
+    const id = getMemoryId(fact);
+    const sourceMessage = sourceMessages[item.messageIndex];
+    if (!sourceMessage || usedIds.has(id) || !isStorableFact(fact)) continue;
+    usedIds.add(id);
+    facts.push({ id, fact, sourceMessageId: sourceMessage.id });
+  }
+  return facts.slice(0, MAX_MEMORIES_PER_EXTRACTION);
+}
