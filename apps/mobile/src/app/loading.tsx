@@ -1,0 +1,1 @@
+export { AccountLoadingScreen as default } from '@/features/account/account-loading-screen';

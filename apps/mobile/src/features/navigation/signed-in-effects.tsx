@@ -1,0 +1,19 @@
+import { useAccountSyncSchedule } from '@/features/account/use-account-sync-schedule';
+import { useFirestoreReconnect } from '@/features/account/use-firestore-reconnect';
+import { useMissedExtraction } from '@/features/account/use-missed-extraction';
+import { useAppLock } from '@/features/app-lock/use-app-lock';
+import { useEntitlementCheck } from '@/features/paywall/use-entitlement-check';
+import { useReminderSync } from '@/features/reminders/use-reminder-sync';
+import { usePendingWriteSync } from '@/lib/pending-writes';
+
+/** Everything that runs for a signed-in user whichever screen is open. */
+export function SignedInEffects(): null {
+  useAppLock();
+  useFirestoreReconnect();
+  useAccountSyncSchedule();
+  useEntitlementCheck();
+  usePendingWriteSync();
+  useReminderSync();
+  useMissedExtraction();
+  return null;
+}
