@@ -9,7 +9,7 @@ Object.assign(process.env, {
 });
 
 const SETUP_DIRECTORY = '<rootDir>/test/support/jest';
-const ESM_PACKAGES = ['firebase', '@firebase', '@shopify/flash-list', 'p-timeout'];
+const ESM_PACKAGES = ['firebase/', '@firebase/', '@shopify/flash-list/', 'p-timeout/'];
 const modulePathIgnorePatterns = ['<rootDir>/(.cache|(apps|dev|services)/[^/]+/dist)/'];
 
 function createNodeProject(displayName, testMatch) {
@@ -23,7 +23,8 @@ function createNodeProject(displayName, testMatch) {
     testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/mobile/'],
     modulePathIgnorePatterns,
     transform: { '\\.ts$': ['babel-jest', babelOptions] },
-    setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-node.ts`],
+    setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-console.ts`, `${SETUP_DIRECTORY}/setup-node.ts`],
+    clearMocks: true,
   };
 }
 
@@ -33,6 +34,7 @@ function createPhoneProject(displayName, platform, testMatch) {
     'babel-jest',
     {
       presets: ['babel-preset-expo'],
+      plugins: ['@babel/plugin-transform-dynamic-import'],
       caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler },
     },
   ];
@@ -52,14 +54,23 @@ function createPhoneProject(displayName, platform, testMatch) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
     ),
-    setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-phone.ts`],
+    setupFilesAfterEnv: [
+      `${SETUP_DIRECTORY}/setup-console.ts`,
+      `${SETUP_DIRECTORY}/setup-phone.ts`,
+    ],
+    clearMocks: true,
   };
 }
 
 function createAcceptanceProject(platform) {
-  return createPhoneProject(`acceptance-${platform}`, platform, [
+  const project = createPhoneProject(`acceptance-${platform}`, platform, [
     '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
   ]);
+  return {
+    ...project,
+    testEnvironment: `${SETUP_DIRECTORY}/acceptance-environment.js`,
+    setupFilesAfterEnv: [...project.setupFilesAfterEnv, `${SETUP_DIRECTORY}/setup-acceptance.ts`],
+  };
 }
 
 /** @type {import('jest').Config} */

@@ -1,0 +1,36 @@
+import {
+  seedIntro,
+  seedPlan,
+  seedUser,
+  type PlanOptions,
+  type SeededPlan,
+  type UserOptions,
+} from './seeds';
+import type { TestDependencies, TestUser } from './test-dependencies';
+
+export { killApp, renderApp } from './app/render-app';
+export { setDeviceState } from './device/set-device-state';
+export * from './seeds';
+export type { TestUser };
+
+export type TestMember = TestUser & SeededPlan;
+
+/** What the functions run with. Each test gets new fakes. */
+export function getBackend(): TestDependencies {
+  return testBackend.getDependencies();
+}
+
+/** A user with a profile and AI consent, before the intro. */
+export function createTestUser(options?: UserOptions): Promise<TestUser> {
+  return seedUser(getBackend(), options);
+}
+
+/** A user with a finished intro and a plan, for whom the app opens on Home. */
+export async function createTestMember(
+  userOptions?: UserOptions,
+  planOptions?: PlanOptions,
+): Promise<TestMember> {
+  const user = await createTestUser(userOptions);
+  const [seededPlan] = await Promise.all([seedPlan(user, planOptions), seedIntro(user)]);
+  return { ...user, ...seededPlan };
+}

@@ -1,0 +1,10 @@
+import { deviceState, watchDeviceState } from './device-state';
+
+export default {
+  addEventListener(listener: (state: { isConnected: boolean }) => void): () => void {
+    listener({ isConnected: deviceState.getState().isConnected });
+    return watchDeviceState('isConnected', (isConnected) => {
+      listener({ isConnected });
+    });
+  },
+};

@@ -1,0 +1,16 @@
+import { configure } from '@testing-library/react-native';
+
+import { killApp } from '../app/render-app';
+
+// The presets replace these with mocks.
+Object.assign(globalThis, networkGlobals);
+
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => {
+  // Listeners and replies update the app at any time, as on a phone, and not only inside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  testBackend.resetDependencies();
+});
+
+afterEach(killApp);
