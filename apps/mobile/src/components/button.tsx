@@ -11,7 +11,7 @@ import {
 } from '@/constants/theme';
 
 import { AppText } from './app-text';
-import { useControlColors, type ControlVariant } from './control-colors';
+import { CONTROL_COLORS, useControlColors, type ControlVariant } from './control-colors';
 import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -19,7 +19,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: ControlVariant;
   size?: 'medium' | 'small';
-  icon?: IconName;
+  /** An icon's name, or a drawing such as a logo. */
+  icon?: IconName | ReactElement;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
 }
@@ -36,6 +37,8 @@ export function Button({
   const colors = useColors();
   const styles = useStyles();
   const { backgroundColor, foreground } = useControlColors(variant);
+  const iconElement =
+    typeof icon === 'string' ? <Icon name={icon} color={foreground} size={size} /> : icon;
 
   return (
     <Touchable
@@ -44,14 +47,13 @@ export function Button({
       style={[
         styles.button,
         styles[size],
-        variant === 'surface' && styles.bordered,
+        CONTROL_COLORS[variant].background === 'surface' && styles.bordered,
         { backgroundColor },
         style,
       ]}
       {...touchableProps}
     >
-      {busy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !busy && <Icon name={icon} color={foreground} size={size} />}
+      {busy ? <ActivityIndicator aria-hidden color={colors[foreground]} /> : iconElement}
       <AppText
         variant={size === 'small' ? 'labelSmall' : 'label'}
         color={foreground}

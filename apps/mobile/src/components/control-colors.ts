@@ -4,6 +4,7 @@ export const CONTROL_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   tinted: { background: 'primaryTint', foreground: 'primary' },
   surface: { background: 'surface', foreground: 'primary' },
+  neutral: { background: 'surface', foreground: 'text' },
   highlight: { background: 'highlight', foreground: 'onHighlight' },
   danger: { background: 'danger', foreground: 'onPrimary' },
   dangerTinted: { background: 'dangerTint', foreground: 'danger' },

@@ -7,7 +7,7 @@ import { AppText, type AppTextProps } from './app-text';
 
 interface HeadingProps extends AppTextProps {
   children: string;
-  variant?: 'display' | 'title';
+  variant?: 'display' | 'headline' | 'title';
   /** A phrase of `children`, whose last occurrence is highlighted. At most one a screen. */
   highlight?: string;
 }

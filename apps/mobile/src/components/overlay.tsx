@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -14,6 +14,9 @@ import {
 } from '@/constants/theme';
 
 import { Heading } from './heading';
+
+/** True under the app lock, which cannot cover a native modal. */
+export const OverlaysHiddenContext = createContext(false);
 
 interface OverlayProps {
   visible: boolean;
@@ -33,12 +36,13 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const styles = useStyles();
+  const isHidden = use(OverlaysHiddenContext);
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + GUTTER, marginBottom: insets.bottom + GUTTER };
 
   return (
     <Modal
-      visible={visible}
+      visible={visible && !isHidden}
       aria-label={title}
       transparent
       statusBarTranslucent

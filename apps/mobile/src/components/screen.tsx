@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
 
@@ -26,11 +26,9 @@ export function Screen({
   contentStyle,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const bottomInset = isTab ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+    <SafeAreaView edges={isTab ? ['top'] : ['top', 'bottom']} style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
         {header}
         {scroll ? (
@@ -45,7 +43,7 @@ export function Screen({
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
-    </View>
+    </SafeAreaView>
   );
 }
 

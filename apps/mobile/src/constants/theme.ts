@@ -21,9 +21,12 @@ export const HANDWRITING_FONT = 'Caveat_600SemiBold';
 
 export const TYPOGRAPHY = {
   display: { fontFamily: SERIF_FONT, fontSize: 30, lineHeight: 38 },
+  headline: { fontFamily: SERIF_FONT, fontSize: 26, lineHeight: 34 },
   title: { fontFamily: SERIF_FONT, fontSize: 22, lineHeight: 28 },
   quote: { fontFamily: SERIF_FONT, fontSize: 18, lineHeight: 25 },
+  numeral: { fontFamily: SERIF_FONT, fontSize: 15, lineHeight: 20 },
   handwriting: { fontFamily: HANDWRITING_FONT, fontSize: 21, lineHeight: 26 },
+  digit: { fontSize: 26, lineHeight: 32, fontWeight: '600' },
   label: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   labelSmall: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 22 },

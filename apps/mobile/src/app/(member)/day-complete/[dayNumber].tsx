@@ -1,0 +1,1 @@
+export { DayCompleteScreen as default } from '@/features/plan/day-complete-screen';

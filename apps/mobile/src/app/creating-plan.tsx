@@ -1,0 +1,1 @@
+export { CreatingPlanScreen as default } from '@/features/plan/creating-plan-screen';

@@ -1,0 +1,1 @@
+export { SignInLayout as default } from '@/features/sign-in/sign-in-layout';

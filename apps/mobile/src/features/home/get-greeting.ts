@@ -1,0 +1,10 @@
+function getSalutation(hour: number): string {
+  if (hour < 5) return 'Hello';
+  if (hour < 12) return 'Good morning';
+  return hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+export function getGreeting(now: Date, displayName: string | undefined): string {
+  const salutation = getSalutation(now.getHours());
+  return displayName ? `${salutation}, ${displayName}` : salutation;
+}

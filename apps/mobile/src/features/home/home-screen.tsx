@@ -1,0 +1,72 @@
+import { PLAN_DAY_COUNT } from '@tendril/domain/limits';
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { Skeleton } from '@/components/skeleton';
+import { useIsCompactLayout } from '@/constants/theme';
+import { useProfile } from '@/features/account/profile-data';
+import { useServerNow } from '@/features/account/server-clock';
+import { AdBanner } from '@/features/ads/ad-banner';
+import { PlanPlaceholder } from '@/features/plan/plan-placeholder';
+import { usePlanWithDays } from '@/features/plan/use-plan-with-days';
+import { useIsOnline } from '@/lib/connectivity';
+
+import { AskBar } from './ask-bar';
+import { getGreeting } from './get-greeting';
+import { PromptChips } from './prompt-chips';
+import { ShortcutTiles } from './shortcut-tiles';
+import { TodaySection } from './today-section';
+
+const SKELETON_CARD_HEIGHT = 196;
+
+export function HomeScreen(): ReactElement {
+  const displayName = useProfile().data?.displayName;
+  const { data, status, retry } = usePlanWithDays();
+  const isOnline = useIsOnline();
+  const isCompact = useIsCompactLayout();
+  const now = useServerNow();
+  const currentDay = data?.days.findLast(({ state }) => state !== 'locked');
+
+  return (
+    <Screen
+      isTab
+      header={
+        <ScreenHeader
+          leading="avatar"
+          avatarPose={isOnline ? 'idle' : 'sleeping'}
+          title={getGreeting(now, displayName)}
+          subtitle={currentDay && `Day ${currentDay.dayNumber} of ${PLAN_DAY_COUNT}`}
+        />
+      }
+      footer={
+        isOnline ? (
+          <>
+            {!isCompact && <PromptChips />}
+            <AskBar />
+          </>
+        ) : (
+          <Notice
+            kind="offline"
+            title="You’re offline"
+            message="Your plan, exercises, journal and Get help still work."
+          />
+        )
+      }
+    >
+      {data ? (
+        <TodaySection {...data} />
+      ) : (
+        <PlanPlaceholder status={status} onRetry={retry}>
+          <Skeleton shape="heading" width="80%" />
+          <Skeleton shape="heading" />
+          <Skeleton height={SKELETON_CARD_HEIGHT} />
+        </PlanPlaceholder>
+      )}
+      <ShortcutTiles />
+      {isOnline && isCompact && <PromptChips />}
+      <AdBanner />
+    </Screen>
+  );
+}

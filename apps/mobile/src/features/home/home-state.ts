@@ -1,0 +1,41 @@
+import { getDayAccess } from '@tendril/domain/access';
+import type { PlanDay } from '@tendril/domain/records';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import { describeUnlockTime } from '@/features/plan/describe-unlock-time';
+import { hasGenerationFailed } from '@/features/plan/has-generation-failed';
+import type { PlanWithDays } from '@/features/plan/use-plan-with-days';
+
+/** `day` is the first day that is not completed. */
+export type HomeState =
+  | { kind: 'generating' | 'generationFailed' | 'finished' }
+  | { kind: 'ready' | 'inProgress' | 'welcomeBack' | 'needsSubscription'; day: PlanDay }
+  | { kind: 'unlockPending'; day: PlanDay }
+  | { kind: 'doneForToday'; day: PlanDay; unlockTime: string; needsSubscription: boolean };
+
+export function getHomeState(
+  { plan, days }: PlanWithDays,
+  isSubscribed: boolean,
+  now: Date,
+): HomeState {
+  if (hasGenerationFailed(plan, now)) return { kind: 'generationFailed' };
+  if (plan.status === 'generating') return { kind: 'generating' };
+  const day = days.find(({ state }) => state !== 'completed');
+  if (!day) return { kind: 'finished' };
+
+  const access = getDayAccess(plan, day, isSubscribed);
+  const needsSubscription = access === 'needsSubscription';
+  if (access === 'inProgress') return { kind: 'inProgress', day };
+  if (day.state === 'locked' && plan.nextUnlockAt !== null && plan.nextUnlockAt > now) {
+    const unlockTime = describeUnlockTime(plan, day.dayNumber, now);
+    return { kind: 'doneForToday', day, unlockTime, needsSubscription };
+  }
+  if (needsSubscription) return { kind: 'needsSubscription', day };
+  // The day is due, but only the server unlocks it, and the phone has not reached the server.
+  if (access === 'locked') return { kind: 'unlockPending', day };
+
+  const lastActiveAt =
+    days.findLast(({ completedAt }) => completedAt)?.completedAt ?? plan.startedAt;
+  const hasSkippedDay = differenceInCalendarDays(now, lastActiveAt) > 1;
+  return { kind: hasSkippedDay ? 'welcomeBack' : 'ready', day };
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { Heading } from '@/components/heading';
+import { useIsCompactLayout } from '@/constants/theme';
+import { useIsSubscribed } from '@/features/account/profile-data';
+import { useServerNow } from '@/features/account/server-clock';
+import { useSmallSteps } from '@/features/plan/plan-data';
+import type { PlanWithDays } from '@/features/plan/use-plan-with-days';
+
+import { DayStrip } from './day-strip';
+import { getHomeContent } from './home-content';
+import { getHomeState } from './home-state';
+import { SmallStepCard } from './small-step-card';
+import { TodayCard } from './today-card';
+
+export function TodaySection({ plan, days }: PlanWithDays): ReactElement {
+  const isSubscribed = useIsSubscribed();
+  const isCompact = useIsCompactLayout();
+  const now = useServerNow();
+  const [latestStep] = useSmallSteps().data;
+  const state = getHomeState({ plan, days }, isSubscribed, now);
+  const { heading, highlight, card } = getHomeContent(state);
+
+  return (
+    <>
+      <Heading variant={isCompact ? 'title' : 'headline'} highlight={highlight}>
+        {heading}
+      </Heading>
+      {days.length > 0 && <DayStrip days={days} />}
+      <TodayCard {...card} />
+      {latestStep && (
+        <SmallStepCard step={latestStep} showsFollowUp={state.kind === 'welcomeBack'} />
+      )}
+    </>
+  );
+}

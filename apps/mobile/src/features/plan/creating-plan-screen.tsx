@@ -1,0 +1,63 @@
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { Heading } from '@/components/heading';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { StateView } from '@/components/state-view';
+import { SPACING } from '@/constants/theme';
+import { navigateHome } from '@/lib/navigate-home';
+
+import { GenerationFailure } from './generation-failure';
+import { GrowingSprout } from './growing-sprout';
+import { usePlanGeneration } from './plan-generation-data';
+
+export function CreatingPlanScreen(): ReactElement {
+  const { status, error, isFirstPlan, requestPlan } = usePlanGeneration();
+  // Navigating while unfocused would close the Crisis sheet above this screen.
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (status !== 'active' || !isFocused) return;
+    navigateHome();
+    router.push('/plan');
+  }, [status, isFocused]);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader leading={isFirstPlan ? undefined : 'close'} onLeadingPress={navigateHome} />
+      }
+    >
+      {status === 'failed' && (
+        <GenerationFailure error={error} isFirstPlan={isFirstPlan} onRetry={requestPlan} />
+      )}
+      {status === 'offline' && (
+        <StateView
+          kind="offline"
+          title="You’re offline"
+          message="Your answers are saved. Pip will carry on as soon as you’re connected."
+        />
+      )}
+      {(status === 'generating' || status === 'active') && (
+        <Card variant="ruled" aria-busy style={styles.card}>
+          <AppText variant="handwriting">Something is taking root</AppText>
+          <GrowingSprout />
+          <Heading highlight="plan" align="center">
+            Creating your plan
+          </Heading>
+          <AppText color="textMuted" align="center">
+            Pip is turning what you shared into ten small days. Time for one slow breath.
+          </AppText>
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+});

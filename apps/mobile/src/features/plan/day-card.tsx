@@ -1,0 +1,79 @@
+import { getDayAccess, type DayAccess } from '@tendril/domain/access';
+import type { Plan, PlanDay } from '@tendril/domain/records';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { DayIllustration } from '@/components/day-illustration';
+import { Icon } from '@/components/icon';
+import { IconBadge } from '@/components/icon-badge';
+import { showToast } from '@/components/toast';
+import { SPACING } from '@/constants/theme';
+
+import { describeUnlockTime } from './describe-unlock-time';
+
+const OPEN_ICON = <IconBadge icon="arrowRight" variant="primary" />;
+const LOCK_ICON = <Icon name="lock" color="textMuted" />;
+
+const ACCESS_INDICATORS: Record<DayAccess, { label: string; icon: ReactElement }> = {
+  completed: { label: 'completed', icon: <Icon name="checkCircle" color="success" /> },
+  inProgress: { label: 'in progress', icon: OPEN_ICON },
+  ready: { label: 'available', icon: OPEN_ICON },
+  needsSubscription: { label: 'locked', icon: LOCK_ICON },
+  locked: { label: 'locked', icon: LOCK_ICON },
+};
+
+interface DayCardProps {
+  plan: Plan;
+  day: PlanDay;
+  isSubscribed: boolean;
+  now: Date;
+}
+
+export function DayCard({ plan, day, isSubscribed, now }: DayCardProps): ReactElement {
+  const { dayNumber, topic, title } = day;
+  const access = getDayAccess(plan, day, isSubscribed);
+  const isOpen = access === 'ready' || access === 'inProgress';
+  const isLocked = access === 'locked' || access === 'needsSubscription';
+  const isNextDay = dayNumber === plan.completedDayCount + 1;
+  const unlockCondition =
+    access === 'needsSubscription'
+      ? 'with a subscription'
+      : describeUnlockTime(plan, dayNumber, now);
+
+  function handlePress(): void {
+    if (access === 'needsSubscription') router.navigate('/paywall');
+    else if (access === 'locked') showToast(`Day ${dayNumber} opens ${unlockCondition}.`);
+    else router.navigate(`/session/${dayNumber}`);
+  }
+
+  return (
+    <Card
+      aria-label={`Day ${dayNumber}, ${topic}, ${title}, ${ACCESS_INDICATORS[access].label}`}
+      accessibilityHint={isLocked ? `Opens ${unlockCondition}` : undefined}
+      variant={isOpen ? 'featured' : 'plain'}
+      direction="row"
+      onPress={handlePress}
+      style={styles.card}
+    >
+      <DayIllustration dayNumber={dayNumber} isEmpty={isLocked} />
+      <View style={styles.labels}>
+        <AppText variant="caption">{`Day ${dayNumber} · ${topic}${isOpen ? ' · Today' : ''}`}</AppText>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {isLocked && isNextDay && (
+          <AppText variant="captionStrong" color="primary">
+            Opens {unlockCondition}
+          </AppText>
+        )}
+      </View>
+      {ACCESS_INDICATORS[access].icon}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.md },
+  labels: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import type { RefusalReason } from '@tendril/domain/callables';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { StateView } from '@/components/state-view';
+import { useSignOut } from '@/features/account/use-sign-out';
+import { getRefusalReason } from '@/lib/callable';
+import { getFailureMessage } from '@/lib/failure-messages';
+import { useAnnouncement } from '@/lib/use-announcement';
+
+const TITLE = 'Your plan didn’t come through';
+
+/** Where the user can remove the cause of a refused next plan. */
+const REMEDIES: Partial<Record<RefusalReason, { label: string; href: Href }>> = {
+  subscriptionRequired: { label: 'See subscriptions', href: '/paywall' },
+  consentRequired: { label: 'Open Settings', href: '/settings' },
+  wrongState: { label: 'Start the check-in', href: '/check-in' },
+};
+
+interface GenerationFailureProps {
+  error: unknown;
+  isFirstPlan: boolean;
+  onRetry: () => Promise<void>;
+}
+
+export function GenerationFailure({
+  error,
+  isFirstPlan,
+  onRetry,
+}: GenerationFailureProps): ReactElement {
+  const signOut = useSignOut();
+  const reason = getRefusalReason(error);
+  const remedy = reason && !isFirstPlan ? REMEDIES[reason] : undefined;
+  const message =
+    reason === null || reason === 'modelUnavailable'
+      ? 'It’s nothing you did, and your answers are saved. Let’s give it another go.'
+      : getFailureMessage(error);
+  useAnnouncement(TITLE);
+
+  return (
+    <StateView kind="error" title={TITLE} message={message} onRetry={onRetry}>
+      {remedy && (
+        <Button
+          label={remedy.label}
+          variant="tinted"
+          onPress={() => router.dismissTo(remedy.href)}
+        />
+      )}
+      {isFirstPlan && <Button label="Sign out" variant="plain" onPress={signOut} />}
+    </StateView>
+  );
+}

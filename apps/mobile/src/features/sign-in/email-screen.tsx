@@ -1,0 +1,92 @@
+import { isValidEmail, normalizeEmail } from '@tendril/domain/sign-in';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { TextField } from '@/components/text-field';
+import { SPACING } from '@/constants/theme';
+import { useIsOnline } from '@/lib/connectivity';
+
+import { ProviderList } from './provider-list';
+import { useRequestCode } from './sign-in-data';
+import { SignInHeading } from './sign-in-heading';
+import { useSignInRequest } from './use-sign-in-request';
+
+export function EmailScreen(): ReactElement {
+  const [email, setEmail] = useState('');
+  const isOnline = useIsOnline();
+  const requestCode = useRequestCode();
+  const { isPending, errorMessage, setErrorMessage, runRequest } = useSignInRequest();
+
+  function handleChangeText(text: string): void {
+    setEmail(text);
+    setErrorMessage(null);
+  }
+
+  function submitEmail(): void {
+    if (!isValidEmail(email)) {
+      setErrorMessage('Enter an email address like sam@example.com.');
+      return;
+    }
+    const normalizedEmail = normalizeEmail(email);
+    void runRequest(async () => {
+      await requestCode(normalizedEmail);
+      router.navigate({ pathname: '/sign-in/code', params: { email: normalizedEmail } });
+    });
+  }
+
+  return (
+    <Screen header={<ScreenHeader leading="back" />}>
+      <SignInHeading
+        title="A space that’s just yours"
+        highlight="yours"
+        description="New here or coming back, we’ll email you a code. No password to remember."
+      />
+      <TextField
+        label="Email address"
+        placeholder="you@example.com"
+        value={email}
+        error={errorMessage}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onChangeText={handleChangeText}
+        onSubmitEditing={submitEmail}
+      />
+      <Button label="Send code" busy={isPending} disabled={!isOnline} onPress={submitEmail} />
+      <ProviderList />
+      <View style={styles.legal}>
+        <AppText variant="caption" align="center">
+          By continuing, you agree to our terms and privacy policy.
+        </AppText>
+        <View style={styles.links}>
+          <Button
+            role="link"
+            label="Terms"
+            variant="plain"
+            size="small"
+            onPress={() => router.navigate('/terms')}
+          />
+          <Button
+            role="link"
+            label="Privacy"
+            variant="plain"
+            size="small"
+            onPress={() => router.navigate('/privacy')}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  legal: { marginTop: 'auto', paddingTop: SPACING.lg },
+  links: { flexDirection: 'row', justifyContent: 'center' },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { FieldError } from '@/components/field-error';
+import { Icon } from '@/components/icon';
+import { useIsOnline } from '@/lib/connectivity';
+import type { IdentityProviderId } from '@/lib/services';
+
+import { GoogleLogo } from './google-logo';
+import { useSignInWithProvider } from './sign-in-data';
+import { useSignInRequest } from './use-sign-in-request';
+
+const PROVIDERS: Record<IdentityProviderId, { label: string; icon: ReactElement }> = {
+  apple: { label: 'Continue with Apple', icon: <Icon name="apple" color="text" /> },
+  google: { label: 'Continue with Google', icon: <GoogleLogo /> },
+};
+
+export function ProviderButton({ providerId }: { providerId: IdentityProviderId }): ReactElement {
+  const isOnline = useIsOnline();
+  const signInWithProvider = useSignInWithProvider();
+  const { isPending, errorMessage, runRequest } = useSignInRequest();
+
+  return (
+    <>
+      <Button
+        {...PROVIDERS[providerId]}
+        variant="neutral"
+        busy={isPending}
+        disabled={!isOnline}
+        onPress={() => runRequest(() => signInWithProvider(providerId))}
+      />
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
+    </>
+  );
+}

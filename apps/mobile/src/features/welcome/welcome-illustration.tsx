@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { Card } from '@/components/card';
+import { CompanionAvatar } from '@/components/companion-avatar';
+import { DayIllustration } from '@/components/day-illustration';
+import { SPACING } from '@/constants/theme';
+
+const MIN_HEIGHT = 96;
+const MIN_HEIGHT_FOR_TWO_ROWS = 180;
+
+/** Takes the height that the text leaves free, and scales its drawings to fit. */
+export function WelcomeIllustration(): ReactElement {
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
+  const hasTwoRows = height >= MIN_HEIGHT_FOR_TWO_ROWS;
+  const stampSize = Math.min(width * 0.26, height * (hasTwoRows ? 0.36 : 0.62));
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setLayout(nativeEvent.layout);
+  }
+
+  return (
+    <Card variant="ruled" onLayout={handleLayout} style={styles.card}>
+      <View style={[StyleSheet.absoluteFill, styles.stamps]}>
+        <View style={styles.row}>
+          <DayIllustration dayNumber={3} size={stampSize} rotation={-9} />
+          <DayIllustration dayNumber={8} size={stampSize * 0.9} rotation={8} />
+        </View>
+        {hasTwoRows && (
+          <View style={styles.row}>
+            <DayIllustration dayNumber={9} size={stampSize * 0.75} rotation={7} />
+            <DayIllustration dayNumber={2} size={stampSize * 0.85} rotation={-6} />
+          </View>
+        )}
+      </View>
+      <View style={[StyleSheet.absoluteFill, styles.companion]}>
+        <CompanionAvatar pose="happy" size={Math.min(width * 0.52, height * 0.84)} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minHeight: MIN_HEIGHT },
+  stamps: { justifyContent: 'space-between', padding: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  companion: { alignItems: 'center', justifyContent: 'center' },
+});
