@@ -14,6 +14,24 @@ import {
 export const DEFAULT_REPLY = 'That sounds like a lot to carry. What feels heaviest right now?';
 export const DEFAULT_TRANSCRIPT = 'I had a long day at work.';
 
+export const DEFAULT_PLAN_OUTLINE = {
+  title: 'Learning to switch off',
+  days: EXERCISE_IDS.slice(0, PLAN_DAY_COUNT).map((exercise, index) => ({
+    day: index + 1,
+    topic: 'Stress',
+    title: `Session title ${index + 1}`,
+    exercise,
+  })),
+};
+
+export const DEFAULT_DAY_SCRIPT = {
+  intention: 'slow down',
+  introduction: 'Today is about noticing where the pressure builds.',
+  prompts: ['When does the day feel fullest?', 'What helps, even a little?'],
+  instructions: 'Let’s give your body a slower rhythm.',
+  stepSuggestions: ['Take a short walk', 'Charge my phone in the kitchen', 'Text a friend'],
+};
+
 type FakeTask = AiTask | 'transcription';
 
 const DEFAULT_ANSWERS: Record<FakeTask, unknown> = {
@@ -22,29 +40,16 @@ const DEFAULT_ANSWERS: Record<FakeTask, unknown> = {
   screening: { category: 'none' },
   suggestions: { followUps: [], exerciseId: null },
   memories: { facts: [] },
-  planOutline: {
-    title: 'Learning to switch off',
-    days: EXERCISE_IDS.slice(0, PLAN_DAY_COUNT).map((exercise, index) => ({
-      day: index + 1,
-      topic: 'Stress',
-      title: `Session title ${index + 1}`,
-      exercise,
-    })),
-  },
-  planDay: {
-    intention: 'slow down',
-    introduction: 'Today is about noticing where the pressure builds.',
-    prompts: ['When does the day feel fullest?', 'What helps, even a little?'],
-    instructions: 'Let’s give your body a slower rhythm.',
-    stepSuggestions: ['Take a short walk', 'Charge my phone in the kitchen', 'Text a friend'],
-  },
+  planOutline: DEFAULT_PLAN_OUTLINE,
+  planDay: DEFAULT_DAY_SCRIPT,
 };
 
 function rejectOnAbort(signal?: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => {
     const rejectAsAborted = () => reject(new AiError('aborted'));
     if (signal?.aborted) rejectAsAborted();
-    signal?.addEventListener('abort', rejectAsAborted);
+    // A signal of its own, because many requests can share `signal`.
+    else if (signal) AbortSignal.any([signal]).addEventListener('abort', rejectAsAborted);
   });
 }
 

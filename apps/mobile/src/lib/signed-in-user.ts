@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+export const SIGNED_IN_UID_KEY = 'tendril:v1:signed-in-uid';
+
 interface SignedInUser {
   /** Undefined until storage was read at launch; null when signed out. */
   uid: string | null | undefined;

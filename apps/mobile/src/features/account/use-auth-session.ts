@@ -6,12 +6,10 @@ import { loadDrafts } from '@/lib/drafts';
 import { loadMirror } from '@/lib/mirror/mirror-storage';
 import { clearMirroredQueries } from '@/lib/mirror/query-registry';
 import { useServices, type Services } from '@/lib/services';
-import { useSignedInUser } from '@/lib/signed-in-user';
+import { SIGNED_IN_UID_KEY, useSignedInUser } from '@/lib/signed-in-user';
 import { clearUserStorage } from '@/lib/user-storage';
 
 import { setServerTime } from './server-clock';
-
-const SIGNED_IN_UID_KEY = 'tendril:v1:signed-in-uid';
 
 async function openUserData(uid: string): Promise<void> {
   await Promise.all([loadMirror(uid), loadDrafts(uid)]);
