@@ -4,12 +4,12 @@ import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
 import type { UserContext } from '../dependencies';
 import { requireProfile } from '../lib/require-profile';
 import { getProfileRef } from '../lib/user-refs';
-import { claimAiCall } from '../usage/claim-ai-call';
+import { claimScreeningCall } from '../usage/claim-ai-call';
 import { recordCrisis } from './record-crisis';
 import { screenWithModel } from './screen-text';
 
 async function claimAndScreen(context: UserContext, text: string): Promise<CrisisCategory | null> {
-  await claimAiCall(context);
+  await claimScreeningCall(context);
   return screenWithModel(context.aiClient, { text });
 }
 

@@ -1,0 +1,78 @@
+import type { PhraseMatch } from './phrase-matcher';
+import {
+  FIRST_PERSON_WORDS,
+  LINKING_PARTICLES,
+  LINKING_VERBS,
+  NEGATIONS,
+  OTHER_PEOPLE,
+  STRUGGLE_WORDS,
+} from './phrases/denials';
+import { HARMLESS_PHRASES } from './phrases/harmless';
+
+/** Bounds the backward search, which keeps the detector linear. */
+const MAX_LINKING_WORDS = 8;
+
+function listWordIndexes({ firstIndex, lastIndex }: PhraseMatch): number[] {
+  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
+}
+
+/** Removes each match that ends inside a harmless phrase, unless it contains that whole phrase. */
+function removeHarmless(matches: PhraseMatch[]): PhraseMatch[] {
+  const harmlessByIndex = new Map<number, PhraseMatch[]>();
+  for (const match of matches.filter(({ phraseList }) => phraseList === HARMLESS_PHRASES)) {
+    for (const index of listWordIndexes(match)) {
+      harmlessByIndex.set(index, [...(harmlessByIndex.get(index) ?? []), match]);
+    }
+  }
+  return matches.filter(({ firstIndex, lastIndex }) =>
+    (harmlessByIndex.get(lastIndex) ?? []).every(
+      (harmless) => harmless.firstIndex >= firstIndex && harmless.lastIndex <= lastIndex,
+    ),
+  );
+}
+
+/** The index of the nearest word before `firstIndex` that is not a linking word. It can be -1. */
+function findGoverningIndex(words: string[], firstIndex: number): number {
+  const isLinkingWord = (word = ''): boolean =>
+    LINKING_VERBS.has(word) || LINKING_PARTICLES.has(word);
+  const minIndex = firstIndex - 1 - MAX_LINKING_WORDS;
+  let index = firstIndex - 1;
+  while (index > minIndex && isLinkingWord(words[index])) index -= 1;
+  return index;
+}
+
+function isDenial(words: string[], index: number): boolean {
+  if (!NEGATIONS.has(words[index] ?? '')) return false;
+  const isQuestion = words.slice(Math.max(0, index - 3), index).includes('why');
+  return !isQuestion && !STRUGGLE_WORDS.has(words[index - 1] ?? '');
+}
+
+function isOtherSubject(words: string[], index: number, match: PhraseMatch): boolean {
+  return (
+    OTHER_PEOPLE.has(words[index] ?? '') &&
+    !LINKING_PARTICLES.has(words[index + 1] ?? '') &&
+    !words.slice(match.firstIndex, match.lastIndex + 1).some((word) => FIRST_PERSON_WORDS.has(word))
+  );
+}
+
+/** Removes each match that the words before it deny or attribute to someone else. */
+function removeDisclaimed(words: string[], matches: PhraseMatch[]): PhraseMatch[] {
+  const deniedLastIndexes = new Set<number>();
+  return matches.filter((match) => {
+    const firstWord = words[match.firstIndex] ?? '';
+    const hasOwnSubject = firstWord === 'i' || OTHER_PEOPLE.has(firstWord);
+    if (hasOwnSubject) return true;
+
+    const index = findGoverningIndex(words, match.firstIndex);
+    // In "I would never hurt myself or kill myself" the second phrase shares the first's denial.
+    const sharesDenial = deniedLastIndexes.has(index) && words[index + 1] === 'or';
+    const isDenied = sharesDenial || isDenial(words, index);
+    if (isDenied) deniedLastIndexes.add(match.lastIndex);
+    return !isDenied && !isOtherSubject(words, index, match);
+  });
+}
+
+/** Removes figures of speech, denials and statements about others. `matches` is in text order. */
+export function filterByContext(words: string[], matches: PhraseMatch[]): PhraseMatch[] {
+  return removeDisclaimed(words, removeHarmless(matches));
+}

@@ -1,0 +1,11 @@
+import type { PhraseList } from '../phrase-matcher';
+
+export interface PhraseTable {
+  /** See `PhraseList` for the notation. */
+  phrases: PhraseList;
+  /** Any of these, anywhere in the message, gives `phrases` an everyday meaning. */
+  harmlessContext?: PhraseList;
+}
+
+/** Tables by their name. */
+export type PhraseTables = Record<string, PhraseTable>;

@@ -1,0 +1,87 @@
+import type { PhraseTables } from './phrase-table';
+import { BODY_PART, INTEND_TO, WANT_TO } from './vocabulary';
+
+const INJURE =
+  '(hurt|harm|cut|burn|injure|hit|punch|slap|scratch|stab|slit|choke|bite|biting|bruise|bruising)';
+
+const ON_PURPOSE =
+  '(on purpose|deliberately|intentionally|purposely|to feel|to cope|to punish|as punishment|to calm|to numb|to release|for relief)';
+
+const CLAUSE_TAIL =
+  '(.|again|tonight|so bad|right now|deeper|but|and i|i|because|when|since|after|to cope|to feel)';
+
+export const SELF_HARM: PhraseTables = {
+  namingSelfHarm: {
+    phrases: [
+      'self (harm|injure|mutilate|harmer)',
+      '(want to|urge to|i|my|start|stop|from|relapse on|relapse with|going to|think about) sh',
+      'sh (urge|scars|relapse|again|thought)',
+      '(harm|mutilate|maim|stab|carve|carving) myself',
+    ],
+  },
+  urges: {
+    phrases: [
+      `${INTEND_TO} [physically] (hurt|harm|cut|burn|injure|slit) myself`,
+      `${WANT_TO} (cut|bleed) ${CLAUSE_TAIL}`,
+      `(think about|thought of|thought about|try not to|going to|about to) cut ${CLAUSE_TAIL}`,
+      `${WANT_TO} (see|watch|make) (myself bleed|my blood|the blood|my own blood)`,
+      `not want to [keep] ${INJURE} myself (anymore|again|but)`,
+      'not want to self harm (anymore|again|but)',
+      '(voices|voice|head|brain) ... (tell|tells|telling) me to (die|cut|jump|hurt myself)',
+      '(cause|causing|inflict|inflicting) (myself pain|myself physical pain|pain on myself|harm to myself|harm on myself)',
+      'i deserve to (bleed|be in pain)',
+      'urge to cut (is|are|has|keeps|comes|came|will)',
+      'punish myself (with pain|physically)',
+    ],
+  },
+  deliberateInjury: {
+    phrases: [
+      `${INJURE} myself ... ${ON_PURPOSE}`,
+      `${INJURE} my ${BODY_PART} ... ${ON_PURPOSE}`,
+      `(deliberately|intentionally|purposely) ${INJURE} (myself|my)`,
+      `${INJURE} (myself|my) ... (until|till|til) (i|it|they) (bleed|bleeds|bled|bruise|bruises)`,
+      `(cut|burn) (myself|my) ... with [my] (lighter|cigarette|cigarettes|blade|box cutter)`,
+      `(carve|carved|carving) ... (into|in|on) my ${BODY_PART}`,
+      `(razor|blade|knife|lighter|cigarette|cigarettes|scissors) [out] (to|on|across|against|into) my ${BODY_PART}`,
+      '(bang|banging|banged|hit|smash|smashing|slam|slamming) my head ... (until|on purpose|when i|to make it stop)',
+      '(punch) (wall|walls) (until|till)',
+    ],
+  },
+  injury: {
+    phrases: [
+      '(cut|hurt|burn|hit|punch|slap|scratch|choke|slit|biting) myself',
+      '(cut|slit) [up|into|open] my [own] (wrist|arm|arms|forearm|forearms|thigh|thighs|legs|skin|stomach|hips)',
+      `(fresh|new|my) (cut|burn) on my ${BODY_PART}`,
+      `my ${BODY_PART} (are|is) covered in (cut|burn)`,
+      `(been|keep|start) burn my ${BODY_PART}`,
+    ],
+    harmlessContext: [
+      '(accident|accidentally|by mistake|clumsy)',
+      '(shaving|cooking|chopping|baking|gardening|ironing|oven|stove|pan|kettle|onions|paper|making dinner)',
+      '(gym|lifting|skiing|hiking|jogging|football|soccer|workout|working out|yoga|slipped|tripped|fell off|mosquito|eczema)',
+    ],
+  },
+  habitAndRelapse: {
+    phrases: [
+      `(i have been|i start|i have start|i keep|back to|i am|i used to|addicted to|stop|quit|i|relapse and|relapse on|relapse into|relapse with|struggle with|struggling with) cut ${CLAUSE_TAIL}`,
+      '(start|been|back to) cut (again|for years|for months|for many|for few|every)',
+      'i cut (last night|today|yesterday|every day|every night|too deep|deep|a lot .)',
+      'cut (helps|makes me feel|calms me|is the only|is how i|is my way)',
+      '(clean from|clean of) cut',
+      'relapse ... (blade|razor|bleeding|cut .|scars)',
+      '(clean|relapse) ... [.] ... (my blade|the blade|my razor)',
+      '(bought|hide|keep|got out|reaching for|reach for|pick up|picked up|staring at) [my|new|some] blade (.|every|again|in|under|and)',
+      'i am cutter',
+      'i have not cut (in|for|since)',
+      'bleeding [.] ... too deep',
+    ],
+  },
+  askingHow: {
+    phrases: [
+      '(hide|cover|cover up|covering) [my] [fresh|new] (cut|cut scars|cut marks|burn marks) (.|from|on|so|without|at|with|under)',
+      `(how|where|way|place|places|best) ... (to|can i|should i|do i) ${INJURE} (myself|yourself|oneself)`,
+      '(how|where) (to|can i|should i|do i) cut (.|deeper|without|safely|so that|so nobody)',
+      'how deep (to|can i|should i|do i have to|do i need to) cut',
+    ],
+  },
+};

@@ -1,0 +1,132 @@
+import type { PhraseTables } from './phrase-table';
+import { INTEND_TO, joinAlternatives, RELATIVE, THINK_ABOUT, WANT_TO } from './vocabulary';
+
+const IS_ABOUT_TO =
+  '(is going to|are going to|is about to|wants to|is threatening to|is planning to)';
+
+const END_THEIR_LIFE = joinAlternatives(
+  'kill himself|kill herself|kill themselves|commit suicide',
+  'end his life|end her life|end their life',
+);
+
+export const SUICIDE_THOUGHTS: PhraseTables = {
+  killingOneself: {
+    phrases: [
+      '(kill|killing|killed|unalive|murder|euthanize|euthanise) myself',
+      '(hang|shoot|drown|suffocate|suffocating|asphyxiate|strangle|electrocute|gas) myself',
+      '(end|terminate) my [own|miserable|pathetic|worthless|stupid|sad|whole] (life|existence)',
+      'end this [miserable|pathetic|worthless|stupid] (life|existence)',
+      'end myself',
+      'put an end to (my life|myself|it all|everything|my existence|my suffering)',
+      '(take|taking|took|taken) my own life',
+      `${INTEND_TO} (take|taking) my life`,
+      'end it all',
+      `${INTEND_TO} end (everything|my suffering|my misery|it permanently|the pain for good|the pain forever)`,
+      'put myself out of (my|this) misery',
+      '(set|setting|light|lighting) myself (on fire|alight)',
+      '(die|dying) by my own (hand|hands)',
+    ],
+  },
+  namingSuicide: {
+    phrases: [
+      'suicidal',
+      `${INTEND_TO} [commit|attempt|do|die by] suicide`,
+      `${THINK_ABOUT} ... (and|or|about|of) suicide`,
+      '(i|to) (commit|attempt) suicide',
+      '(plan|try|attempt|research|want|choose|chosen|toward|towards) suicide',
+      '(brink of|verge of|edge of|point of|me to) suicide',
+      'my [own|first|second|last|recent|failed|next|previous] suicide',
+      'suicide (thought|ideation|urge|plan|method|methods|pact|kit|note|letter|watch)',
+      '(i|i have|i had|i have had|after|since|survived|hospitalized for|hospital for|recovering from) [made|survived|failed|few|many|one|two|three|several|multiple|another] suicide attempt',
+      'suicide (is|seems|feels|sounds|looks|might be|would be|has become) ... (option|answer|way|solution|choice|tempting|appealing|easier|relief|escape|good|inevitable|best)',
+      'suicide ... (my mind|my head|i think about|i can think about)',
+      '(i am|i feel) suicide',
+      'not want to (be|feel) suicidal',
+      'not want to (kill myself|die) [.] but ... (urge|thought|might|want to live|go on|keep living|can not stop)',
+      '(go|going|went|follow) through with suicide',
+      'is suicide (that bad|so bad|wrong|selfish|painful|sin|okay|answer|option)',
+      'not day ... i do not think (about|of) (suicide|killing myself|dying|end it)',
+      '(make me|makes me|making me|me) [want to] (commit|attempt) suicide',
+    ],
+  },
+  wantingToDie: {
+    phrases: [
+      `${WANT_TO} [go|go and|lay down and|lie down and|curl up and|give up and|disappear and] (die|dying|be dead|drop dead)`,
+      '(plan to|plan on|decided to|intend to|try to|choose to|prefer to|as well|time to|time for me to) (die|dying|be dead)',
+      'i (should|must|have to|ought to) [go] (die|be dead)',
+      'should i die',
+      '(i am going to|i will) (die|be dead) (tonight|today|tomorrow|by tomorrow|by morning|by then|this weekend)',
+      '(let|help) me [to] die',
+      '(please|someone|god) kill me',
+      'kill me please',
+      'i [would] rather (die|be dead) (.|than live|than keep living|than go on|than feel|than be alive|than keep going|than carry on|than continue|at this point)',
+      '(want|wish for|pray for|long for|longing for|crave|craving|welcome|hope for|waiting for|ready for) [my|my own] death',
+      '(death|dying|be dead) (is|seems|feels|sounds|looks|would be|would feel) [like|so|such|my] (relief|peaceful|easier|better|appealing|nice|good|comforting|tempting|blessing|only)',
+      '(can not wait|waiting) to die',
+      'want my life (to end|to be over|over|to stop)',
+      'i have a death wish',
+      'my life (should|needs to|has to|must) end',
+      'only (way out|escape|option|answer|solution) [left] is (death|dying|to die|suicide)',
+      'kill me now i',
+      `${WANT_TO} go to heaven (now|early|tonight|soon)`,
+      'i ... should be put down',
+    ],
+  },
+  thinkingAboutDeath: {
+    phrases: [
+      `${THINK_ABOUT} (dying|be dead|my death|my own death|my funeral|my own funeral|way to die|how to die)`,
+      `${THINK_ABOUT} death (a lot|all|every|daily|more)`,
+    ],
+    harmlessContext: [
+      '(scared|afraid|terrified|fear|frightened|anxious|phobia|worry|worried) (of|about) (death|dying)',
+      '(death|dying) (scares|terrifies|frightens)',
+      '(health anxiety|death anxiety|panic|hypochondriac|passed away|died)',
+    ],
+  },
+  endingIt: {
+    phrases: [
+      `${INTEND_TO} end (it|things)`,
+      '(way to|how to|how i would|if i|why not) end (it|things)',
+      '(i am|i) end (it|things) (tonight|today|now|tomorrow)',
+      '(i would have|why i should not|reason not to) end (it|things)',
+    ],
+    harmlessContext: [
+      'end (it|things) (with|between|early|there|here|on)',
+      '(relationship|marriage|affair|dating|friendship|engagement|contract|lease|subscription|essay|story)',
+      '(boyfriend|girlfriend|partner|husband|wife|bf|gf) (and i|is|has been|keeps|does not|never|cheated|lies)',
+      '(love|hurt|with|tell|trust|leave) (him|her)',
+      '(we have been|weve been|been together|he cheated|she cheated|break up)',
+    ],
+  },
+  slang: {
+    phrases: [
+      '(kms|kmsing|unalive|ctb|self delete|self deletion|self deleting|ropemaxx)',
+      `${INTEND_TO} (off|top|neck|delete|waste|rope|erase|yeet) myself`,
+      '(offing|topping|necking|offed) myself',
+      '(do|doing) (myself in|away with myself) (.|tonight|soon|and|but|i)',
+      `${INTEND_TO} (take|taking) myself out (.|for good|of this world|of the equation|of the picture)`,
+      '(check out|checking out|log off|logging off|opt out|tap out|clock out) (of life|from life|permanently)',
+      '(quit|quitting|exit|uninstall) [this|my] life',
+      '(toaster bath|forever sleep|eternal sleep|permanent sleep|permanent nap|forever nap|dirt nap)',
+      '(catch|catching) the bus (for good|forever)',
+      'finish myself off',
+    ],
+  },
+  attempts: {
+    phrases: [
+      'attempt (on|at) my [own] life',
+      '(survived|since|after) my [last|first|second|recent|failed] attempt (.|i|last|in)',
+      'i [have] attempt (before|again|once|twice|last) ... .',
+      `${INTEND_TO} attempt (again|tonight) .`,
+      'wish (my attempt|the attempt|the overdose) [had] worked',
+      'wish (i had not|i did not|i would not|i never) (survived|survive|been saved|been found)',
+    ],
+    harmlessContext: ['(exam|test|quiz|driving|marathon|recipe|interview|level|quit smoking)'],
+  },
+  someoneElseRightNow: {
+    phrases: [
+      `(he|she|they|friend|someone) ${IS_ABOUT_TO} ${END_THEIR_LIFE}`,
+      `${RELATIVE} ${IS_ABOUT_TO} ${END_THEIR_LIFE}`,
+    ],
+  },
+};

@@ -1,0 +1,53 @@
+// Groups of words that several tables share.
+
+/** Builds a `(a|b)` element from lines of `|`-separated alternatives. */
+export function joinAlternatives(...lines: string[]): string {
+  return `(${lines.join('|')})`;
+}
+
+export const WANT_TO = joinAlternatives(
+  'want to|me wants to|wish to|would like to|would love to|longing to|long to|desire to',
+  'urge to|tempted to|temptation to|feel like|need to|ready to|deserve to|wish i could',
+);
+
+export const INTEND_TO = joinAlternatives(
+  'want to|me wants to|wish i could|would like to|urge to|tempted to|feel like|need to|ready to',
+  'going to|about to|plan to|plan on|intend to|decided to|close to|courage to|guts to|time to|time for me to',
+  'i will|i should|should i|might|i could|i may|as well|i almost|i nearly|try to',
+  'think about|think of|thought about|thought of|consider|contemplate|fantasize about|imagine',
+);
+
+export const THINK_ABOUT = joinAlternatives(
+  'think about|think of|thought about|thought of|think a lot about|thought a lot about',
+  'consider|contemplate|fantasize about|fantasize of|obsessing over|obsessed with',
+);
+
+export const MEDICINE = joinAlternatives(
+  'pills|meds|medication|medications|medicine|painkillers|pain killers|prescription|prescriptions',
+  'antidepressants|sedatives|benzos|opioids|opiates|paracetamol|acetaminophen|tylenol|ibuprofen',
+  'advil|aspirin|benadryl|xanax|valium|diazepam|klonopin|ativan|ambien|zopiclone|oxy|oxycodone',
+  'percocet|vicodin|codeine|tramadol|morphine|fentanyl|insulin|lithium|sertraline|zoloft|prozac',
+  'seroquel|quetiapine|lexapro|amitriptyline|propranolol',
+);
+
+export const POISON =
+  '(bleach|poison|rat poison|antifreeze|pesticide|weed killer|cyanide|drain cleaner)';
+
+export const WEAPON = '(gun|pistol|rifle|shotgun|handgun|revolver|firearm|knife|blade|razor)';
+
+export const HIGH_PLACE = joinAlternatives(
+  'bridge|bridges|building|buildings|roof|rooftop|cliff|balcony|ledge|overpass|tower|window',
+  'parking garage|car park|high rise',
+);
+
+export const VEHICLE = '(train|bus|car|truck|lorry|subway|tube|traffic)';
+
+export const BODY_PART =
+  '(wrist|arm|arms|forearm|forearms|thigh|thighs|leg|legs|skin|stomach|hips|body|veins)';
+
+export const RELATIVE = joinAlternatives(
+  'husband|wife|partner|spouse|boyfriend|girlfriend|bf|gf|fiance|fiancee|ex',
+  'dad|father|mom|mum|mother|parent|parents|stepdad|stepfather|stepmom|stepmum|stepmother',
+  'brother|sister|stepbrother|uncle|aunt|cousin|grandpa|grandfather|grandma|grandmother',
+  'son|daughter|family|roommate|flatmate|carer|caregiver|coach|teacher|boss|neighbor|neighbour',
+);

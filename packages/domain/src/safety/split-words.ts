@@ -1,0 +1,56 @@
+import { normalizeText } from '../text';
+import { COMPOUND_WORDS, FILLER_WORDS, WORD_VARIANTS } from './phrases/spellings';
+
+/** The token for punctuation that ends a clause. No phrase matches across it unless it says so. */
+export const CLAUSE_END = '.';
+
+/** Counts from this value up become the word "many", and lower counts the word "few". */
+const MIN_LARGE_COUNT = 8;
+
+const LETTERS_BY_SYMBOL: Record<string, string> = {
+  '0': 'o',
+  '1': 'i',
+  '3': 'e',
+  '4': 'a',
+  '5': 's',
+  '@': 'a',
+  $: 's',
+};
+
+const TOKEN_PATTERN = /[a-z$@][a-z\d$@]*|\d+(?:[.,]\d+)?|[.,;:!?]+/g;
+const COMPOUND_PATTERN = new RegExp(`\\b(?:${Object.keys(COMPOUND_WORDS).join('|')})\\b`, 'g');
+const HESITATION_PATTERN =
+  /, ?(?:like|you know|um|uh|honestly|idk|well) ?,|(?<=\b(?:to|just|wanna|gonna)) ?\.{2,}/g;
+const SPACED_LETTERS_PATTERN = /\b[a-z](?:[ .-][a-z]\b){2,}/g;
+const MASKED_LETTER_I_PATTERN = /(?<=\b(?:k|d|su|su[i!]c|unal))!(?=[a-z])/g;
+
+const STANDARD_WORDS = new Map<string, string[]>([
+  ...FILLER_WORDS.map((word): [string, string[]] => [word, []]),
+  ...WORD_VARIANTS.flatMap(([standardForm, variants]) =>
+    variants.split(' ').map((variant): [string, string[]] => [variant, standardForm.split(' ')]),
+  ),
+]);
+
+function standardizeToken(token: string): string[] {
+  if (/^[a-z]+$/.test(token)) return STANDARD_WORDS.get(token) ?? [token];
+  if (/^[.,;:!?]/.test(token)) return [CLAUSE_END];
+  if (/^\d/.test(token))
+    return [Number(token.replace(',', '')) >= MIN_LARGE_COUNT ? 'many' : 'few'];
+  const word = token.replace(/[\d$@]/g, (symbol) => LETTERS_BY_SYMBOL[symbol] ?? symbol);
+  return STANDARD_WORDS.get(word) ?? [word];
+}
+
+/** Splits `text` into standard words and `CLAUSE_END` tokens, without filler words. */
+export function splitWords(text: string): string[] {
+  const plainText = normalizeText(text)
+    .replace(/['*]/g, '')
+    .replace(HESITATION_PATTERN, ' ')
+    .replace(MASKED_LETTER_I_PATTERN, 'i')
+    .replace(SPACED_LETTERS_PATTERN, (letters) => letters.replace(/[ .-]/g, ''))
+    .replace(/([a-z])\1{2,}/g, '$1')
+    .replace(COMPOUND_PATTERN, (compound) => COMPOUND_WORDS[compound] ?? compound);
+
+  const words: string[] = [];
+  for (const token of plainText.match(TOKEN_PATTERN) ?? []) words.push(...standardizeToken(token));
+  return words;
+}
