@@ -1,16 +1,11 @@
 import { useRouter } from 'expo-router';
-import { create } from 'zustand';
 
-/** What the composer does once the Chat tab is open. */
-export type ChatIntent = { action: 'send'; text: string } | { action: 'type' | 'record' };
-
-// Held in memory rather than in the URL, so that a deep link can neither send nor record.
-export const useChatIntent = create<{ intent: ChatIntent | null }>(() => ({ intent: null }));
+import { setChatIntent, type ChatIntent } from './use-chat-intent';
 
 export function useOpenChat(): (intent?: ChatIntent) => void {
   const router = useRouter();
   return (intent) => {
-    useChatIntent.setState({ intent: intent ?? null });
+    setChatIntent(intent ?? null);
     router.navigate('/chat');
   };
 }

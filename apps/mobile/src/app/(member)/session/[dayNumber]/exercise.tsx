@@ -1,0 +1,1 @@
+export { SessionExerciseScreen as default } from '@/features/session/session-exercise-screen';

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Chip } from '@/components/chip';
+import { ChipRow } from '@/components/chip-row';
+import { CompanionAvatar } from '@/components/companion-avatar';
+import { Heading } from '@/components/heading';
+import { SPACING, useIsCompactLayout } from '@/constants/theme';
+import { getPromptChips } from '@/data/prompt-chips';
+import { useProfile } from '@/features/account/profile-data';
+import type { ComposerControls } from '@/features/conversation/composer/use-composer';
+
+/** The empty state of the Chat tab. */
+export function ChatGreeting({ composer }: { composer: ComposerControls }): ReactElement {
+  const displayName = useProfile().data?.displayName;
+  const isCompact = useIsCompactLayout();
+  return (
+    <View style={styles.container}>
+      <CompanionAvatar size={isCompact ? 'medium' : 'xlarge'} pose="happy" />
+      <Heading variant={isCompact ? 'title' : 'display'} align="center" highlight="mind">
+        {`${displayName ? `Hi ${displayName}` : 'Hi there'}.\nWhat’s on your mind?`}
+      </Heading>
+      <AppText variant="handwriting" align="center">
+        big, small or messy is all fine
+      </AppText>
+      {composer.canSend && (
+        <ChipRow layout="center" style={styles.chips}>
+          {getPromptChips('home').map(({ id, label }) => (
+            <Chip
+              key={id}
+              label={label}
+              onPress={() => {
+                composer.sendChip(label);
+              }}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  chips: { alignSelf: 'stretch', marginTop: SPACING.xs },
+});

@@ -1,0 +1,48 @@
+import { getReplyId } from '@tendril/domain/ids';
+import type { ReplySuggestions } from '@tendril/domain/records';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { getPromptChips } from '@/data/prompt-chips';
+import { useTurnStore } from '@/features/conversation/turn-store';
+import type { Thread } from '@/features/conversation/use-thread';
+import { useCallable } from '@/lib/callable';
+
+/** A crisis turn and the two turns after it get no suggestions. */
+const CRISIS_LOOKBACK_MESSAGE_COUNT = 6;
+
+const NO_SUGGESTIONS: ReplySuggestions = { followUps: [], exerciseId: null };
+const BUNDLED_FOLLOW_UPS = getPromptChips('chat').map((chip) => chip.label);
+
+/** Suggestions for the finished reply that ends the thread. They are requested after it is shown. */
+export function useSuggestions({ rows, latestPage }: Thread): ReplySuggestions {
+  const suggestFollowUps = useCallable('suggestFollowUps');
+  const [settledReplyId, setSettledReplyId] = useState<string | null>(null);
+
+  const lastMessage = rows.at(-1)?.message;
+  const isAfterCrisis = latestPage.data
+    .slice(0, CRISIS_LOOKBACK_MESSAGE_COUNT)
+    .some((message) => message.crisisFlag);
+  const isFinishedReply = lastMessage?.role === 'assistant' && lastMessage.status === 'sent';
+  const reply = isFinishedReply && !isAfterCrisis ? lastMessage : null;
+
+  // Only the phone that sent the message asks, and not again after a restart.
+  const isOwnTurn = useTurnStore((turns) =>
+    Object.keys(turns).some((messageId) => getReplyId(messageId) === reply?.id),
+  );
+  const pendingReplyId =
+    reply && isOwnTurn && !reply.suggestions && reply.id !== settledReplyId ? reply.id : null;
+
+  const requestSuggestions = useEffectEvent((replyId: string) => {
+    void Promise.allSettled([suggestFollowUps({ replyId })]).then(() => {
+      setSettledReplyId(replyId);
+    });
+  });
+  useEffect(() => {
+    if (pendingReplyId) requestSuggestions(pendingReplyId);
+  }, [pendingReplyId]);
+
+  // Bundled chips wait for the call, so that no chip changes under the user's finger.
+  if (!reply || pendingReplyId) return NO_SUGGESTIONS;
+  const { followUps, exerciseId } = reply.suggestions ?? NO_SUGGESTIONS;
+  return { followUps: followUps.length > 0 ? followUps : BUNDLED_FOLLOW_UPS, exerciseId };
+}

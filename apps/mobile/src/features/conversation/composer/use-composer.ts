@@ -1,0 +1,80 @@
+import type { InputMode } from '@tendril/domain/records';
+
+import { useProfile } from '@/features/account/profile-data';
+import { useVoiceInput, type VoiceInput } from '@/features/voice/use-voice-input';
+import { useIsOnline } from '@/lib/connectivity';
+import { deleteDraft, saveDraft, useDraftStore } from '@/lib/drafts';
+
+import { useHasConsent } from '../consent/use-has-consent';
+import { useSendMessage } from '../use-send-message';
+
+export interface ComposerControls {
+  /** The draft is read where it is shown, so that typing does not render the thread again. */
+  draftKey: string;
+  voiceInput: VoiceInput;
+  canSend: boolean;
+  isScreening: boolean;
+  formatMessage: (text: string) => string;
+  sendDraft: () => void;
+  /** Sends a chip's label and leaves the draft alone. */
+  sendChip: (label: string) => void;
+}
+
+interface ComposerOptions {
+  isQuotaUsedUp?: boolean;
+  /** Builds the message from typed or spoken text. */
+  formatMessage?: (text: string) => string;
+}
+
+function trimText(text: string): string {
+  return text.trim();
+}
+
+function getDraftText(draftKey: string): string {
+  const draft = useDraftStore.getState()[draftKey];
+  return typeof draft === 'string' ? draft : '';
+}
+
+function setDraftText(draftKey: string, text: string): void {
+  if (text === '') deleteDraft(draftKey);
+  else saveDraft(draftKey, text);
+}
+
+export function useComposer(
+  conversationId: string,
+  { isQuotaUsedUp = false, formatMessage = trimText }: ComposerOptions = {},
+): ComposerControls {
+  const { sendMessage, isScreening } = useSendMessage(conversationId, isQuotaUsedUp);
+  const isVoiceEnabled = useProfile().data?.voiceEnabled;
+  const isOnline = useIsOnline();
+  const canSend = useHasConsent() && isOnline;
+  const draftKey = `composer:${conversationId}`;
+
+  function sendFromDraft(text: string, inputMode: InputMode): void {
+    // Only `text` leaves the draft: the user may have typed more while it was being screened.
+    const onAccept = (): void => {
+      setDraftText(draftKey, getDraftText(draftKey).replace(text, '').trim());
+    };
+    sendMessage({ text: formatMessage(text), inputMode, onAccept });
+  }
+
+  // A transcript always passes through the draft, where it stays if the message is refused.
+  const voiceInput = useVoiceInput((transcript) => {
+    setDraftText(draftKey, `${getDraftText(draftKey)} ${transcript}`.trimStart());
+    if (isVoiceEnabled && canSend) sendFromDraft(transcript, 'voice');
+  });
+
+  return {
+    draftKey,
+    voiceInput,
+    canSend,
+    isScreening,
+    formatMessage,
+    sendDraft: () => {
+      sendFromDraft(getDraftText(draftKey), 'text');
+    },
+    sendChip: (label) => {
+      sendMessage({ text: label, inputMode: 'text' });
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import type { Message } from '@tendril/domain/records';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { Icon } from '@/components/icon';
+import { SPACING } from '@/constants/theme';
+import { useIsOnline } from '@/lib/connectivity';
+import { useAnnouncement } from '@/lib/use-announcement';
+
+import { useTurnStore } from '../turn-store';
+import { useTurns } from '../use-turns';
+import { ASSISTANT_INDENT } from './bubble-styles';
+
+interface TurnFailureProps {
+  conversationId: string;
+  message: Message;
+}
+
+export function TurnFailure({ conversationId, message }: TurnFailureProps): ReactElement {
+  const { retryTurn } = useTurns(conversationId);
+  const turn = useTurnStore((turns) => turns[message.id]);
+  const isOnline = useIsOnline();
+  const explanation = turn?.refusalMessage ?? 'Not sent';
+  useAnnouncement(turn ? explanation : null);
+  return (
+    <View style={styles.row}>
+      <Icon name="error" color="danger" size="small" />
+      <AppText variant="caption" style={styles.explanation}>
+        {explanation}
+      </AppText>
+      <Button
+        label="Retry"
+        icon="retry"
+        variant="surface"
+        size="small"
+        disabled={!isOnline}
+        onPress={() => {
+          retryTurn(message);
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    paddingStart: ASSISTANT_INDENT,
+  },
+  explanation: { flexShrink: 1 },
+});

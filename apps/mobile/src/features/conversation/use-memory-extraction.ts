@@ -1,0 +1,23 @@
+import { useCallable } from '@/lib/callable';
+import { useIsOnline } from '@/lib/connectivity';
+import { useAppStateChange } from '@/lib/use-app-state-change';
+
+import { useConversation } from './conversation-data';
+import { useBlur } from './use-blur';
+import { useHasConsent } from './consent/use-has-consent';
+
+/** Extracts memories when the user leaves the conversation or the app. */
+export function useMemoryExtraction(conversationId: string): void {
+  const extractMemories = useCallable('extractMemories');
+  const needsExtraction = useConversation(conversationId).data?.needsExtraction;
+  const hasConsent = useHasConsent();
+  const isOnline = useIsOnline();
+
+  function extractIfNeeded(): void {
+    // A failed extraction runs again at the next launch.
+    if (needsExtraction && hasConsent && isOnline) void Promise.allSettled([extractMemories({})]);
+  }
+
+  useBlur(extractIfNeeded);
+  useAppStateChange('background', extractIfNeeded);
+}

@@ -1,0 +1,47 @@
+import { formatChipAnswer, INTRO_CHIPS } from '@tendril/domain/conversation/intro-chips';
+import type { IntroStage } from '@tendril/domain/records';
+import { useState, type ReactElement } from 'react';
+
+import { Composer } from '@/features/conversation/composer/composer';
+import { useComposer } from '@/features/conversation/composer/use-composer';
+
+import { AnswerChips } from './answer-chips';
+
+interface AnswerComposerProps {
+  conversationId: string;
+  /** The stage whose question is open. Undefined while the assistant is answering. */
+  stage: IntroStage | undefined;
+}
+
+/** Answers a question with chips, typing, voice, or chips together with either. */
+export function AnswerComposer({ conversationId, stage }: AnswerComposerProps): ReactElement {
+  const [selection, setSelection] = useState({ stage, labels: new Array<string>() });
+  if (selection.stage !== stage) setSelection({ stage, labels: [] });
+  const { labels } = selection;
+  const composer = useComposer(conversationId, {
+    formatMessage: (text) => formatChipAnswer(labels, text),
+  });
+  const group = stage && INTRO_CHIPS[stage];
+
+  function toggleLabel(label: string): void {
+    const otherLabels = labels.filter((selectedLabel) => selectedLabel !== label);
+    setSelection({ stage, labels: labels.includes(label) ? otherLabels : [...labels, label] });
+  }
+
+  return (
+    <>
+      {group && composer.canSend && (
+        <AnswerChips
+          key={stage}
+          group={group}
+          selectedLabels={labels}
+          onPress={group.isMultiSelect ? toggleLabel : composer.sendChip}
+        />
+      )}
+      <Composer
+        composer={composer}
+        placeholder={stage && (stage === 'name' ? 'A name or nickname…' : 'Or say it your way…')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { CHECK_IN_STAGES, INTRO_STAGES, type IntroStage } from '@tendril/domain/records';
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/screen';
+import { useConversation } from '@/features/conversation/conversation-data';
+import { ConversationStarter } from '@/features/conversation/conversation-starter';
+import { GuidedHeader } from '@/features/conversation/guided-header';
+import { ThreadView } from '@/features/conversation/thread-view';
+import { useThread } from '@/features/conversation/use-thread';
+
+import { AnswerComposer } from './answer-composer';
+
+const SCRIPTS = {
+  intro: { title: 'Getting to know you', leading: 'avatar', stages: INTRO_STAGES },
+  checkIn: { title: 'Checking in', leading: 'close', stages: CHECK_IN_STAGES },
+} as const;
+
+interface QuestionsScreenProps {
+  kind: keyof typeof SCRIPTS;
+  conversationId: string;
+}
+
+/** The conversation that precedes a plan. Its stage is stored, so it resumes on any device. */
+export function QuestionsScreen({ kind, conversationId }: QuestionsScreenProps): ReactElement {
+  const conversation = useConversation(conversationId).data;
+  const thread = useThread(conversationId);
+
+  const { title, leading } = SCRIPTS[kind];
+  const stages: readonly IntroStage[] = SCRIPTS[kind].stages;
+  const stageIndex = conversation ? stages.findIndex((stage) => stage === conversation.stage) : 0;
+  const stepNumber = stageIndex === -1 ? stages.length : stageIndex + 1;
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <GuidedHeader
+          leading={leading}
+          title={title}
+          subtitle={`Step ${stepNumber} of ${stages.length}`}
+          stepNumber={stepNumber}
+          stepCount={stages.length}
+        />
+      }
+      footer={
+        conversation && (
+          <AnswerComposer
+            conversationId={conversationId}
+            stage={thread.isReplyPending ? undefined : stages[stageIndex]}
+          />
+        )
+      }
+    >
+      <ThreadView thread={thread} emptyState={<ConversationStarter request={{ kind }} />} />
+    </Screen>
+  );
+}

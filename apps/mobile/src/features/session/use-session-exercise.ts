@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+
+import { useUid } from '@/lib/signed-in-user';
+
+import { useAdvanceSession } from './session-data';
+
+// An exercise works offline, so its end may not reach the server. It need not be repeated then.
+const useFinishedExercises = create<Record<string, boolean | undefined>>(() => ({}));
+
+interface SessionExercise {
+  isFinished: boolean;
+  finishExercise: () => Promise<void>;
+  skipExercise: () => Promise<void>;
+}
+
+export function useSessionExercise(dayId: string): SessionExercise {
+  const advanceSession = useAdvanceSession(dayId);
+  const key = JSON.stringify([useUid(), dayId]);
+  return {
+    isFinished: useFinishedExercises((finished) => finished[key] === true),
+    finishExercise: () => {
+      markFinished(key);
+      return advanceSession({ stage: 'exercise', promptIndex: 0, outcome: 'finished' });
+    },
+    skipExercise: () => advanceSession({ stage: 'exercise', promptIndex: 0, outcome: 'skipped' }),
+  };
+}
+
+function markFinished(key: string): void {
+  useFinishedExercises.setState({ [key]: true });
+}
