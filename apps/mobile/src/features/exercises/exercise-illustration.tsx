@@ -5,7 +5,7 @@ import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { Drawing } from '@/components/illustrations/drawing';
 import { ILLUSTRATION_COLORS as COLORS } from '@/constants/theme';
 
-const SIDE_LENGTH = 56;
+const SIDE_LENGTH = 52;
 
 function Cloud(): ReactElement {
   return (
@@ -14,7 +14,7 @@ function Cloud(): ReactElement {
         d="M58 112C30 112 28 74 56 72C58 40 104 34 116 62C148 52 162 112 126 112Z"
         fill={COLORS.white}
       />
-      <Path d="M50 134H146C168 134 172 110 160 104M72 156H122" fill="none" />
+      <Path d="M50 134H146C168 134 172 110 160 104M72 156H122" />
     </>
   );
 }
@@ -33,7 +33,7 @@ function Notebook(): ReactElement {
   return (
     <>
       <Rect x={44} y={40} width={96} height={122} rx={14} fill={COLORS.white} />
-      <Path d="M66 74H116M66 100H98M66 126H82" fill="none" />
+      <Path d="M66 74H116M66 100H98M66 126H82" />
       <Path d="M106 140L110 114L152 68L172 86L130 132Z" fill={COLORS.amber} />
     </>
   );

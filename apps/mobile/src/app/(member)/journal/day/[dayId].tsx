@@ -1,0 +1,1 @@
+export { DayPageScreen as default } from '@/features/journal/day-page-screen';

@@ -1,0 +1,1 @@
+export { JournalSearchScreen as default } from '@/features/journal/journal-search-screen';

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Icon } from '@/components/icon';
+import { SPACING } from '@/constants/theme';
+
+interface ItemHeadingProps {
+  illustration: ReactNode;
+  caption: string;
+  title: string;
+}
+
+/** The first row of a pressable journal card. */
+export function ItemHeading({ illustration, caption, title }: ItemHeadingProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {illustration}
+      <View style={styles.labels}>
+        <AppText variant="caption">{caption}</AppText>
+        <AppText variant="bodyStrong">{title}</AppText>
+      </View>
+      <Icon name="chevronRight" color="textMuted" size="small" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  labels: { flex: 1 },
+});

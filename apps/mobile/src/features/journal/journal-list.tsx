@@ -1,0 +1,45 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER, SPACING } from '@/constants/theme';
+
+import type { JournalItem } from './journal-items';
+import { JournalRow } from './journal-row';
+
+// FlashList would otherwise keep the scroll offset on the old first row, and hide a new entry.
+const SCROLL_ANCHORING = { disabled: true };
+
+interface JournalListProps {
+  items: JournalItem[];
+  header: ReactElement;
+}
+
+function renderItem({ item }: { item: JournalItem }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <JournalRow item={item} />
+    </View>
+  );
+}
+
+export function JournalList({ items, header }: JournalListProps): ReactElement {
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => `${item.kind}:${item.id}`}
+      getItemType={(item) => item.kind}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+  row: { paddingBottom: SPACING.md },
+});
