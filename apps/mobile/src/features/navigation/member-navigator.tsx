@@ -1,8 +1,16 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { JournalMirror } from '@/features/journal/journal-mirror';
+
 import { useStackOptions } from './use-stack-options';
 
 export function MemberNavigator(): ReactElement {
-  return <Stack screenOptions={useStackOptions()} />;
+  const screenOptions = useStackOptions();
+  return (
+    <>
+      <Stack screenOptions={screenOptions} />
+      <JournalMirror />
+    </>
+  );
 }
