@@ -1,0 +1,50 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { ResendButton } from './resend-button';
+
+const mockRequestCode = jest.fn(() => Promise.resolve());
+jest.mock('./sign-in-data', () => ({ useRequestCode: () => mockRequestCode }));
+
+function advanceSeconds(seconds: number) {
+  act(() => {
+    jest.advanceTimersByTime(seconds * 1000);
+  });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  render(<ResendButton email="sam@example.com" onResent={jest.fn()} />);
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+it('is disabled after 29 seconds', () => {
+  advanceSeconds(29);
+
+  expect(screen.getByRole('button', { name: 'Resend code in 1 s' })).toBeDisabled();
+});
+
+it('is enabled after 30 seconds', () => {
+  advanceSeconds(30);
+
+  expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
+});
+
+it('counts the time in which timers were paused', () => {
+  jest.setSystemTime(Date.now() + 60_000);
+
+  advanceSeconds(1);
+
+  expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
+});
+
+it('requests a code and restarts the countdown', async () => {
+  advanceSeconds(45);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Resend code' }));
+
+  expect(await screen.findByRole('button', { name: 'Resend code in 30 s' })).toBeDisabled();
+  expect(mockRequestCode).toHaveBeenCalledWith('sam@example.com');
+});
