@@ -3,21 +3,28 @@ import { collapseWhitespace, normalizeText } from '../text';
 
 const MAX_NAME_WORD_COUNT = 5;
 
-/** Punctuation, emoji and conjunctions. The period of a title or an initial is no separator. */
+/** Punctuation, emoji, conjunctions and a new "I", but not the period of a title or an initial. */
 const CLAUSE_SEPARATOR =
-  /[^\p{L}\p{M}\p{N} '.-]|(?<!\b(?:dr|mr|mrs|ms|mx|[a-z]))\.| -+ | (?:and|but|or) /iu;
-const EMOJI_MODIFIERS = /\u200D|\uFE0F/g;
+  /[^\p{L}\p{M}\p{N} '.-]|(?<!\b(?:dr|mr|mrs|ms|mx|[a-z]))\.| -+ | (?:and|but|or|if) | (?=(?:i|i'?m|i'?ve) )/iu;
+/** Double quotes, and the invisible parts of an emoji. */
+const IGNORED_CHARACTERS = /["“”„«»]|\u200D|\uFE0F/g;
 
-const LEADING_FILLER =
-  /^(?:(?:(?:hi+|hey+|hello|hiya|yo|hola|bonjour|salut|hallo|olá|good (?:morning|afternoon|evening))(?: there)?(?: pip)?|u+m+|u+h+|h+m+|oh|well|ok(?:ay)?|yes|yeah|sure|just|maybe|please)(?: |$))+/i;
-const TRAILING_FILLER =
-  /(?: (?:please|pls|thanks|thank you|here|is (?:fine|good|great|ok(?:ay)?)|works|will do|for (?:short|now)|i guess|if you (?:like|want)|nice to meet you|how are you|btw|lol|haha))+$/i;
+const GREETING =
+  'hi+|hey+|hello|hiya|yo|hola|bonjour|salut|hallo|olá|good (?:morning|afternoon|evening)';
+const INTERJECTION = 'u+m+|u+h+|h+m+|oh|well|ok|okay|yes|yeah|no|sure|just|maybe|please';
+const COURTESY = 'please|pls|thanks|thank you|nice to meet you|how are you|i guess|btw|lol|haha';
+const LEADING_FILLER = new RegExp(
+  `^(?:(?:(?:${GREETING})(?: there)?(?: pip)?|${INTERJECTION}|${COURTESY}|name$)(?: |$))+`,
+  'i',
+);
+const TRAILING_FILLER = new RegExp(` (?:${COURTESY})(?: .*)?$`, 'i');
 
 /** In order of precedence: "I'm Samantha, but call me Sam" gives Sam. */
 const NAME_PATTERNS = [
   /(?<!(?:n'?t|not|never) )\b(?:calls? me|go by|i prefer) (?:just )?(.+)/i,
+  /^(.+) (?:is (?:fine|good|great|ok|okay)|works|will do|for (?:short|now)|here)$/i,
   /\b(?:name(?: is|'?s)|i'?m called|me llamo|mi nombre es|m'appelle|hei(?:ß|ss)e|meu nome [ée]|me chamo) (.+)/i,
-  /^(?:i'?m|i am|it'?s|it is|this is|soy|ich bin) (?:just )?(.+)/i,
+  /^(?:i'?m|i am|it'?s|it is|this is|soy|ich bin) (?!(?:a|an|the) )(?:just )?(.+)/i,
 ];
 
 const NAME_SHAPE = /^\p{L}[\p{L}\p{M}\p{N} '.-]*$/u;
@@ -26,7 +33,7 @@ const NAME_SHAPE = /^\p{L}[\p{L}\p{M}\p{N} '.-]*$/u;
 const NON_NAME_WORDS = new Set(
   `i i'm im i'd i've me my you your it it's this that is are am was be been not no nope none nothing
   don't dont can't cant what why who how does whatever anything idk dunno skip pass name help need
-  thanks sorry so very really too pretty quite kind kinda bit of to at in with for here new just
+  sorry so very really too pretty quite kind kinda bit of to at in with for here new just ok okay
   feel feeling having going doing trying looking struggling fine good bad awful terrible great
   tired exhausted stressed anxious overwhelmed sad depressed lonely alone scared worried nervous
   angry upset lost low down numb broken confused done ready burnt burned work life everything`.split(
@@ -38,13 +45,12 @@ const REFUSAL =
   /\b(?:rather not|prefer not|don'?t want to|no name|anonymous|skip|doesn'?t matter|no thanks)\b|^(?:no|nope|none|nothing|pass)\W*$/;
 
 function isName(candidate: string): boolean {
-  const words = normalizeText(candidate).split(' ');
-  return (
-    NAME_SHAPE.test(candidate) &&
-    words.length <= MAX_NAME_WORD_COUNT &&
-    !words.some((word) => NON_NAME_WORDS.has(word)) &&
-    !isNameDeclined(candidate)
-  );
+  const words = candidate.split(' ');
+  if (!NAME_SHAPE.test(candidate) || words.length > MAX_NAME_WORD_COUNT) return false;
+  const nonNameWordCount = words.filter((word) => NON_NAME_WORDS.has(word.toLowerCase())).length;
+  // A name that is written as one, such as "Jess Low", may hold one everyday word.
+  const isWrittenAsName = words.length > 1 && words.every((word) => /^\p{Lu}\p{Ll}+$/u.test(word));
+  return nonNameWordCount <= (isWrittenAsName ? 1 : 0) && !isNameDeclined(candidate);
 }
 
 /** Keeps deliberate capitals, as in "McKay" and "JJ". */
@@ -61,7 +67,7 @@ function splitClauses(text: string): string[] {
   return text
     .normalize('NFC')
     .replace(/[‘’ʼ`´]/g, "'")
-    .replace(EMOJI_MODIFIERS, '')
+    .replace(IGNORED_CHARACTERS, '')
     .replace(/[^\S\n]+/g, ' ')
     .split(CLAUSE_SEPARATOR)
     .map((clause) => collapseWhitespace(clause.replace(/(?<!\S)'|'(?!\S)/g, '')))

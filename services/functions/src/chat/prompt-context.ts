@@ -28,7 +28,7 @@ export interface PromptContext {
 }
 
 /** Returns the facts of the pinned and the newest memories. */
-export async function loadFacts(context: UserContext): Promise<string[]> {
+async function loadFacts(context: UserContext): Promise<string[]> {
   const memories = getUserCollection(context, 'memories');
   const [pinned, newest] = await Promise.all([
     memories.where('isPinned', '==', true).limit(MAX_PINNED_MEMORIES).get(),

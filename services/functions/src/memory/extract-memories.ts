@@ -59,12 +59,9 @@ async function extractConversation(
 
 /** A failure leaves the messages queued for the next call. */
 export async function extractMemories(context: UserContext): Promise<null> {
-  const errors: unknown[] = [];
   // In sequence, so that each prompt lists the facts that the previous one added.
   for (const conversation of await listDueConversations(context)) {
-    // A conversation that the model always refuses must not block the others.
-    await extractConversation(context, conversation).catch((error: unknown) => errors.push(error));
+    await extractConversation(context, conversation);
   }
-  if (errors.length > 0) throw errors[0];
   return null;
 }

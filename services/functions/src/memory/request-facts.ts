@@ -6,7 +6,7 @@ import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
 import { collapseWhitespace, normalizeText } from '@tendril/domain/text';
 import { z } from 'zod';
 
-import type { AiClient } from '../ai/ai-client';
+import { AiError, type AiClient } from '../ai/ai-client';
 import { generateObject } from '../ai/generate-object';
 import { buildMemoryPrompt, type SourceMessage } from './memory-prompt';
 
@@ -37,6 +37,10 @@ export async function requestFacts(
   const answer = await generateObject(aiClient, factsSchema, {
     task: 'memories',
     messages: buildMemoryPrompt(sourceMessages, knownFacts, timeZone),
+  }).catch((error: unknown) => {
+    // The same messages would be refused at every later call, so they count as holding no facts.
+    if (error instanceof AiError && error.code === 'refused') return { facts: [] };
+    throw error;
   });
 
   const usedIds = new Set(knownFacts.map(getMemoryId));

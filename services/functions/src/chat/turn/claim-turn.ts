@@ -52,6 +52,9 @@ export function claimTurn(
       throw new Refusal('replyInProgress', `Another call holds the lease on message ${messageId}`);
     }
 
+    // An expired lease belongs to a function that died, which can have left a partial reply.
+    if (message.leaseExpiresAt) transaction.delete(refs.reply);
+
     const decision = decideTurn(usage, conversation, message);
     if (decision.cost) recordUsage(context, transaction, usage, decision.cost);
     const attemptId = randomUUID();
