@@ -1,25 +1,17 @@
 import type { CrisisCategory } from '@tendril/domain/records';
-import { router } from 'expo-router';
 
+import { navigateToCrisisRoute } from '@/lib/crisis-route';
 import { useSignedInUser } from '@/lib/signed-in-user';
 import { readUserValue, writeUserValue } from '@/lib/user-storage';
 
-let isSheetMounted = false;
-const handledMessageIds = new Set<string>();
+import { recordLocalCrisis } from './local-crisis';
 
-/** The sheet calls this when it mounts. Returns the function to call when it unmounts. */
-export function registerCrisisSheet(): () => void {
-  isSheetMounted = true;
-  return () => {
-    isSheetMounted = false;
-  };
-}
+const handledMessageKeys = new Set<string>();
 
-/** Opens the sheet, or returns to the one that is already open. `category` orders its lines. */
+/** Never stacks two sheets. Pass `category` when a crisis was detected: it orders the lines. */
 export function openCrisisSheet(category?: CrisisCategory): void {
-  const href = { pathname: '/crisis', params: category ? { category } : {} } as const;
-  if (isSheetMounted) router.dismissTo(href);
-  else router.navigate(href);
+  navigateToCrisisRoute({ category });
+  if (category) void recordLocalCrisis();
 }
 
 /** Opens the sheet unless it was opened for `messageId` on this phone before. Never rejects. */
@@ -28,12 +20,14 @@ export async function openCrisisSheetOnce(
   category?: CrisisCategory,
 ): Promise<void> {
   const { uid } = useSignedInUser.getState();
-  if (!uid || handledMessageIds.has(messageId)) return;
-  handledMessageIds.add(messageId);
+  if (!uid) return;
+  const messageKey = `${uid}/${messageId}`;
+  if (handledMessageKeys.has(messageKey)) return;
+  handledMessageKeys.add(messageKey);
 
   const storageName = `crisis-sheet:${messageId}`;
   if ((await readUserValue(uid, storageName)) === true) return;
-  openCrisisSheet(category);
+  navigateToCrisisRoute({ category, origin: 'conversation' });
   // A full storage must not fail the message. At worst the sheet opens again after a restart.
-  await Promise.allSettled([writeUserValue(uid, storageName, true)]);
+  await Promise.allSettled([writeUserValue(uid, storageName, true), recordLocalCrisis()]);
 }

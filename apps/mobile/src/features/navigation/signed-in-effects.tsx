@@ -4,6 +4,7 @@ import { useMissedExtraction } from '@/features/account/use-missed-extraction';
 import { useAppLock } from '@/features/app-lock/use-app-lock';
 import { useEntitlementCheck } from '@/features/paywall/use-entitlement-check';
 import { useReminderSync } from '@/features/reminders/use-reminder-sync';
+import { useSafetyPlan } from '@/features/safety-plan/safety-plan-data';
 import { usePendingWriteSync } from '@/lib/pending-writes';
 
 /** Everything that runs for a signed-in user whichever screen is open. */
@@ -15,5 +16,7 @@ export function SignedInEffects(): null {
   usePendingWriteSync();
   useReminderSync();
   useMissedExtraction();
+  // Mirrors the safety plan before it is first opened, which may happen offline.
+  useSafetyPlan();
   return null;
 }

@@ -1,0 +1,45 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { StateView } from '@/components/state-view';
+import { useServices } from '@/lib/services';
+
+import { CrisisSheet } from './crisis-sheet';
+import { PageModal } from './page-modal';
+
+/** The root error boundary. It replaces the root layout, with its navigator and providers. */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { crashReporter } = useServices();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const closeHelp = (): void => setIsHelpOpen(false);
+
+  useEffect(() => {
+    crashReporter.reportError('render', error);
+  }, [crashReporter, error]);
+
+  return (
+    <KeyboardProvider>
+      <Screen>
+        <StateView
+          kind="error"
+          title="Something went wrong"
+          message="It’s nothing you did. Try again, and if you need someone right now, help still works."
+          onRetry={retry}
+        >
+          <Button
+            label="Get help"
+            icon="phone"
+            variant="dangerTinted"
+            onPress={() => setIsHelpOpen(true)}
+          />
+        </StateView>
+      </Screen>
+      <PageModal visible={isHelpOpen} label="Crisis help" onClose={closeHelp}>
+        <CrisisSheet onClose={closeHelp} />
+      </PageModal>
+    </KeyboardProvider>
+  );
+}
