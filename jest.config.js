@@ -10,7 +10,7 @@ Object.assign(process.env, {
 
 const SETUP_DIRECTORY = '<rootDir>/test/support/jest';
 const ESM_PACKAGES = ['firebase/', '@firebase/', '@shopify/flash-list/', 'p-timeout/'];
-const modulePathIgnorePatterns = ['<rootDir>/(.cache|(apps|dev|services)/[^/]+/dist)/'];
+const modulePathIgnorePatterns = ['<rootDir>/dist/'];
 
 function createNodeProject(displayName, testMatch) {
   const babelOptions = {

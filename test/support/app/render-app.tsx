@@ -5,6 +5,7 @@ import { signInWithCustomToken } from 'firebase/auth';
 import type { PropsWithChildren } from 'react';
 
 import { ServicesContext, type FirebaseClient } from '@/lib/services';
+import { SIGNED_IN_UID_KEY } from '@/lib/signed-in-user';
 
 import {
   createFakeDeviceServices,
@@ -12,8 +13,7 @@ import {
 } from '../../fakes/fake-device-services';
 import type { TestUser } from '../test-dependencies';
 import { startAppProcess, type AppProcess } from './app-process';
-
-const SIGNED_IN_UID_KEY = 'tendril:v1:signed-in-uid';
+import { resetStores } from './zustand-mock';
 
 interface RenderOptions {
   /** Signs this user in first, which needs a connection. By default AsyncStorage decides. */
@@ -52,6 +52,7 @@ export async function renderApp({
   const { firebase } = appProcess;
   if (user) await signIn(firebase, user);
 
+  resetStores();
   const allServices = { ...services, firebase };
   function ServicesProvider({ children }: PropsWithChildren) {
     return <ServicesContext value={allServices}>{children}</ServicesContext>;

@@ -1,6 +1,7 @@
 import { deviceState, watchDeviceState } from './device-state';
 
 export default {
+  configure: jest.fn(),
   addEventListener(listener: (state: { isConnected: boolean }) => void): () => void {
     listener({ isConnected: deviceState.getState().isConnected });
     return watchDeviceState('isConnected', (isConnected) => {

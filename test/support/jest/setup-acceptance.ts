@@ -2,6 +2,8 @@ import { configure } from '@testing-library/react-native';
 
 import { killApp } from '../app/render-app';
 
+jest.mock('zustand', () => jest.requireActual('../app/zustand-mock'));
+
 // The presets replace these with mocks.
 Object.assign(globalThis, networkGlobals);
 
