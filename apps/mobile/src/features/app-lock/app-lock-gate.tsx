@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { OverlaysHiddenContext } from '@/components/overlay';
 import { createThemedStyles } from '@/constants/theme';
 
 import { useAppLockStore, useIsAppLocked } from './app-lock-store';
@@ -20,7 +21,7 @@ export function AppLockGate({ children }: PropsWithChildren): ReactElement {
         collapsable={false}
         style={[styles.content, isLocked && styles.hidden]}
       >
-        {children}
+        <OverlaysHiddenContext value={isLocked}>{children}</OverlaysHiddenContext>
       </View>
       {isLocked && <View style={styles.cover}>{isEnabled && <LockScreen />}</View>}
     </View>

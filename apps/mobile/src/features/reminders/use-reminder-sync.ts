@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useProfile } from '@/features/account/profile-data';
+import { navigateHome } from '@/lib/navigate-home';
 import { useServices } from '@/lib/services';
 import { useAppStateChange } from '@/lib/use-app-state-change';
 
@@ -35,10 +35,5 @@ export function useReminderSync(): void {
     });
   }, [reminderScheduler, crashReporter, reminderTime, isGranted, foregroundCount]);
 
-  useEffect(() => {
-    if (!reminderTime) return;
-    return reminderScheduler.addTapListener(() => {
-      router.dismissTo('/');
-    });
-  }, [reminderScheduler, reminderTime]);
+  useEffect(() => reminderScheduler.addTapListener(navigateHome), [reminderScheduler]);
 }

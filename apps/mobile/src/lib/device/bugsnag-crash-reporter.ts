@@ -4,7 +4,11 @@ import { FirebaseError } from 'firebase/app';
 import type { CrashReporter } from '../services';
 
 // The metadata sections to which Bugsnag copies a thrown value that is not an Error.
-const NON_ERROR_SECTIONS = ['global error handler', 'promise rejection tracking', 'error cause'];
+const NON_ERROR_SECTIONS = [
+  'ErrorUtils globalHandler',
+  'promise rejection tracking',
+  'error cause',
+];
 
 const DISABLED_REPORTER: CrashReporter = { reportError: () => undefined };
 
@@ -12,10 +16,14 @@ function redactEvent(event: Event): void {
   const originalError: unknown = event.originalError;
   const errorCode = originalError instanceof FirebaseError ? originalError.code : 'redacted';
   for (const error of event.errors) {
-    // A stack starts with the message, so a line of it such as "at 10:30" is parsed as a frame.
+    // A stack starts with the message, and the parser can mistake lines of it for frames.
     const messageFrameCount = error.errorMessage.match(/\n\s*at /g)?.length ?? 0;
-    error.stacktrace = error.stacktrace.slice(messageFrameCount);
+    error.stacktrace = error.stacktrace
+      .slice(messageFrameCount)
+      .filter((frame) => frame.columnNumber !== undefined);
     error.errorMessage = errorCode;
+    // The class of a thrown plain object is its `name` field, which can be a user's name.
+    if (!/^\w*(Error|Exception)$/.test(error.errorClass)) error.errorClass = 'Error';
   }
   for (const section of NON_ERROR_SECTIONS) event.clearMetadata(section);
   event.device.id = undefined;
@@ -30,6 +38,7 @@ export function createBugsnagCrashReporter(apiKey: string | undefined): CrashRep
       apiKey,
       autoTrackSessions: false,
       enabledBreadcrumbTypes: [],
+      logger: null,
       onError: redactEvent,
     });
   } catch {

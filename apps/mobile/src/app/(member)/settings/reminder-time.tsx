@@ -1,0 +1,1 @@
+export { ReminderTimeScreen as default } from '@/features/reminders/reminder-time-screen';

@@ -1,0 +1,95 @@
+import { useNavigation } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { DayIllustration } from '@/components/day-illustration';
+import { Heading } from '@/components/heading';
+import { Notice } from '@/components/notice';
+import { RadioCard } from '@/components/radio-card';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { SPACING } from '@/constants/theme';
+import { getServerNow } from '@/features/account/server-clock';
+import { useAppLockStore } from '@/features/app-lock/app-lock-store';
+import { useIsOnline } from '@/lib/connectivity';
+import { useServices } from '@/lib/services';
+import { useAction } from '@/lib/use-action';
+
+import { buildExportFile, type ExportFormat } from './build-export-file';
+import { useDownloadDocuments } from './export-data';
+
+const FORMAT_OPTIONS = [
+  {
+    id: 'journal',
+    label: 'My journal, to read',
+    description: 'Completed days, moods, small steps and entries, as a text file.',
+  },
+  {
+    id: 'json',
+    label: 'Everything, as data',
+    description: 'All we hold about you, chats and Pip’s notes included, as a JSON file.',
+  },
+] as const;
+
+export function ExportScreen(): ReactElement {
+  const { fileAccess } = useServices();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const downloadDocuments = useDownloadDocuments();
+  const [exportFormat, setExportFormat] = useState<ExportFormat>('journal');
+  const { runAction, isRunning, errorMessage } = useAction(async () => {
+    const documents = await downloadDocuments();
+    // After a long download, the share sheet must not open over another screen or the app lock.
+    if (!navigation.isFocused() || useAppLockStore.getState().isLocked) return;
+    await fileAccess.shareFile(buildExportFile(exportFormat, documents, getServerNow()));
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader leading="back" />}
+      footer={
+        <>
+          {!isOnline && <Notice kind="offline" message="You’re offline. Connect to export." />}
+          {isOnline && errorMessage && <Notice kind="error" message={errorMessage} />}
+          <Button
+            label={isRunning ? 'Gathering your data' : 'Export'}
+            icon="share"
+            busy={isRunning}
+            disabled={!isOnline}
+            onPress={runAction}
+          />
+        </>
+      }
+    >
+      <Heading highlight="to keep">Yours to keep</Heading>
+      <AppText color="textMuted">Take a copy of what you’ve written, whenever you like.</AppText>
+      <Card variant="ruled" direction="row" style={styles.illustrations}>
+        <DayIllustration dayNumber={1} size="large" />
+        <DayIllustration dayNumber={2} size="large" />
+      </Card>
+      <View role="radiogroup" aria-label="What to export" style={styles.options}>
+        {FORMAT_OPTIONS.map(({ id, label, description }) => (
+          <RadioCard
+            key={id}
+            label={label}
+            description={description}
+            selected={id === exportFormat}
+            disabled={isRunning}
+            onPress={() => setExportFormat(id)}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" align="center">
+        Anyone with the file can read it, so keep it somewhere private.
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustrations: { flexGrow: 1, justifyContent: 'center' },
+  options: { gap: SPACING.md },
+});

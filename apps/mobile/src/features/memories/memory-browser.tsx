@@ -1,0 +1,110 @@
+import { FlashList } from '@shopify/flash-list';
+import { MAX_PINNED_MEMORIES } from '@tendril/domain/limits';
+import type { Memory } from '@tendril/domain/records';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ConfirmDialog } from '@/components/confirm-dialog';
+import { Notice } from '@/components/notice';
+import { StateView } from '@/components/state-view';
+import { TextField } from '@/components/text-field';
+import { showToast } from '@/components/toast';
+import { GUTTER, SPACING } from '@/constants/theme';
+import { useIsOnline } from '@/lib/connectivity';
+import { getFailureMessage } from '@/lib/failure-messages';
+import { playHaptic } from '@/lib/haptics';
+import { useConfirmation } from '@/lib/use-confirmation';
+
+import { useDeleteMemory, useSetMemoryPinned } from './memories-data';
+import { MemoriesHeading } from './memories-heading';
+import { MemoryCard } from './memory-card';
+import { selectMemories } from './memory-list';
+
+const MIN_SEARCHABLE_COUNT = 10;
+
+export function MemoryBrowser({ memories }: { memories: Memory[] }): ReactElement {
+  const isOnline = useIsOnline();
+  const setMemoryPinned = useSetMemoryPinned();
+  const deleteMemory = useDeleteMemory();
+  const [searchText, setSearchText] = useState('');
+  const [memoryToDelete, setMemoryToDelete] = useState<Memory | null>(null);
+  const { openDialog, dialogProps } = useConfirmation(async () => {
+    if (memoryToDelete) await deleteMemory(memoryToDelete.id);
+    showToast('Pip has forgotten that.');
+  });
+
+  function confirmDeletion(memory: Memory): void {
+    setMemoryToDelete(memory);
+    openDialog();
+  }
+
+  async function togglePin({ id, isPinned }: Memory): Promise<void> {
+    const pinnedCount = memories.filter((memory) => memory.isPinned).length;
+    if (!isPinned && pinnedCount >= MAX_PINNED_MEMORIES) {
+      showToast(`You can pin up to ${MAX_PINNED_MEMORIES} notes. Unpin one to make room.`);
+      return;
+    }
+    playHaptic('selection');
+    await setMemoryPinned(id, !isPinned).then(
+      () => showToast(isPinned ? 'Unpinned.' : 'Pinned to the top.'),
+      (error: unknown) => showToast(getFailureMessage(error)),
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <MemoriesHeading />
+      {!isOnline && (
+        <Notice kind="offline" message="You’re offline. Connect to pin or delete a note." />
+      )}
+      {(memories.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
+        <TextField
+          label="Search notes"
+          isLabelHidden
+          placeholder="Search notes"
+          icon="search"
+          returnKeyType="search"
+          autoCorrect={false}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <FlashList
+        data={selectMemories(memories, searchText)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <MemoryCard memory={item} onTogglePin={togglePin} onDelete={confirmDeletion} />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <StateView kind="empty" title="No notes match" message="Try a different word." />
+        }
+        // By default the list would scroll after a row that pinning has moved.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+      {memoryToDelete && (
+        <ConfirmDialog
+          {...dialogProps}
+          destructive
+          title="Forget this note?"
+          message={`“${memoryToDelete.fact}”\n\nSo it can’t come back, Pip will also stop looking at your earlier messages. You can still read them, and your other notes stay.`}
+          confirmLabel="Forget it"
+          cancelLabel="Keep it"
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER },
+  header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,41 @@
+import { renderHook, waitFor } from '@testing-library/react-native';
+
+import { showToast } from '@/components/toast';
+
+import { createFakeDeviceServices } from '../../../../../test/fakes/fake-device-services';
+import { createServicesWrapper } from '../../../../../test/support/render-with-services';
+import { useEntitlementCheck } from './use-entitlement-check';
+
+let mockIsSynced = true;
+jest.mock('@/features/account/profile-data', () => ({
+  useProfile: () => ({ data: { id: 'uid-1' }, isSynced: mockIsSynced }),
+}));
+jest.mock('@/components/toast', () => ({ showToast: jest.fn() }));
+
+it('checks once, when the server first answers', () => {
+  const services = createFakeDeviceServices();
+  mockIsSynced = false;
+  const { rerender } = renderHook(useEntitlementCheck, {
+    wrapper: createServicesWrapper(services),
+  });
+  expect(services.billing.getEntitlement).not.toHaveBeenCalled();
+
+  for (const isSynced of [true, false, true]) {
+    mockIsSynced = isSynced;
+    rerender(undefined);
+  }
+
+  expect(services.billing.getEntitlement).toHaveBeenCalledTimes(1);
+});
+
+it('shows a message when the check fails', async () => {
+  const services = createFakeDeviceServices();
+  services.billing.getEntitlement.mockRejectedValue(new Error('Store failure'));
+  mockIsSynced = true;
+
+  renderHook(useEntitlementCheck, { wrapper: createServicesWrapper(services) });
+
+  await waitFor(() => {
+    expect(showToast).toHaveBeenCalledWith(expect.stringContaining('Nothing has changed'));
+  });
+});

@@ -1,0 +1,48 @@
+import type { Profile } from '@tendril/domain/records';
+import { format } from 'date-fns/format';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
+import { SectionLabel } from '@/components/section-label';
+import { useIsSubscribed } from '@/features/account/profile-data';
+
+import { SignOutRow } from './sign-out-row';
+
+function describeSubscription(isSubscribed: boolean, expiresAt: Date | null): string {
+  if (isSubscribed) return 'Active';
+  return expiresAt ? `Ended ${format(expiresAt, 'd MMM')}` : 'Free';
+}
+
+export function AccountSection({ profile }: { profile: Profile }): ReactElement {
+  const isSubscribed = useIsSubscribed();
+  return (
+    <>
+      <SectionLabel>You and Tendril</SectionLabel>
+      <ListGroup>
+        <ListRow
+          icon="leaf"
+          label="Subscription"
+          value={describeSubscription(isSubscribed, profile.subscriptionExpiresAt)}
+          onPress={() => router.navigate('/paywall')}
+        />
+        <ListRow icon="contrast" label="Display" onPress={() => router.navigate('/display')} />
+        <ListRow
+          icon="info"
+          label="About Tendril"
+          onPress={() => router.navigate('/settings/about')}
+        />
+      </ListGroup>
+      <ListGroup>
+        <SignOutRow />
+        <ListRow
+          destructive
+          icon="trash"
+          label="Delete account"
+          onPress={() => router.navigate('/settings/delete-account')}
+        />
+      </ListGroup>
+    </>
+  );
+}
