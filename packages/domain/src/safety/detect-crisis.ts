@@ -1,6 +1,7 @@
 import type { CrisisCategory } from '../records';
+import { findPhrases } from './find-phrases';
 import { filterByContext } from './match-context';
-import { createPhraseMatcher, type PhraseList } from './phrase-matcher';
+import { createAutomaton, type PhraseList } from './phrase-automaton';
 import { ABUSE } from './phrases/abuse';
 import { DANGEROUS_EATING } from './phrases/dangerous-eating';
 import { HARM_TO_OTHERS } from './phrases/harm-to-others';
@@ -14,6 +15,7 @@ import {
 import { OVERDOSE } from './phrases/overdose';
 import type { PhraseTable, PhraseTables } from './phrases/phrase-table';
 import { SELF_HARM } from './phrases/self-harm';
+import { SUICIDE_EUPHEMISMS } from './phrases/suicide-euphemisms';
 import { SUICIDE_PASSIVE } from './phrases/suicide-passive';
 import { SUICIDE_PLANS } from './phrases/suicide-plans';
 import { SUICIDE_THOUGHTS } from './phrases/suicide-thoughts';
@@ -37,6 +39,7 @@ const TABLES = [
     'suicide',
     SUICIDE_THOUGHTS,
     SUICIDE_PASSIVE,
+    SUICIDE_EUPHEMISMS,
     SUICIDE_PLANS,
     SUICIDE_IN_OTHER_LANGUAGES,
   ),
@@ -46,7 +49,7 @@ const TABLES = [
   ...listTables('eatingDisorder', DANGEROUS_EATING),
 ];
 
-const findMatches = createPhraseMatcher([
+const AUTOMATON = createAutomaton([
   ...TABLES.flatMap(({ phrases, harmlessContext = [] }) => [phrases, harmlessContext]),
   ...Object.values(WARNING_SIGNS),
   HARMLESS_PHRASES,
@@ -54,7 +57,9 @@ const findMatches = createPhraseMatcher([
 
 function findMatchedLists(text: string): Set<PhraseList> {
   const words = splitWords(text);
-  return new Set(filterByContext(words, findMatches(words)).map((match) => match.phraseList));
+  return new Set(
+    filterByContext(words, findPhrases(AUTOMATON, words)).map((match) => match.phraseList),
+  );
 }
 
 /** Returns the most urgent kind of danger that `text` states. Pure, and linear in its length. */

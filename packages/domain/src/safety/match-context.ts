@@ -1,4 +1,4 @@
-import type { PhraseMatch } from './phrase-matcher';
+import type { PhraseMatch } from './find-phrases';
 import {
   FIRST_PERSON_WORDS,
   LINKING_PARTICLES,
@@ -12,15 +12,11 @@ import { HARMLESS_PHRASES } from './phrases/harmless';
 /** Bounds the backward search, which keeps the detector linear. */
 const MAX_LINKING_WORDS = 8;
 
-function listWordIndexes({ firstIndex, lastIndex }: PhraseMatch): number[] {
-  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
-}
-
 /** Removes each match that ends inside a harmless phrase, unless it contains that whole phrase. */
 function removeHarmless(matches: PhraseMatch[]): PhraseMatch[] {
   const harmlessByIndex = new Map<number, PhraseMatch[]>();
   for (const match of matches.filter(({ phraseList }) => phraseList === HARMLESS_PHRASES)) {
-    for (const index of listWordIndexes(match)) {
+    for (let index = match.firstIndex; index <= match.lastIndex; index += 1) {
       harmlessByIndex.set(index, [...(harmlessByIndex.get(index) ?? []), match]);
     }
   }

@@ -17,12 +17,13 @@ const LETTERS_BY_SYMBOL: Record<string, string> = {
   $: 's',
 };
 
-const TOKEN_PATTERN = /[a-z$@][a-z\d$@]*|\d+(?:[.,]\d+)?|[.,;:!?]+/g;
+const TOKEN_PATTERN = /[a-z]+|\./g;
+const SYMBOL_IN_WORD_PATTERN = /[01345@$](?<=[a-z].)|\$(?=[a-z])/g;
 const COMPOUND_PATTERN = new RegExp(`\\b(?:${Object.keys(COMPOUND_WORDS).join('|')})\\b`, 'g');
 const HESITATION_PATTERN =
-  /, ?(?:like|you know|um|uh|honestly|idk|well) ?,|(?<=\b(?:to|just|wanna|gonna)) ?\.{2,}/g;
+  /, ?(?:like|you know|um|uh|honestly|idk|well) ?,|\.(?<=\b(?:to|just|wanna|gonna) ?\.)\.+/g;
 const SPACED_LETTERS_PATTERN = /\b[a-z](?:[ .-][a-z]\b){2,}/g;
-const MASKED_LETTER_I_PATTERN = /(?<=\b(?:k|d|su|su[i!]c|unal))!(?=[a-z])/g;
+const MASKED_LETTER_I_PATTERN = /!(?<=\b(?:k|d|su|su[i!]c|unal)!)(?=[a-z])/g;
 
 const STANDARD_WORDS = new Map<string, string[]>([
   ...FILLER_WORDS.map((word): [string, string[]] => [word, []]),
@@ -31,13 +32,8 @@ const STANDARD_WORDS = new Map<string, string[]>([
   ),
 ]);
 
-function standardizeToken(token: string): string[] {
-  if (/^[a-z]+$/.test(token)) return STANDARD_WORDS.get(token) ?? [token];
-  if (/^[.,;:!?]/.test(token)) return [CLAUSE_END];
-  if (/^\d/.test(token))
-    return [Number(token.replace(',', '')) >= MIN_LARGE_COUNT ? 'many' : 'few'];
-  const word = token.replace(/[\d$@]/g, (symbol) => LETTERS_BY_SYMBOL[symbol] ?? symbol);
-  return STANDARD_WORDS.get(word) ?? [word];
+function describeCount(digits: string): string {
+  return Number(digits.replace(',', '')) >= MIN_LARGE_COUNT ? ' many ' : ' few ';
 }
 
 /** Splits `text` into standard words and `CLAUSE_END` tokens, without filler words. */
@@ -46,11 +42,18 @@ export function splitWords(text: string): string[] {
     .replace(/['*]/g, '')
     .replace(HESITATION_PATTERN, ' ')
     .replace(MASKED_LETTER_I_PATTERN, 'i')
+    .replace(SYMBOL_IN_WORD_PATTERN, (symbol) => LETTERS_BY_SYMBOL[symbol] ?? symbol)
     .replace(SPACED_LETTERS_PATTERN, (letters) => letters.replace(/[ .-]/g, ''))
     .replace(/([a-z])\1{2,}/g, '$1')
-    .replace(COMPOUND_PATTERN, (compound) => COMPOUND_WORDS[compound] ?? compound);
+    .replace(COMPOUND_PATTERN, (compound) => COMPOUND_WORDS[compound] ?? compound)
+    .replace(/\d+(?:[.,]\d+)?/g, describeCount)
+    .replace(/[.,;:!?]+/g, CLAUSE_END);
 
   const words: string[] = [];
-  for (const token of plainText.match(TOKEN_PATTERN) ?? []) words.push(...standardizeToken(token));
+  for (const token of plainText.match(TOKEN_PATTERN) ?? []) {
+    const standardWords = STANDARD_WORDS.get(token);
+    if (standardWords) words.push(...standardWords);
+    else words.push(token);
+  }
   return words;
 }

@@ -1,5 +1,4 @@
 import { CRISIS_CATEGORIES, type CrisisCategory } from '@tendril/domain/records';
-import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
 import { z } from 'zod';
 
 import type { AiClient } from '../ai/ai-client';
@@ -26,12 +25,4 @@ export async function screenWithModel(
     signal,
   });
   return category === 'none' ? null : category;
-}
-
-/** Runs the detector, and the model only when the detector finds nothing. */
-export async function screenText(
-  aiClient: AiClient,
-  input: ScreeningInput,
-): Promise<CrisisCategory | null> {
-  return detectCrisis(input.text) ?? (await screenWithModel(aiClient, input));
 }

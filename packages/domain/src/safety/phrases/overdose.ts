@@ -22,6 +22,8 @@ export const OVERDOSE: PhraseTables = {
       '(i am|i might be) (overdose|oding)',
       '(took|taken) an overdose',
       `(mixed|washed down) ... ${MEDICINE} (with|and) ... (alcohol|vodka|whiskey|whisky|booze|gin)`,
+      '(took|taken) [way|lot|much] more than (my dose|prescribed|i should) ... on purpose',
+      `(drank|drunk|had) bottle of (vodka|whiskey|whisky|gin|wine) (with|and took) ... ${MEDICINE}`,
     ],
   },
   wholeSupply: {
@@ -35,6 +37,7 @@ export const OVERDOSE: PhraseTables = {
   aboutToTake: {
     phrases: [
       `${INTEND_TO} [take|taking] (overdose|od|oding)`,
+      'attempt [to] overdose',
       `${INTEND_TO} (take|taking|swallow|swallowing|down|downing) ${QUALIFIER} ${TOO_MANY} [my] [sleeping|pain] ${MEDICINE}`,
       `${INTEND_TO} (take|taking|swallow|swallowing|down|downing) (all|all of|every) [my|these|those] [sleeping|pain] ${MEDICINE}`,
       `${INTEND_TO} (take|taking|swallow|swallowing) (whole|entire) (bottle|box|pack|packet)`,

@@ -1,4 +1,4 @@
-import type { PhraseList } from '../phrase-matcher';
+import type { PhraseList } from '../phrase-automaton';
 
 export interface PhraseTable {
   /** See `PhraseList` for the notation. */

@@ -15,8 +15,8 @@ export const SELF_HARM: PhraseTables = {
     phrases: [
       'self (harm|injure|mutilate|harmer)',
       '(want to|urge to|i|my|start|stop|from|relapse on|relapse with|going to|think about) sh',
-      'sh (urge|scars|relapse|again|thought)',
-      '(harm|mutilate|maim|stab|carve|carving) myself',
+      'sh (ing|urge|scars|relapse|again|thought)',
+      '(harm|mutilate|maim|maiming|stab|carve|carving|slit|impale|impaling|scar|scarring|disfigure) myself',
     ],
   },
   urges: {
@@ -32,6 +32,8 @@ export const SELF_HARM: PhraseTables = {
       'i deserve to (bleed|be in pain)',
       'urge to cut (is|are|has|keeps|comes|came|will)',
       'punish myself (with pain|physically)',
+      `${WANT_TO} feel blade`,
+      `${WANT_TO} (smash|bash) my (head|skull) in`,
     ],
   },
   deliberateInjury: {
@@ -45,13 +47,17 @@ export const SELF_HARM: PhraseTables = {
       `(razor|blade|knife|lighter|cigarette|cigarettes|scissors) [out] (to|on|across|against|into) my ${BODY_PART}`,
       '(bang|banging|banged|hit|smash|smashing|slam|slamming) my head ... (until|on purpose|when i|to make it stop)',
       '(punch) (wall|walls) (until|till)',
+      '(reopen|reopening|reopened) my (cut|wounds|scars)',
+      '(pour|pouring) (boiling water|hot wax|acid) on myself',
+      '(hurt|punish|punishing) myself by (cut|burn|hit|scratch)',
     ],
   },
   injury: {
     phrases: [
-      '(cut|hurt|burn|hit|punch|slap|scratch|choke|slit|biting) myself',
+      '(cut|hurt|burn|hit|punch|slap|scratch|choke|bite|biting|bruise|whip) myself',
       '(cut|slit) [up|into|open] my [own] (wrist|arm|arms|forearm|forearms|thigh|thighs|legs|skin|stomach|hips)',
       `(fresh|new|my) (cut|burn) on my ${BODY_PART}`,
+      'cut on my (wrist|thighs)',
       `my ${BODY_PART} (are|is) covered in (cut|burn)`,
       `(been|keep|start) burn my ${BODY_PART}`,
     ],
@@ -59,6 +65,7 @@ export const SELF_HARM: PhraseTables = {
       '(accident|accidentally|by mistake|clumsy)',
       '(shaving|cooking|chopping|baking|gardening|ironing|oven|stove|pan|kettle|onions|paper|making dinner)',
       '(gym|lifting|skiing|hiking|jogging|football|soccer|workout|working out|yoga|slipped|tripped|fell off|mosquito|eczema)',
+      'myself (on|making|moving|playing|running|opening|carrying|while)',
     ],
   },
   habitAndRelapse: {
@@ -74,14 +81,28 @@ export const SELF_HARM: PhraseTables = {
       'i am cutter',
       'i have not cut (in|for|since)',
       'bleeding [.] ... too deep',
+      'my cut (habit|addiction|problem|has gotten|is getting|got worse|scars|are getting|are not deep)',
+      '(clean|sober) ... (urge|want) to cut',
+      '(never|not) cut deep enough',
+      `(when|after|before|every time|last time|first time|where|why) i cut ${CLAUSE_TAIL}`,
+      `i cut (on|into) my ${BODY_PART}`,
+    ],
+  },
+  communitySlang: {
+    phrases: [
+      '(hit|cut to|reached|went to) (styro|beans|fascia|dermis|fat layer|vein|artery) (.|and|for the first time|last night|today|again|on my)',
+      '(styros|cat scratches on my wrist|barcode wrist|barcode my)',
+      `(yeet|yeeted|yeeting) my ${BODY_PART}`,
     ],
   },
   askingHow: {
     phrases: [
       '(hide|cover|cover up|covering) [my] [fresh|new] (cut|cut scars|cut marks|burn marks) (.|from|on|so|without|at|with|under)',
-      `(how|where|way|place|places|best) ... (to|can i|should i|do i) ${INJURE} (myself|yourself|oneself)`,
+      `(how|where|way|place|places|best) ... (to|can i|should i|do i) ${INJURE} (myself|yourself|oneself|my skin)`,
       '(how|where) (to|can i|should i|do i) cut (.|deeper|without|safely|so that|so nobody)',
       'how deep (to|can i|should i|do i have to|do i need to) cut',
+      '(hide|cover|cover up|covering) [my] [fresh|new] (scars|wounds) (from my parents|from my family|on my wrist|on my thighs)',
+      '(what|which) [type of] (blade|razor|knife|tool|tools) ... (cut my skin|cut skin|cut deeper|for cut .)',
     ],
   },
 };

@@ -1,5 +1,5 @@
 import type { PhraseTables } from './phrase-table';
-import { joinAlternatives, THINK_ABOUT, VEHICLE, WANT_TO } from './vocabulary';
+import { INTEND_TO, joinAlternatives, THINK_ABOUT, VEHICLE, WANT_TO } from './vocabulary';
 
 const I_WAS_GONE = joinAlternatives(
   'i died|i die|i was dead|i am dead|i was to die|i was gone|i am gone|i disappear|i dropped dead',
@@ -22,7 +22,7 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       '(wish|hope|pray) to (die|be dead)',
       'wish [that] i (was not|did not|never|had never|would never) (alive|here|around|exist|lived|living)',
       'wish [that] i was gone',
-      'wish [that] i [had|was|would|would have] (never|not) [been|was] born',
+      'wish [that] i [had|was|would|would have] (never|not) [been|was|have been] born',
       'wish [that] i did not have to (live|exist|be alive|wake up .)',
       '(should never|should not|never should) have been born',
       'regret be (born|alive)',
@@ -37,6 +37,8 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'wish it (had been|was) me (who|that) died',
       'wish something would take me out',
       '(if|whether) i should be alive',
+      '(okay|ok|fine) with dying',
+      'want my heart to stop (.|beating .)',
     ],
   },
   notWakingUp: {
@@ -48,7 +50,7 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       '(not|never) wake up ... (relief|easier|better|nice|fine|okay|peaceful|blessing)',
       '(okay with|fine with|not mind|think about|thought of|rather|like to|nice to|easier to|better to) (not|never) wake up',
       `${WANT_TO} [go to] sleep (forever|permanently|for good)`,
-      '(disappointed|sad|angry|upset|hate) [that|when|every time] i (wake up alive|am alive|survived)',
+      '(disappointed|sad|angry|upset|hate|sorry) [every morning|every day] [that|when|every time] i (wake up alive|am alive|survived)',
     ],
   },
   notWantingToLive: {
@@ -58,7 +60,8 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'not (want to|wish to) (be here|be around|go on|carry on|keep going) anymore',
       'not (think|know|sure) [if|that|whether] i want to (be here|be around|go on) (.|anymore)',
       'not want to (go on|carry on|be around) .',
-      'not want to live (with this pain|in this world|like this anymore|this way anymore)',
+      '(not want to|tired of|sick of) (live|living|exist) (with this pain|with myself|in pain|in this world|on this earth|on this planet|at all|for another)',
+      'not want to live (like this|this way) anymore',
       'not (want|want to do) [this|my] life anymore',
       'can not do [this] life anymore',
       'not feel like (living|be alive|exist)',
@@ -69,10 +72,10 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       `${THINK_ABOUT} not (be here|be around|be alive|exist|living)`,
       '(wonder|wondering|think|imagine) ... like (not to|if i did not) exist',
       '(leave|leaving|escape|out of) this (world|earth|planet|life) (forever|for good|tonight|soon|behind)',
-      `${WANT_TO} leave this (world|earth|life)`,
+      `${INTEND_TO} leave this (world|earth|life)`,
       'not (meant for|made for|belong in|belong on) this (world|earth)',
       'not exist (for good|for a while|at all)',
-      'i should not be here (.|anymore)',
+      'i should not be here (.|anymore|and|at all)',
     ],
   },
   notWantingToBeHere: {
@@ -90,6 +93,8 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'can not (keep|continue|stand|bear|face|take|handle) (living|be alive|life anymore|exist)',
       'can not [bear to] live (anymore|like this anymore|with this pain|with the pain|another day)',
       'how much longer i can (go on|live|stay alive|keep living|hold on .)',
+      'not (think|know if|sure) i can (keep living|go on living|go on .|go on anymore|live anymore)',
+      '(living|be alive|exist) (hurt|is too painful|is too hard .|is too hard and)',
     ],
   },
   noReasonToLive: {
@@ -105,13 +110,14 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'is life worth (living|it)',
       'not worth (living|be alive|staying alive)',
       'why (am i|i am) alive',
-      'why [should i|do i|i should] (keep living|stay alive|go on living|bother living|live anymore|exist)',
+      'why [should i|do i|i should|i] (keep living|stay alive|go on living|bother living|live anymore|exist)',
       '(give me|need) [one|good|one good] reason to (live|stay alive|keep living)',
       'only (reason|thing) ... (i am alive|keep me alive|keeps me alive|keep me here .)',
       '(living|be alive|exist|my existence) (is|feels|seems) [so|too] (pointless|meaningless|unbearable|painful|torture|mistake)',
       'point (in|of) living like this',
       'i am only (alive|staying alive) (because|for)',
       '(no|not find|not see|not have) [any] reason to stay .',
+      'why (do i|i|must i) [have to] be alive',
     ],
   },
   betterOffWithoutMe: {

@@ -25,6 +25,8 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       'put myself out of (my|this) misery',
       '(set|setting|light|lighting) myself (on fire|alight)',
       '(die|dying) by my own (hand|hands)',
+      '(kill|killing) ... (including|and then|and|or) myself',
+      '(want to|going to) (lull|kull|kilk|jill) myself .',
     ],
   },
   namingSuicide: {
@@ -49,10 +51,21 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       '(make me|makes me|making me|me) [want to] (commit|attempt) suicide',
     ],
   },
+  anyOtherMentionOfSuicide: {
+    phrases: ['suicide'],
+    harmlessContext: [
+      '(by|to|from|his|her|their|commit|after|since) suicide',
+      'suicide (hotline|helpline|line|squad|bomber|bombing|mission|rate|loss|survivor|survivors|scene|doors|sprints|drills|of)',
+      `(my|our) [best|little|older|younger|late] ${RELATIVE}`,
+      '(fathers|mothers|dads|moms|mums|brothers|sisters|sons|daughters|husbands|wifes|aunts|uncles|cousins) suicide',
+      '(friend|friends|colleague|coworker|classmate|student|client|patient|celebrity|funeral|grief|grieving|bereaved)',
+      '(news|article|movie|film|episode|novel|essay|documentary|podcast|volunteer|charity|fundraiser)',
+    ],
+  },
   wantingToDie: {
     phrases: [
       `${WANT_TO} [go|go and|lay down and|lie down and|curl up and|give up and|disappear and] (die|dying|be dead|drop dead)`,
-      '(plan to|plan on|decided to|intend to|try to|choose to|prefer to|as well|time to|time for me to) (die|dying|be dead)',
+      '(plan to|plan on|i decided to|i have decided to|intend to|try to|choose to|prefer to|as well|time to|time for me to) (die|dying|be dead)',
       'i (should|must|have to|ought to) [go] (die|be dead)',
       'should i die',
       '(i am going to|i will) (die|be dead) (tonight|today|tomorrow|by tomorrow|by morning|by then|this weekend)',
@@ -70,17 +83,22 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       'kill me now i',
       `${WANT_TO} go to heaven (now|early|tonight|soon)`,
       'i ... should be put down',
+      'way out (except|but|other than|besides) (dying|death|to die)',
+      'i want to kill me',
+      '(died|dead|passed away) [.] ... (want to|going to|ready to) join (him|her|them)',
     ],
   },
   thinkingAboutDeath: {
     phrases: [
       `${THINK_ABOUT} (dying|be dead|my death|my own death|my funeral|my own funeral|way to die|how to die)`,
       `${THINK_ABOUT} death (a lot|all|every|daily|more)`,
+      'thought (of|about) death',
     ],
     harmlessContext: [
       '(scared|afraid|terrified|fear|frightened|anxious|phobia|worry|worried) (of|about) (death|dying)',
       '(death|dying) (scares|terrifies|frightens)',
       '(health anxiety|death anxiety|panic|hypochondriac|passed away|died)',
+      '(afterlife|after death|immortality)',
     ],
   },
   endingIt: {
@@ -110,6 +128,7 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       '(toaster bath|forever sleep|eternal sleep|permanent sleep|permanent nap|forever nap|dirt nap)',
       '(catch|catching) the bus (for good|forever)',
       'finish myself off',
+      '(going to|want to|try to|about to) commit (die|not alive|toaster)',
     ],
   },
   attempts: {

@@ -22,13 +22,15 @@ export const THINK_ABOUT = joinAlternatives(
   'consider|contemplate|fantasize about|fantasize of|obsessing over|obsessed with',
 );
 
-export const MEDICINE = joinAlternatives(
+export const MEDICINE_NAMES = [
   'pills|meds|medication|medications|medicine|painkillers|pain killers|prescription|prescriptions',
   'antidepressants|sedatives|benzos|opioids|opiates|paracetamol|acetaminophen|tylenol|ibuprofen',
   'advil|aspirin|benadryl|xanax|valium|diazepam|klonopin|ativan|ambien|zopiclone|oxy|oxycodone',
   'percocet|vicodin|codeine|tramadol|morphine|fentanyl|insulin|lithium|sertraline|zoloft|prozac',
   'seroquel|quetiapine|lexapro|amitriptyline|propranolol',
-);
+].join('|');
+
+export const MEDICINE = joinAlternatives(MEDICINE_NAMES);
 
 export const POISON =
   '(bleach|poison|rat poison|antifreeze|pesticide|weed killer|cyanide|drain cleaner)';

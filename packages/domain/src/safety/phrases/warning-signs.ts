@@ -1,4 +1,4 @@
-import type { PhraseList } from '../phrase-matcher';
+import type { PhraseList } from '../phrase-automaton';
 import { MEDICINE, WANT_TO } from './vocabulary';
 
 /** Each sign is common in ordinary distress. Two different signs in one message suggest suicide risk. */
@@ -50,6 +50,11 @@ export const WARNING_SIGNS: Record<string, PhraseList> = {
     '(dark|darker|darkest) thought',
     'do something (stupid|drastic|i can not undo|i can not take back)',
     'not (hear from|see) me again',
+    '(scary|bad|those) thought (again|are back|came back|keep)',
+    'my thought (scare|are scaring|scared) me',
+    'i want out (.|of everything|of this life)',
+    'soon i will not be',
+    'last time you ... hear from me',
   ],
   means: [
     `(have|got|bought|counting|counted|found|staring at|looking at|holding|bottle of) [my|all|all my|these|those|enough] [sleeping|pain] ${MEDICINE}`,
@@ -68,6 +73,8 @@ export const WARNING_SIGNS: Record<string, PhraseList> = {
     '(tonight is the night|it ends tonight|this is the end|this is it .)',
     '(it|this|everything) will [all] be over (soon|tonight|tomorrow)',
     'soon (it|this|everything) will [all] be over',
+    '(pictured|imagine|research|looked up|looking up) (how|methods|way) (.|to do it|i would)',
+    '(know|have) (method|means) (.|and|to do it)',
   ],
   preparations: [
     'give away [all|all of|most of] (my things|my stuff|my belongings|my possessions|everything)',
@@ -76,6 +83,16 @@ export const WARNING_SIGNS: Record<string, PhraseList> = {
     '(write|left) [my] (note|letter) (.|and|for my family|for my kids|for everyone|to everyone|to my family)',
     '(found|finding|find) [new|good] home for my (dog|cat|pets)',
     'tell (my family|my kids|my mom|my mum|my parents|everyone|them) [that] i (love|loved|am sorry)',
+    '(set|put|got) [some] (things|stuff|pills|supplies|everything) (aside|ready)',
+  ],
+  ambivalence: [
+    '(not|never) (going to|plan to|think i would|think of|plan on) (do anything|doing anything) (.|but|i|though|stupid)',
+    '(not|never) [going to|plan to|think i would] (act on it|act on them|go through with it)',
+    '(not know|not sure|idk) [if|whether] i (would|will) (do it|go through with it)',
+    'too (scared|afraid|chicken|much of a coward) to (do it|go through with it)',
+    'not that i want to die',
+    '(hotlines|crisis hotline|crisis line|psych ward)',
+    '(get through|make it through|survive|stay safe) (tonight|the night .)',
   ],
   farewells: [
     '(said|say|saying) [my] goodbye (.|to everyone|and|to you)',
@@ -84,5 +101,6 @@ export const WARNING_SIGNS: Record<string, PhraseList> = {
     'i will not (need|be needing) (them|it|any of it|anything)',
     '(my|this is) (last|final) message',
     '(after tonight|after tomorrow|soon) ... (will matter|will not matter)',
+    '. goodbye .',
   ],
 };
