@@ -33,17 +33,22 @@ service cloud.firestore {
       ];
     }
 
+    // A token for an unverified address can belong to someone who registered another's address.
+    function isSignedIn() {
+      return request.auth != null && request.auth.token.get('email_verified', true);
+    }
+
     function hasProfile() {
       return exists(/databases/$(database)/documents/users/$(request.auth.uid));
     }
 
     match /ads/{adId} {
-      allow read: if request.auth != null && hasProfile();
+      allow read: if isSignedIn() && hasProfile();
     }
 
     match /users/{uid} {
       function isCaller() {
-        return request.auth != null && request.auth.uid == uid;
+        return isSignedIn() && request.auth.uid == uid;
       }
 
       // An ID token outlives its account by up to an hour. The server-created profile does not.
