@@ -3,32 +3,26 @@ import type { CallableRequest } from '@tendril/domain/callables';
 import type { Dependencies } from '../dependencies';
 import { logFailure } from '../lib/log-failure';
 import { Refusal } from '../lib/refusal';
+import { claimHourlyQuota } from './claim-hourly-quota';
 import { parseEmail } from './parse-email';
 import { createStoredCode, generateCode } from './sign-in-code';
 import { assertCanSendCode, refreshRecord } from './sign-in-limits';
 import { buildSignInMail } from './sign-in-mail';
-import { getSignInCounterRef, getSignInRecordRef, type StoredCode } from './sign-in-records';
+import { getSignInRecordRef, type StoredCode } from './sign-in-records';
 
-/** Stores `code` if the limits allow it, and returns the code that it replaces. */
+/** Stores `code` if the address's limits allow it, and returns the code that it replaces. */
 function reserveCode(
-  { firestore, maxSignInCodesPerHour }: Dependencies,
+  { firestore }: Dependencies,
   email: string,
   code: StoredCode,
 ): Promise<StoredCode | null> {
   const now = new Date(code.sentAtMs);
   const recordRef = getSignInRecordRef(firestore, email);
-  const counterRef = getSignInCounterRef(firestore, now);
   return firestore.runTransaction(async (transaction) => {
     const record = refreshRecord(recordRef.id, (await transaction.get(recordRef)).data(), now);
     assertCanSendCode(record, now);
-    // Read second, so that a refused address never locks the counter that all addresses share.
-    const codeCount = (await transaction.get(counterRef)).data()?.codeCount ?? 0;
-    if (codeCount >= maxSignInCodesPerHour) {
-      throw new Refusal('tooManyCodes', 'The hourly total of codes is reached');
-    }
-    const { deleteAt, sendTimesMs } = record;
-    transaction.set(counterRef, { id: counterRef.id, codeCount: codeCount + 1, deleteAt });
-    transaction.set(recordRef, { ...record, code, sendTimesMs: [...sendTimesMs, code.sentAtMs] });
+    const sendTimesMs = [...record.sendTimesMs, code.sentAtMs];
+    transaction.set(recordRef, { ...record, code, sendTimesMs });
     return record.code;
   });
 }
@@ -49,6 +43,15 @@ async function releaseCode(
   });
 }
 
+async function sendCode({ mailer }: Dependencies, email: string, code: string): Promise<void> {
+  try {
+    await mailer.sendMail(buildSignInMail(email, code));
+  } catch (error) {
+    logFailure('sendMail', error);
+    throw new Refusal('mailUnavailable', 'The SMTP server did not accept the mail');
+  }
+}
+
 export async function requestCode(
   dependencies: Dependencies,
   request: CallableRequest<'requestCode'>,
@@ -58,11 +61,11 @@ export async function requestCode(
   const storedCode = createStoredCode(code, dependencies.clock.getNow());
   const previousCode = await reserveCode(dependencies, email, storedCode);
   try {
-    await dependencies.mailer.sendMail(buildSignInMail(email, code));
+    await claimHourlyQuota(dependencies);
+    await sendCode(dependencies, email, code);
   } catch (error) {
-    logFailure('sendMail', error);
     await releaseCode(dependencies, email, storedCode, previousCode);
-    throw new Refusal('mailUnavailable', 'The SMTP server did not accept the mail');
+    throw error;
   }
   return null;
 }

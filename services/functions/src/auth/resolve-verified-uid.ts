@@ -1,7 +1,7 @@
 import type { Auth, UserRecord } from 'firebase-admin/auth';
 
-import { getTombstones } from '../account/tombstones';
 import { eraseAccount } from '../account/erase-account';
+import { getTombstones } from '../account/tombstones';
 import type { Dependencies } from '../dependencies';
 import { ignoreMissingUser } from './ignore-missing-user';
 
@@ -19,7 +19,8 @@ async function revokeUnverifiedLogins(auth: Auth, user: UserRecord): Promise<voi
   const providersToUnlink = user.providerData.map((provider) => provider.providerId);
   await auth.updateUser(user.uid, { providersToUnlink });
   await auth.revokeRefreshTokens(user.uid);
-  await auth.updateUser(user.uid, { emailVerified: true });
+  // Unlinking the password provider can clear the address too.
+  await auth.updateUser(user.uid, { email: user.email, emailVerified: true });
 }
 
 /** Returns the uid for an address whose ownership was just proven, creating the user if needed. */

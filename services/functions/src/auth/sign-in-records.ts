@@ -23,15 +23,6 @@ export interface SignInRecord {
   deleteAt: Date;
 }
 
-/** Delivery attempts in one hour, over all addresses. */
-interface SignInCounter {
-  /** The UTC hour, `yyyy-MM-ddTHH`. */
-  id: string;
-  codeCount: number;
-  /** The field of the TTL policy. */
-  deleteAt: Date;
-}
-
 export function getSignInRecordRef(
   firestore: Firestore,
   email: string,
@@ -40,14 +31,4 @@ export function getSignInRecordRef(
     .collection('signInCodes')
     .withConverter(createConverter<SignInRecord>())
     .doc(createHash('sha256').update(email).digest('hex'));
-}
-
-export function getSignInCounterRef(
-  firestore: Firestore,
-  now: Date,
-): DocumentReference<SignInCounter> {
-  return firestore
-    .collection('signInCounters')
-    .withConverter(createConverter<SignInCounter>())
-    .doc(now.toISOString().slice(0, 13));
 }
