@@ -15,17 +15,11 @@ export async function deleteAccount(
 ): Promise<null> {
   await writeTombstone(context);
   if (appleAuthorizationCode !== null && idToken !== undefined) {
-    try {
-      await context.appleTokenRevoker.revokeToken(appleAuthorizationCode, idToken);
-    } catch (error) {
-      logFailure('revokeToken', error);
-    }
+    await context.appleTokenRevoker
+      .revokeToken(appleAuthorizationCode, idToken)
+      .catch((error: unknown) => logFailure('revokeToken', error));
   }
-  try {
-    await deleteAuthUser(context);
-    await deleteUserTree(context);
-  } catch (error) {
-    logFailure('deleteAccount', error);
-  }
+  await deleteAuthUser(context).catch((error: unknown) => logFailure('deleteAuthUser', error));
+  await deleteUserTree(context).catch((error: unknown) => logFailure('deleteUserTree', error));
   return null;
 }

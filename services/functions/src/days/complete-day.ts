@@ -3,7 +3,6 @@ import { getDayId, getSessionConversationId } from '@tendril/domain/ids';
 import type { CrisisCategory } from '@tendril/domain/records';
 import { collapseWhitespace } from '@tendril/domain/text';
 import { getProgressAfterDay } from '@tendril/domain/unlocking';
-import { FieldValue } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../dependencies';
 import { Refusal } from '../lib/refusal';
@@ -56,8 +55,7 @@ async function commitCompletion(
       text: smallStepText,
       done: false,
       doneAt: null,
-      // Firestore's time, because it is compared with `contextStartAt`.
-      createdAt: FieldValue.serverTimestamp(),
+      createdAt: now,
     });
     transaction.update(dayRef, { state: 'completed', completedAt: now });
     transaction.update(sessionRef, { stage: 'done' });
