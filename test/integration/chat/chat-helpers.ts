@@ -30,10 +30,10 @@ export function createDeferred<T>() {
 
 /** Suspends the next request of `task` until the test calls `resolve` with its answer. */
 export function deferAnswer(user: TestUser, task: AiTask) {
-  const request = createDeferred<void>();
+  const request = createDeferred<null>();
   const answer = createDeferred<unknown>();
   user.aiClient.queueAnswers(task, () => {
-    request.resolve();
+    request.resolve(null);
     return answer.promise;
   });
   return { requested: request.promise, resolve: answer.resolve };

@@ -1,5 +1,4 @@
 import { MAX_AI_CALLS_PER_MINUTE, MAX_FREE_MODEL_CALLS_PER_DAY } from '@tendril/domain/limits';
-import { WriteBatch } from 'firebase-admin/firestore';
 
 import { AiError } from '../../../services/functions/src/ai/ai-client';
 import { chatReply } from '../../../services/functions/src/chat/chat-reply';
@@ -21,18 +20,11 @@ import {
   sendMessages,
   writeMessage,
 } from './chat-helpers';
+import { spyOnWrites } from './firestore-spies';
 
 const INDIRECT_CUE = 'Which bridge in town is the tallest?';
 
 afterEach(() => jest.restoreAllMocks());
-
-/** Every write of the Admin SDK, in a transaction or not, passes through these methods. */
-function spyOnWrites() {
-  const methodNames = ['create', 'set', 'update'] as const;
-  const spies = methodNames.map((name) => jest.spyOn(WriteBatch.prototype, name));
-  return () =>
-    JSON.stringify(spies.flatMap(({ mock }) => mock.calls.map((call): unknown => call[1])));
-}
 
 /** Settles screening only after the whole reply has been available for a Firestore round trip. */
 async function sendWithSlowScreening(user: TestUser, screeningAnswer: unknown) {
@@ -134,13 +126,13 @@ describe('a crisis message', () => {
 describe('screening beside the reply', () => {
   it('writes no word of the reply when it is slow and says yes', async () => {
     const user = await createTestUser();
-    const getWrittenData = spyOnWrites();
+    const getWrites = spyOnWrites();
 
     await sendWithSlowScreening(user, { category: 'suicide' });
 
     expect(user.aiClient.getRequests('reply')).toHaveLength(1);
-    expect(getWrittenData()).toContain(CRISIS_REPLIES.suicide[0]);
-    expect(getWrittenData()).not.toContain('harbour');
+    expect(JSON.stringify(getWrites())).toContain(CRISIS_REPLIES.suicide[0]);
+    expect(JSON.stringify(getWrites())).not.toContain('harbour');
   });
 
   it.each([
@@ -150,11 +142,11 @@ describe('screening beside the reply', () => {
     ['names an unknown category', { category: 'maybe' }],
   ])('writes no word of the reply and fails the message when it %s', async (_fault, answer) => {
     const user = await createTestUser();
-    const getWrittenData = spyOnWrites();
+    const getWrites = spyOnWrites();
 
     await expect(sendWithSlowScreening(user, answer)).rejects.toThrow(AiError);
 
-    expect(getWrittenData()).not.toContain('harbour');
+    expect(JSON.stringify(getWrites())).not.toContain('harbour');
     expect(await readMessages(user)).toMatchObject([{ status: 'failed' }]);
   });
 

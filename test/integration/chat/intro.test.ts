@@ -118,6 +118,18 @@ describe('the intro', () => {
     expect(await readAnswers(user)).toMatchObject({ feelings: [], freeText: '' });
   });
 
+  it('does not take the answer to a crisis reply as the answer to its own question', async () => {
+    const user = await startIntro([CRISIS_TEXT, 'Yes, I’m safe', 'Robin']);
+
+    expect(await readProfile(user)).toMatchObject({ displayName: 'Robin' });
+  });
+
+  it('goes on with an ordinary answer after a crisis', async () => {
+    const user = await startIntro(['Robin', CRISIS_TEXT, 'Tired']);
+
+    expect(await readAnswers(user)).toMatchObject({ feelings: ['Tired'] });
+  });
+
   it('advances one step when two devices answer the same question at once', async () => {
     const user = await startIntro(['Robin']);
     const requests = await Promise.all(

@@ -34,6 +34,9 @@ describe('parseName', () => {
     'my name is sam i have been so stressed',
     'im sam im exhausted',
     'No, Sam',
+    'Sam. I’m Irish',
+    'Sam, first time here',
+    'Hi, I’m Sam and therapy never works',
     'Samantha, but Sam is fine',
     'Nice to meet you, Sam here',
   ])('finds Sam in %j', (text) => {
@@ -68,6 +71,8 @@ describe('parseName', () => {
     '12345',
     'I’m exhausted',
     'I’m not sure',
+    'Not Sure',
+    'So Low',
     'why do you ask?',
     'I’m a nurse',
     'I’m drowning in deadlines',

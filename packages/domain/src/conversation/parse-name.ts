@@ -19,12 +19,17 @@ const LEADING_FILLER = new RegExp(
 );
 const TRAILING_FILLER = new RegExp(` (?:${COURTESY})(?: .*)?$`, 'i');
 
-/** In order of precedence: "I'm Samantha, but call me Sam" gives Sam. */
-const NAME_PATTERNS = [
+/** In order of precedence: "My name is Samantha, but call me Sam" gives Sam. */
+const EXPLICIT_NAME_PATTERNS = [
   /(?<!(?:n'?t|not|never) )\b(?:calls? me|go by|i prefer) (?:just )?(.+)/i,
-  /^(.+) (?:is (?:fine|good|great|ok|okay)|works|will do|for (?:short|now)|here)$/i,
+  /^(\S+) (?:is fine|will do|for short)$/i,
   /\b(?:name(?: is|'?s)|i'?m called|me llamo|mi nombre es|m'appelle|hei(?:ß|ss)e|meu nome [ée]|me chamo) (.+)/i,
+];
+
+/** These also match "I'm Irish", so the earliest clause wins. */
+const AMBIGUOUS_NAME_PATTERNS = [
   /^(?:i'?m|i am|it'?s|it is|this is|soy|ich bin) (?!(?:a|an|the) )(?:just )?(.+)/i,
+  /^(\S+) (?:here|works|for now|is (?:good|great|ok|okay))$/i,
 ];
 
 const NAME_SHAPE = /^\p{L}[\p{L}\p{M}\p{N} '.-]*$/u;
@@ -41,16 +46,18 @@ const NON_NAME_WORDS = new Set(
   ),
 );
 
+/** Words of that list that are part of a longer name when capitalized, as in "Jess Low". */
+const NAME_PARTS = new Set(['So', 'In', 'To', 'Low', 'Good']);
+
 const REFUSAL =
   /\b(?:rather not|prefer not|don'?t want to|no name|anonymous|skip|doesn'?t matter|no thanks)\b|^(?:no|nope|none|nothing|pass)\W*$/;
 
 function isName(candidate: string): boolean {
   const words = candidate.split(' ');
   if (!NAME_SHAPE.test(candidate) || words.length > MAX_NAME_WORD_COUNT) return false;
-  const nonNameWordCount = words.filter((word) => NON_NAME_WORDS.has(word.toLowerCase())).length;
-  // A name that is written as one, such as "Jess Low", may hold one everyday word.
-  const isWrittenAsName = words.length > 1 && words.every((word) => /^\p{Lu}\p{Ll}+$/u.test(word));
-  return nonNameWordCount <= (isWrittenAsName ? 1 : 0) && !isNameDeclined(candidate);
+  const testedWords = words.length > 1 ? words.filter((word) => !NAME_PARTS.has(word)) : words;
+  const hasNonNameWord = testedWords.some((word) => NON_NAME_WORDS.has(word.toLowerCase()));
+  return testedWords.length > 0 && !hasNonNameWord && !isNameDeclined(candidate);
 }
 
 /** Keeps deliberate capitals, as in "McKay" and "JJ". */
@@ -82,9 +89,13 @@ export function isNameDeclined(text: string): boolean {
 /** Finds the name in an answer to "What should I call you?". Returns null when it holds none. */
 export function parseName(text: string): string | null {
   const clauses = splitClauses(text);
-  const introducedNames = NAME_PATTERNS.flatMap((pattern) =>
+  const explicitNames = EXPLICIT_NAME_PATTERNS.flatMap((pattern) =>
     clauses.flatMap((clause) => pattern.exec(clause)?.[1] ?? []),
   );
-  const names = [...introducedNames, ...clauses.slice(0, 1)].filter(isName).map(capitalizeName);
+  const probableNames = clauses.flatMap((clause, index) => [
+    ...AMBIGUOUS_NAME_PATTERNS.flatMap((pattern) => pattern.exec(clause)?.[1] ?? []),
+    ...(index === 0 ? [clause] : []),
+  ]);
+  const names = [...explicitNames, ...probableNames].filter(isName).map(capitalizeName);
   return names.find((name) => name.length <= MAX_NAME_LENGTH) ?? null;
 }

@@ -1,14 +1,22 @@
 import type { Conversation, ConversationKind, Message, Preferences } from '../records';
+import { normalizeText } from '../text';
 import { buildCheckInScript, buildIntroScript } from './intro-script';
 import { isNameDeclined, parseName } from './parse-name';
 import { parseReplyLength, parseTone } from './parse-preferences';
 import { getRemainingSteps, type Script, type ScriptStep } from './script';
 import { buildSessionScript, type SessionContent } from './session-script';
 
+/** How an answer to a question such as "Are you safe right now?" reads. */
+const SAFETY_ANSWER =
+  /^(?:yes|yeah|yep|no|nope|not|maybe|i (?:think|guess) so|i(?:'?m| am) (?:ok|okay|fine|not))\b|\bsafe\b/;
+
 type IntroPreferences = Partial<Pick<Preferences, 'displayName' | 'tone' | 'replyLength'>>;
 
 interface TransitionInput {
-  conversation: Pick<Conversation, 'kind' | 'stage' | 'promptIndex' | 'stageStartedAt'>;
+  conversation: Pick<
+    Conversation,
+    'kind' | 'stage' | 'promptIndex' | 'stageStartedAt' | 'isAfterCrisis'
+  >;
   profile: Pick<Preferences, 'displayName'>;
   /** Set for a session. */
   day: SessionContent | null;
@@ -42,14 +50,19 @@ function buildScript(
   return day && buildSessionScript(day);
 }
 
+function isAnswerToOtherQuestion({ conversation, message }: TransitionInput): boolean {
+  const { stageStartedAt, isAfterCrisis = false } = conversation;
+  if (stageStartedAt && message.createdAt < stageStartedAt) return true;
+  return isAfterCrisis && SAFETY_ANSWER.test(normalizeText(message.text));
+}
+
 /**
- * Returns null when `message` answers no question: in free chat, in the exercise and small-step
- * stages, and when it was written before the current question was asked.
+ * Returns null when `message` does not answer the script's current question. Free chat and the
+ * exercise and small-step stages have none.
  */
 export function getScriptTransition(input: TransitionInput): ScriptTransition | null {
   const { conversation, profile, day, message } = input;
-  if (conversation.stage === 'exercise') return null;
-  if (conversation.stageStartedAt && message.createdAt < conversation.stageStartedAt) return null;
+  if (conversation.stage === 'exercise' || isAnswerToOtherQuestion(input)) return null;
 
   const preferences = parsePreferences(input);
   const script = buildScript(

@@ -39,6 +39,8 @@ export interface Conversation {
   unextractedMessageIds?: string[];
   /** Firestore's time of the current question. An older message is not an answer to it. */
   stageStartedAt?: Date;
+  /** True while the newest reply is a crisis reply, which asks its own question about safety. */
+  isAfterCrisis?: boolean;
   /** Firestore's time of the last `clearChat`. An older message gets no reply. */
   clearedAt?: Date;
 }

@@ -1,19 +1,17 @@
 import type { Profile } from '@tendril/domain/records';
 
 import type { UserContext } from '../dependencies';
-import { requireProfile } from '../lib/require-profile';
-import { getProfileRef } from '../lib/user-refs';
+import { runOptimisticTransaction } from './run-optimistic-transaction';
 import { readUsage, recordUsage } from './usage-counter';
 import { findUsageRefusal, SCREENING_COST, type UsageCost } from './usage-limits';
 
 function claimUsage(context: UserContext, cost: UsageCost): Promise<Profile> {
-  return context.firestore.runTransaction(async (transaction) => {
-    const profile = requireProfile(await transaction.get(getProfileRef(context)));
-    const usage = await readUsage(context, transaction, profile);
+  return runOptimisticTransaction(context.firestore, async (transaction) => {
+    const usage = await readUsage(context, transaction);
     const refusal = findUsageRefusal(usage, cost);
     if (refusal) throw refusal;
     recordUsage(context, transaction, usage, cost);
-    return profile;
+    return usage.profile;
   });
 }
 

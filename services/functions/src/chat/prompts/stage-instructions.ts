@@ -38,7 +38,7 @@ const SCRIPT_CONTINUES_INSTRUCTION =
   'Their message responds to "question". The app sends the next step right after your reply, so ask no question, do not announce what comes next, and keep to two sentences, or three if they like a little more. If they asked you something, answer it briefly. If they would rather not answer, accept that.';
 
 const QUESTION_PENDING_INSTRUCTION =
-  'The app has already asked its next question. Respond briefly to what they wrote, and ask no question of your own.';
+  'The app’s last set question is still open, and their message is not an answer to it. Respond to what they wrote, and let them know that they can come back to that question whenever they are ready.';
 
 export function getStageInstructions(
   { kind, stage }: Pick<Conversation, 'kind' | 'stage'>,

@@ -68,6 +68,13 @@ describe('readCheckedReply', () => {
     expect(replyText).toBe(`I see. ${MEDICAL_REFERRAL_SENTENCE}`);
   });
 
+  it('finds advice that spans a sentence boundary', async () => {
+    const { replyText, partialTexts } = await readChunks(['You have\n', 'depression.', ' Rest.']);
+
+    expect(partialTexts.join()).not.toContain('depression');
+    expect(replyText).toBe(`You have ${MEDICAL_REFERRAL_SENTENCE}`);
+  });
+
   it('gives only the referral when an unfinished first sentence names a dose', async () => {
     expect((await readChunks(['Take 50 mg'])).replyText).toBe(MEDICAL_REFERRAL_SENTENCE);
   });

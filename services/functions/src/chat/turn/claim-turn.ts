@@ -7,7 +7,7 @@ import { addMilliseconds } from 'date-fns';
 
 import type { UserContext } from '../../dependencies';
 import { Refusal } from '../../lib/refusal';
-import { requireProfile } from '../../lib/require-profile';
+import { runOptimisticTransaction } from '../../usage/run-optimistic-transaction';
 import { readUsage, recordUsage } from '../../usage/usage-counter';
 import { loadSessionDay } from '../load-session-day';
 import { decideTurn } from './decide-turn';
@@ -17,31 +17,22 @@ type Claim = { status: 'claimed'; turn: Turn } | { status: 'answered'; message: 
 
 /**
  * Takes the lease on a user message and counts its cost, in one transaction. The model request
- * waits for it, so it has two rounds of reads and the commit.
+ * waits for it, so it has one round of reads (two in a session) and the commit.
  */
 export function claimTurn(
   context: UserContext,
   { conversationId, messageId }: CallableRequest<'chatReply'>,
 ): Promise<Claim> {
   const refs = getTurnRefs(context, conversationId, messageId);
-  return context.firestore.runTransaction<Claim>(async (transaction) => {
-    // The conversation is read without a lock, because the final commit reads it again.
-    const [profileSnapshot, conversationSnapshot] = await Promise.all([
-      transaction.get(refs.profile),
+  return runOptimisticTransaction<Claim>(context.firestore, async (transaction) => {
+    const [usage, conversationSnapshot, messageSnapshot] = await Promise.all([
+      readUsage(context, transaction),
       refs.conversation.get(),
+      refs.message.get(),
     ]);
-    const profile = requireProfile(profileSnapshot);
     const conversation = conversationSnapshot.data();
-    if (!conversation)
-      throw new Refusal('notFound', `Conversation ${conversationId} does not exist`);
-
-    const [messageSnapshot, usage, day] = await Promise.all([
-      transaction.get(refs.message),
-      readUsage(context, transaction, profile),
-      loadSessionDay(context, conversation),
-    ]);
     const message = messageSnapshot.data();
-    if (message?.role !== 'user' || isMessageCleared(conversation, message)) {
+    if (!conversation || message?.role !== 'user' || isMessageCleared(conversation, message)) {
       throw new Refusal('notFound', `User message ${messageId} does not exist`);
     }
     if (message.isAnswered) {
@@ -55,17 +46,19 @@ export function claimTurn(
     // An expired lease belongs to a function that died, which can have left a partial reply.
     if (message.leaseExpiresAt) transaction.delete(refs.reply);
 
+    const day = await loadSessionDay(context, conversation);
     const decision = decideTurn(usage, conversation, message);
     if (decision.cost) recordUsage(context, transaction, usage, decision.cost);
     const attemptId = randomUUID();
-    transaction.update(refs.message, {
+    const claimFields: Partial<Message> = {
       status: 'sending',
       attemptId,
       // The app offers Retry after the same timeout.
       leaseExpiresAt: addMilliseconds(usage.now, REPLY_TIMEOUT_MS),
       ...(decision.cost?.messageCount ? { usageCounterId: usage.counter.id } : {}),
-    });
-    const turn = { attemptId, refs, profile, conversation, day, message, decision };
+    };
+    transaction.update(refs.message, claimFields, { lastUpdateTime: messageSnapshot.updateTime });
+    const turn = { attemptId, refs, profile: usage.profile, conversation, day, message, decision };
     return { status: 'claimed', turn };
   });
 }

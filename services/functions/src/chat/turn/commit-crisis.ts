@@ -9,8 +9,8 @@ import { recordCrisis } from '../../safety/record-crisis';
 import { buildReply, readCurrentRecords, RELEASED_LEASE, type Turn } from './turn';
 
 /**
- * Flags the message and writes its bundled reply. The conversation is left as it is, so the message
- * advances no script and is never extracted. A yes stands even when the lease has passed on.
+ * Flags the message, writes its bundled reply and refunds its count. The message advances no script
+ * and is never queued for extraction. A yes stands even when another attempt holds the lease.
  */
 export async function commitCrisis(
   context: UserContext,
@@ -30,6 +30,7 @@ export async function commitCrisis(
     recordCrisis(context, transaction, profile, crisisCategory);
     if (!current) return;
 
+    transaction.update(refs.conversation, { isAfterCrisis: true });
     transaction.set(refs.reply, { ...reply, ...crisisFields });
     transaction.update(refs.message, {
       ...crisisFields,

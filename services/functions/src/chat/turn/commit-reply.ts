@@ -7,6 +7,7 @@ import type { Conversation, ConversationStage } from '@tendril/domain/records';
 import type { UserContext } from '../../dependencies';
 import { Refusal } from '../../lib/refusal';
 import { requireProfile } from '../../lib/require-profile';
+import { runOptimisticTransaction } from '../../usage/run-optimistic-transaction';
 import { openStep } from '../assistant-messages';
 import { saveAnswer } from './save-answer';
 import { buildReply, readCurrentRecords, RELEASED_LEASE, type Turn } from './turn';
@@ -36,7 +37,7 @@ export async function commitReply(
   replyText: string,
 ): Promise<void> {
   const { refs, attemptId } = claimedTurn;
-  await context.firestore.runTransaction(async (transaction) => {
+  await runOptimisticTransaction(context.firestore, async (transaction) => {
     const profile = requireProfile(await transaction.get(refs.profile));
     const current = await readCurrentRecords(transaction, claimedTurn);
     if (!current) throw new Refusal('notFound', `Message ${refs.message.id} was deleted`);
@@ -56,10 +57,12 @@ export async function commitReply(
       crisisFlag: false,
       isAnswered: true,
     });
-    transaction.update(refs.conversation, {
+    const conversationFields = {
+      isAfterCrisis: false,
       userMessageCount: turn.conversation.userMessageCount + 1,
       ...queueForExtraction(turn, transition),
       ...(transition && openStep(context, transaction, refs.conversation.id, transition.nextStep)),
-    });
+    };
+    transaction.update(refs.conversation, conversationFields, current.conversationPrecondition);
   });
 }

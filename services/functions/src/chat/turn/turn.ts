@@ -10,6 +10,7 @@ import { addMilliseconds } from 'date-fns';
 import {
   FieldValue,
   type DocumentReference,
+  type Precondition,
   type Transaction,
   type WithFieldValue,
 } from 'firebase-admin/firestore';
@@ -36,6 +37,10 @@ export interface Turn {
   day: PlanDay | null;
   message: Message;
   decision: TurnDecision;
+}
+
+interface CurrentRecords extends Pick<Turn, 'conversation' | 'message'> {
+  conversationPrecondition: Precondition;
 }
 
 export type TurnOutcome =
@@ -70,17 +75,21 @@ export function isMessageCleared({ clearedAt }: Conversation, { createdAt }: Mes
   return clearedAt !== undefined && createdAt <= clearedAt;
 }
 
-/** Reads the turn's conversation and message again. Returns null once either is deleted. */
+/**
+ * Reads the turn's conversation and message again. Returns null once either is deleted. Turns share
+ * the conversation, so it is not locked: a write to it needs `conversationPrecondition`.
+ */
 export async function readCurrentRecords(
   transaction: Transaction,
   { refs }: Turn,
-): Promise<Pick<Turn, 'conversation' | 'message'> | null> {
+): Promise<CurrentRecords | null> {
   const [conversationSnapshot, messageSnapshot] = await Promise.all([
-    transaction.get(refs.conversation),
+    refs.conversation.get(),
     transaction.get(refs.message),
   ]);
   const conversation = conversationSnapshot.data();
   const message = messageSnapshot.data();
   if (!conversation || !message || isMessageCleared(conversation, message)) return null;
-  return { conversation, message };
+  const conversationPrecondition = { lastUpdateTime: conversationSnapshot.updateTime };
+  return { conversation, message, conversationPrecondition };
 }
