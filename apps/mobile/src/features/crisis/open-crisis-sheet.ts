@@ -1,4 +1,5 @@
 import type { CrisisCategory } from '@tendril/domain/records';
+import { create } from 'zustand';
 
 import { navigateToCrisisRoute } from '@/lib/crisis-route';
 import { useSignedInUser } from '@/lib/signed-in-user';
@@ -6,7 +7,8 @@ import { readUserValue, writeUserValue } from '@/lib/user-storage';
 
 import { recordLocalCrisis } from './local-crisis';
 
-const handledMessageKeys = new Set<string>();
+/** Covers the time until the stored mark of a message is written. */
+const handledMessages = create<Record<string, true>>(() => ({}));
 
 /** Never stacks two sheets. Pass `category` when a crisis was detected: it orders the lines. */
 export function openCrisisSheet(category?: CrisisCategory): void {
@@ -22,8 +24,8 @@ export async function openCrisisSheetOnce(
   const { uid } = useSignedInUser.getState();
   if (!uid) return;
   const messageKey = `${uid}/${messageId}`;
-  if (handledMessageKeys.has(messageKey)) return;
-  handledMessageKeys.add(messageKey);
+  if (handledMessages.getState()[messageKey]) return;
+  handledMessages.setState({ [messageKey]: true });
 
   const storageName = `crisis-sheet:${messageId}`;
   if ((await readUserValue(uid, storageName)) === true) return;

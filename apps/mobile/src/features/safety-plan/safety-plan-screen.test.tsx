@@ -1,0 +1,155 @@
+import { MAX_SAFETY_PLAN_ITEM_LENGTH, MAX_SAFETY_PLAN_ITEMS } from '@tendril/domain/records';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+
+import { useDraftStore } from '@/lib/drafts';
+import type { QueryStatus } from '@/lib/mirror/mirrored-query';
+
+import { saveSafetyPlan, useSafetyPlan, type SafetyPlanContent } from './safety-plan-data';
+import { SafetyPlanScreen } from './safety-plan-screen';
+
+jest.mock('./safety-plan-data', () => ({ useSafetyPlan: jest.fn(), saveSafetyPlan: jest.fn() }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(() => Promise.resolve(true)) }));
+
+const PLAN: SafetyPlanContent = {
+  warningSigns: ['I skip meals', 'I go quiet'],
+  copingStrategies: [],
+  placesAndPeople: [],
+  contacts: [{ name: 'Ana', phoneNumber: '+44 (0)20 7946 0000' }],
+  environmentSteps: [],
+};
+
+const retry = jest.fn();
+
+function renderPlan(data = PLAN, status: QueryStatus = 'ready') {
+  jest.mocked(useSafetyPlan).mockReturnValue({ data, status, isSynced: true, retry });
+  render(<SafetyPlanScreen />);
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function typeText(label: string | RegExp, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+beforeEach(() => useDraftStore.setState({}, true));
+
+describe('notes', () => {
+  it('adds a note without its extra spaces', () => {
+    renderPlan();
+    pressButton('Add something that helps');
+    typeText(/next ten minutes/, '  A hot \n shower ');
+
+    pressButton('Save');
+
+    expect(saveSafetyPlan).toHaveBeenCalledWith({ ...PLAN, copingStrategies: ['A hot shower'] });
+  });
+
+  it('edits a note at its index', () => {
+    renderPlan();
+    pressButton('I skip meals, edit');
+    typeText(/getting heavy/, 'I skip lunch');
+
+    pressButton('Save');
+
+    expect(saveSafetyPlan).toHaveBeenCalledWith({
+      ...PLAN,
+      warningSigns: ['I skip lunch', 'I go quiet'],
+    });
+  });
+
+  it('removes a note', () => {
+    renderPlan();
+    pressButton('I skip meals, edit');
+
+    pressButton('Remove');
+
+    expect(saveSafetyPlan).toHaveBeenCalledWith({ ...PLAN, warningSigns: ['I go quiet'] });
+  });
+
+  it.each([
+    ['a blank', ' ', /Write a few words/],
+    ['an oversized', 'a'.repeat(MAX_SAFETY_PLAN_ITEM_LENGTH + 1), /Keep it to 200/],
+  ])('refuses %s note', (_kind, text, expectedError) => {
+    renderPlan();
+    pressButton('Add a sign');
+    typeText(/getting heavy/, text);
+
+    pressButton('Save');
+
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
+    expect(saveSafetyPlan).not.toHaveBeenCalled();
+  });
+
+  it('keeps unsaved text when the screen closes', () => {
+    renderPlan();
+    pressButton('Add a sign');
+    typeText(/getting heavy/, 'I cancel plans');
+    screen.unmount();
+
+    renderPlan();
+    pressButton('Add a sign');
+
+    expect(screen.getByLabelText(/getting heavy/)).toHaveDisplayValue('I cancel plans');
+  });
+
+  it('offers no further note in a full section', () => {
+    renderPlan({ ...PLAN, warningSigns: Array<string>(MAX_SAFETY_PLAN_ITEMS).fill('A sign') });
+
+    expect(screen.queryByRole('button', { name: 'Add a sign' })).toBeNull();
+  });
+});
+
+describe('contacts', () => {
+  it('dials a contact', async () => {
+    renderPlan();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Call Ana' }));
+
+    expect(openURL).toHaveBeenCalledWith('tel:+442079460000');
+  });
+
+  it('accepts a number pasted from the phone’s contacts', () => {
+    renderPlan({ ...PLAN, contacts: [] });
+    pressButton('Add someone to call');
+    typeText('Name', 'Ben');
+    typeText('Phone number', '\u202d+1\u00a0(202) 555\u20110143\u202c');
+
+    pressButton('Save');
+
+    const contacts = [{ name: 'Ben', phoneNumber: '+1 (202) 555-0143' }];
+    expect(saveSafetyPlan).toHaveBeenCalledWith({ ...PLAN, contacts });
+  });
+
+  it.each(['', 'ask mum', '12', '1'.repeat(31)])('refuses the number %j', (phoneNumber) => {
+    renderPlan();
+    pressButton('Edit Ana');
+    typeText('Phone number', phoneNumber);
+
+    pressButton('Save');
+
+    expect(screen.getByText('That doesn’t look like a phone number.')).toBeOnTheScreen();
+    expect(saveSafetyPlan).not.toHaveBeenCalled();
+  });
+});
+
+describe('before the plan is read', () => {
+  it.each(['loading', 'offline', 'error'] as const)(
+    'offers no edit that would overwrite it: %s',
+    (status) => {
+      renderPlan(PLAN, status);
+
+      expect(screen.queryByRole('button', { name: /^Add / })).toBeNull();
+    },
+  );
+
+  it('offers Retry after an error', () => {
+    renderPlan(PLAN, 'error');
+
+    pressButton('Retry');
+
+    expect(retry).toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,230 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { SAFETY_PLAN_ID } from '@tendril/domain/ids';
+import { getUserCollectionPath } from '@tendril/domain/paths';
+import type { SafetyPlan } from '@tendril/domain/records';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { useAppLockStore } from '@/features/app-lock/app-lock-store';
+import { openCrisisSheet } from '@/features/crisis/open-crisis-sheet';
+import { WelcomeScreen } from '@/features/welcome/welcome-screen';
+
+import {
+  createTestMember,
+  killApp,
+  renderApp,
+  seedRecords,
+  setDeviceState,
+} from '../support/acceptance';
+import { findReply, openChat, pressButton, sendMessage } from './conversation-helpers';
+
+jest.mock('@/features/welcome/welcome-screen', () => ({
+  WelcomeScreen: jest.fn(jest.requireActual('@/features/welcome/welcome-screen').WelcomeScreen),
+}));
+
+const WARNING_SIGN = 'I stop watering the ferns';
+const SAFETY_PLAN: SafetyPlan = {
+  id: SAFETY_PLAN_ID,
+  warningSigns: [WARNING_SIGN],
+  copingStrategies: [],
+  placesAndPeople: [],
+  contacts: [],
+  environmentSteps: [],
+  updatedAt: new Date(),
+};
+
+function findCallButton() {
+  return screen.findByRole('button', { name: /^Call 988,/ });
+}
+
+function countSheets() {
+  return screen.queryAllByText(/face this alone/, { includeHiddenElements: true }).length;
+}
+
+function waitForStoredText(text: string) {
+  return waitFor(async () => {
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(entries)).toContain(text);
+  });
+}
+
+async function createMemberWithPlan() {
+  const user = await createTestMember();
+  await seedRecords(user, 'safetyPlans', [SAFETY_PLAN]);
+  return user;
+}
+
+async function openSafetyPlan() {
+  await pressButton('Get help');
+  await pressButton('My safety plan');
+}
+
+describe('Get help', () => {
+  it('works signed out and offline', async () => {
+    setDeviceState({ isConnected: false });
+    await renderApp();
+
+    await pressButton('Get help');
+
+    expect(await findCallButton()).toBeVisible();
+    expect(screen.queryByText('My safety plan')).toBeNull();
+  });
+
+  it('opens a text message with the keyword in this platform’s form', async () => {
+    const expectedUrl =
+      process.env.EXPO_OS === 'ios' ? 'sms:741741&body=HOME' : 'sms:741741?body=HOME';
+    const openUrl = jest.spyOn(Linking, 'openURL');
+    await renderApp({ initialUrl: '/crisis' });
+
+    await pressButton('Text 741741, Crisis Text Line');
+
+    expect(openUrl).toHaveBeenCalledWith(expectedUrl);
+  });
+
+  it('closes to the first screen after a deep link', async () => {
+    await renderApp({ initialUrl: '/crisis?category=unknown' });
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('checkbox', { name: 'I understand' })).toBeVisible();
+  });
+
+  it('opens one sheet for two detections at once', async () => {
+    await renderApp();
+    await screen.findByRole('button', { name: 'Get help' });
+
+    act(() => {
+      openCrisisSheet('suicide');
+      openCrisisSheet('abuse');
+    });
+
+    await findCallButton();
+    expect(countSheets()).toBe(1);
+  });
+
+  it('returns from the breathing shortcut to the open sheet', async () => {
+    await renderApp();
+    await pressButton('Get help');
+    await pressButton('Steady my breathing');
+
+    await pressButton('Get help');
+
+    await findCallButton();
+    expect(countSheets()).toBe(1);
+  });
+});
+
+describe('behind the app lock', () => {
+  async function lockOpenSheet() {
+    await renderApp({ user: await createMemberWithPlan(), initialUrl: '/crisis?category=abuse' });
+    await screen.findByText(/phone’s history/);
+    await waitForStoredText(WARNING_SIGN);
+    act(() => useAppLockStore.setState({ isEnabled: true, isLocked: true }));
+  }
+
+  it('shows the numbers without what was detected', async () => {
+    await lockOpenSheet();
+
+    expect(screen.getAllByRole('button', { name: /^Call / })[0]).toHaveAccessibleName(/988/);
+    expect(screen.queryByText(/phone’s history/)).toBeNull();
+  });
+
+  it('hides the safety plan', async () => {
+    await lockOpenSheet();
+
+    await pressButton('My safety plan');
+
+    await screen.findByRole('button', { name: /Unlock/ });
+    expect(screen.queryByText(WARNING_SIGN)).toBeNull();
+  });
+});
+
+describe('after a crash', () => {
+  const renderWelcome = jest.mocked(WelcomeScreen).getMockImplementation();
+  const error = new Error('Render failure');
+  const repairScreen = () => jest.mocked(WelcomeScreen).mockImplementation(renderWelcome);
+
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation();
+    jest.mocked(WelcomeScreen).mockImplementation(() => {
+      throw error;
+    });
+  });
+  afterEach(repairScreen);
+
+  it('still shows the numbers', async () => {
+    await renderApp();
+
+    await pressButton('Get help');
+
+    expect(await findCallButton()).toBeVisible();
+  });
+
+  it('reports the error', async () => {
+    const { services } = await renderApp();
+
+    await waitFor(() =>
+      expect(services.crashReporter.reportError).toHaveBeenCalledWith('render', error),
+    );
+  });
+
+  it('returns to the app on Retry', async () => {
+    await renderApp();
+    await screen.findByText('Something went wrong');
+    repairScreen();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('checkbox', { name: 'I understand' })).toBeVisible();
+  });
+});
+
+describe('the safety plan', () => {
+  it('is readable offline before it was ever opened', async () => {
+    await renderApp({ user: await createMemberWithPlan() });
+    await screen.findByRole('tab', { name: 'Home' });
+    await waitForStoredText(WARNING_SIGN);
+    await killApp();
+    setDeviceState({ isConnected: false });
+    await renderApp();
+
+    await openSafetyPlan();
+
+    expect(await screen.findByText(WARNING_SIGN)).toBeVisible();
+  });
+
+  it('saves an offline edit after a restart', async () => {
+    const user = await createMemberWithPlan();
+    await renderApp({ user, initialUrl: '/safety-plan' });
+    await pressButton('Add someone to call');
+    setDeviceState({ isConnected: false });
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Ana');
+    fireEvent.changeText(screen.getByLabelText('Phone number'), '202 555 0143');
+    await pressButton('Save');
+    await waitForStoredText('write:safetyPlans');
+    await killApp();
+
+    setDeviceState({ isConnected: true });
+    await renderApp();
+
+    const planRef = user.firestore
+      .collection(getUserCollectionPath(user.uid, 'safetyPlans'))
+      .doc(SAFETY_PLAN_ID);
+    await waitFor(async () => {
+      expect((await planRef.get()).data()).toMatchObject({
+        warningSigns: [WARNING_SIGN],
+        contacts: [{ name: 'Ana', phoneNumber: '202 555 0143' }],
+      });
+    });
+  });
+
+  it('is in no request to the model', async () => {
+    const user = await createMemberWithPlan();
+    await openChat(user);
+
+    await sendMessage('What is in my safety plan?');
+
+    await findReply();
+    expect(JSON.stringify(user.aiClient.requests)).not.toContain(WARNING_SIGN);
+  });
+});
