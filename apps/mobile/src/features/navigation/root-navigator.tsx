@@ -12,26 +12,27 @@ const STAGE_OPTIONS = { animation: 'fade' } as const;
 export function RootNavigator(): ReactElement {
   const stage = useAccountStage();
   const screenOptions = useStackOptions();
+  // The routes stay open while the account loads, so a deep link is kept.
+  const canBeReady = stage === 'ready' || stage === 'loading';
 
   return (
     <Stack
       screenOptions={screenOptions}
       screenLayout={({ route, children }) => (
-        <RootScreenFrame routeName={route.name}>{children}</RootScreenFrame>
+        <RootScreenFrame routeName={route.name} isAccountLoading={stage === 'loading'}>
+          {children}
+        </RootScreenFrame>
       )}
     >
-      <Stack.Protected guard={stage === 'ready'}>
+      <Stack.Protected guard={canBeReady}>
         <Stack.Screen name="(member)" options={STAGE_OPTIONS} />
         <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
       </Stack.Protected>
-      <Stack.Protected guard={stage === 'creatingPlan' || stage === 'ready'}>
+      <Stack.Protected guard={stage === 'creatingPlan' || canBeReady}>
         <Stack.Screen name="creating-plan" options={STAGE_OPTIONS} />
       </Stack.Protected>
       <Stack.Protected guard={stage === 'intro'}>
         <Stack.Screen name="intro" options={STAGE_OPTIONS} />
-      </Stack.Protected>
-      <Stack.Protected guard={stage === 'loading'}>
-        <Stack.Screen name="loading" options={STAGE_OPTIONS} />
       </Stack.Protected>
       <Stack.Protected guard={stage === 'signedOut'}>
         <Stack.Screen name="welcome" options={STAGE_OPTIONS} />

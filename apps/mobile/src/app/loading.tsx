@@ -1,1 +1,0 @@
-export { AccountLoadingScreen as default } from '@/features/account/account-loading-screen';

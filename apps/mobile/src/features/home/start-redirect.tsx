@@ -1,0 +1,17 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useAccountStage } from '@/features/navigation/use-account-stage';
+
+const FIRST_ROUTES = {
+  signedOut: '/welcome',
+  loading: '/loading',
+  intro: '/intro',
+  creatingPlan: '/creating-plan',
+  ready: '/',
+} as const;
+
+/** The router ignores a navigation to a guarded route, so this unguarded one picks the target. */
+export function StartRedirect(): ReactElement {
+  return <Redirect href={FIRST_ROUTES[useAccountStage()]} />;
+}

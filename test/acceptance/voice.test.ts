@@ -1,0 +1,114 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import * as Speech from 'expo-speech';
+
+import { DEFAULT_REPLY, DEFAULT_TRANSCRIPT } from '../fakes/fake-ai-client';
+import {
+  createTestMember,
+  renderApp,
+  setDeviceState,
+  type UserOptions,
+} from '../support/acceptance';
+import {
+  finishRecording,
+  recorder,
+  RECORDING_URI,
+  setAudioModeAsync,
+} from '../support/device/audio-mock';
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function startRecording(options?: UserOptions) {
+  const user = await createTestMember(options);
+  const { services } = await renderApp({ user, initialUrl: '/chat' });
+  await pressButton('Record a voice message');
+  await screen.findByRole('button', { name: 'Finish recording' });
+  return { user, services };
+}
+
+it('prepares the audio session and records for at most 60 seconds', async () => {
+  await startRecording();
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({
+    allowsRecording: true,
+    playsInSilentMode: true,
+  });
+  expect(recorder.record.mock.calls).toEqual([[{ forDuration: 60 }]]);
+});
+
+it('puts the transcript in the composer when voice is off', async () => {
+  await startRecording({ voiceEnabled: false });
+
+  await pressButton('Finish recording');
+
+  expect(await screen.findByDisplayValue(DEFAULT_TRANSCRIPT)).toBeOnTheScreen();
+});
+
+it('sends the transcript and speaks the reply when voice is on', async () => {
+  await startRecording({ voiceEnabled: true });
+
+  await pressButton('Finish recording');
+
+  await waitFor(() => expect(Speech.speak).toHaveBeenCalledWith(DEFAULT_REPLY, expect.anything()));
+});
+
+it('transcribes once when the device reports the time limit twice', async () => {
+  const { user } = await startRecording();
+  await screen.findByText('0:03');
+
+  act(() => {
+    finishRecording();
+    finishRecording();
+  });
+
+  await screen.findByDisplayValue(DEFAULT_TRANSCRIPT);
+  expect(user.aiClient.transcriptionRequests).toHaveLength(1);
+});
+
+it('keeps what was said when the app goes to the background', async () => {
+  await startRecording();
+
+  setDeviceState({ appState: 'background' });
+
+  expect(await screen.findByDisplayValue(DEFAULT_TRANSCRIPT)).toBeOnTheScreen();
+});
+
+it('uploads no silent recording', async () => {
+  setDeviceState({ recordingLevelDbfs: -80 });
+  const { user } = await startRecording();
+
+  await pressButton('Finish recording');
+
+  await screen.findByText(/didn’t hear anything/);
+  expect(user.aiClient.transcriptionRequests).toEqual([]);
+});
+
+it('deletes a discarded recording unread', async () => {
+  const { services } = await startRecording();
+
+  await pressButton('Discard recording');
+
+  expect(services.fileAccess.deleteRecording).toHaveBeenCalledWith(RECORDING_URI);
+  expect(services.fileAccess.readRecording).not.toHaveBeenCalled();
+});
+
+it('retries a failed upload without a new recording', async () => {
+  const { user } = await startRecording();
+  user.aiClient.queueFailures('transcription', 'unavailable');
+  await pressButton('Finish recording');
+
+  await pressButton('Retry recording');
+
+  expect(await screen.findByDisplayValue(DEFAULT_TRANSCRIPT)).toBeOnTheScreen();
+});
+
+it('hides the microphone once the prompt is refused', async () => {
+  setDeviceState({ microphonePermission: 'undetermined', microphonePromptAnswer: 'denied' });
+  await renderApp({ user: await createTestMember(), initialUrl: '/chat' });
+
+  await pressButton('Record a voice message');
+
+  await screen.findByText(/microphone is off/);
+  expect(screen.queryByRole('button', { name: 'Record a voice message' })).toBeNull();
+});
