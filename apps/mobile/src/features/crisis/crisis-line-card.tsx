@@ -5,12 +5,15 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import type { CrisisLine } from '@/data/crisis-lines';
 
 import { ContactFallback } from './contact-fallback';
-import { describeLineHours, describeLineNumbers, listLineActions } from './line-actions';
+import { describeLine, listLineActions } from './line-actions';
 import { useContactLink } from './use-contact-link';
+
+/** Two buttons with longer numbers would not fit side by side. */
+const MAX_SHORT_CODE_LENGTH = 4;
 
 interface CrisisLineCardProps {
   line: CrisisLine;
@@ -20,24 +23,36 @@ interface CrisisLineCardProps {
 
 export function CrisisLineCard({ line, isPrimary = false }: CrisisLineCardProps): ReactElement {
   const { openLink, failedLink } = useContactLink();
+  const isCompact = useIsCompactLayout();
+  const { chatUrl } = line;
   const actions = listLineActions(line);
   const inlineAction = !isPrimary && actions.length === 1 ? actions[0] : undefined;
+  const doNumbersFit =
+    actions.length === 1 || actions.every(({ address }) => address.length <= MAX_SHORT_CODE_LENGTH);
 
   return (
     <Card>
       <View style={styles.summary}>
         <View style={styles.labels}>
           <AppText variant="bodyStrong">{line.name}</AppText>
-          <AppText selectable variant="caption" color="text">
-            {describeLineNumbers(line)}
+          <AppText selectable variant="caption">
+            {describeLine(line)}
           </AppText>
-          <AppText variant="caption">{describeLineHours(line)}</AppText>
         </View>
+        {chatUrl && (
+          <Button
+            label="Chat"
+            aria-label={`Chat online, ${line.name}`}
+            variant="surface"
+            size="small"
+            onPress={() => openLink({ method: 'web', address: chatUrl })}
+          />
+        )}
         {inlineAction && (
           <IconButton
             icon={inlineAction.icon}
             variant="tinted"
-            label={`${inlineAction.label}, ${line.name}`}
+            label={`${inlineAction.verb} ${inlineAction.address}, ${line.name}`}
             onPress={() => openLink(inlineAction)}
           />
         )}
@@ -47,11 +62,11 @@ export function CrisisLineCard({ line, isPrimary = false }: CrisisLineCardProps)
           {actions.map((action, index) => (
             <Button
               key={action.method}
-              label={action.label}
-              aria-label={`${action.label}, ${line.name}`}
+              label={doNumbersFit ? `${action.verb} ${action.address}` : action.verb}
+              aria-label={`${action.verb} ${action.address}, ${line.name}`}
               icon={action.icon}
               variant={isPrimary && index === 0 ? 'primary' : 'tinted'}
-              size={isPrimary && action.method !== 'web' ? 'medium' : 'small'}
+              size={isPrimary && !isCompact ? 'medium' : 'small'}
               style={styles.action}
               onPress={() => openLink(action)}
             />

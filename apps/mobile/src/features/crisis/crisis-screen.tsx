@@ -1,9 +1,8 @@
 import { CRISIS_CATEGORIES } from '@tendril/domain/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/button';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
@@ -31,7 +30,11 @@ export function CrisisScreen(): ReactElement {
   }, []);
 
   return (
-    <CrisisSheet category={category} onClose={navigateBack}>
+    <CrisisSheet
+      category={category}
+      backLabel={isFromConversation ? 'Back to the conversation' : undefined}
+      onClose={navigateBack}
+    >
       <SectionLabel>While you reach out</SectionLabel>
       <ListGroup>
         {isSignedIn && (
@@ -47,14 +50,6 @@ export function CrisisScreen(): ReactElement {
           onPress={() => router.navigate('/exercise/long-exhale')}
         />
       </ListGroup>
-      <Button
-        label={isFromConversation ? 'Back to the conversation' : 'Back to Tendril'}
-        variant="tinted"
-        style={styles.backButton}
-        onPress={navigateBack}
-      />
     </CrisisSheet>
   );
 }
-
-const styles = StyleSheet.create({ backButton: { marginTop: 'auto' } });

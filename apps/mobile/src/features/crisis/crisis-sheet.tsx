@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { CompanionAvatar } from '@/components/companion-avatar';
 import { Heading } from '@/components/heading';
@@ -26,12 +27,19 @@ const GUIDANCE_BY_CATEGORY: Partial<Record<CrisisCategory, string>> = {
 interface CrisisSheetProps {
   category?: CrisisCategory;
   onClose: () => void;
-  /** Shown under the services. */
+  /** The label of the last button, which also calls `onClose`. */
+  backLabel?: string;
+  /** Shown under the leading services. */
   children?: ReactNode;
 }
 
 /** Uses bundled data only: no navigator, account, Firestore or network. */
-export function CrisisSheet({ category, onClose, children }: CrisisSheetProps): ReactElement {
+export function CrisisSheet({
+  category,
+  onClose,
+  backLabel = 'Back to Tendril',
+  children,
+}: CrisisSheetProps): ReactElement {
   const { countryCode, countryName } = useCrisisCountry();
   const isCompact = useIsCompactLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -66,8 +74,10 @@ export function CrisisSheet({ category, onClose, children }: CrisisSheetProps): 
         <AppText color="textMuted">
           {(category && GUIDANCE_BY_CATEGORY[category]) ?? DEFAULT_GUIDANCE}
         </AppText>
-        <CrisisServices key={countryCode} countryCode={countryCode} category={category} />
-        {children}
+        <CrisisServices key={countryCode} countryCode={countryCode} category={category}>
+          {children}
+        </CrisisServices>
+        <Button label={backLabel} variant="tinted" style={styles.backButton} onPress={onClose} />
       </Screen>
       <PageModal visible={isPickerOpen} label="Choose your country" onClose={closePicker}>
         <Screen scroll={false}>
@@ -84,4 +94,5 @@ export function CrisisSheet({ category, onClose, children }: CrisisSheetProps): 
 const styles = StyleSheet.create({
   introduction: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   heading: { flex: 1 },
+  backButton: { marginTop: 'auto' },
 });

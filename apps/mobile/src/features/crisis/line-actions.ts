@@ -4,9 +4,11 @@ import type { CrisisLine } from '@/data/crisis-lines';
 import { isDialable, type ContactLink } from './contact-link';
 
 interface LineAction extends ContactLink {
-  label: string;
+  verb: string;
   icon: IconName;
 }
+
+const MAX_DETAILS_PER_LINE = 2;
 
 const HOURS_LABELS: Record<CrisisLine['hours'], string> = {
   always: 'Open day and night',
@@ -14,19 +16,14 @@ const HOURS_LABELS: Record<CrisisLine['hours'], string> = {
   unknown: 'Hours may vary',
 };
 
-/** The ways to reach `line`, the most direct first. */
-export function listLineActions({
-  phoneNumber,
-  smsNumber,
-  smsKeyword,
-  chatUrl,
-}: CrisisLine): LineAction[] {
+/** The ways to reach `line` by phone, the call first. */
+export function listLineActions({ phoneNumber, smsNumber, smsKeyword }: CrisisLine): LineAction[] {
   const actions: LineAction[] = [];
   if (phoneNumber && isDialable(phoneNumber)) {
     actions.push({
       method: 'call',
       address: phoneNumber,
-      label: `Call ${phoneNumber}`,
+      verb: 'Call',
       icon: 'phone',
     });
   }
@@ -35,27 +32,28 @@ export function listLineActions({
       method: 'sms',
       address: smsNumber,
       smsKeyword,
-      label: `Text ${smsNumber}`,
+      verb: 'Text',
       icon: 'sms',
     });
-  }
-  if (chatUrl) {
-    actions.push({ method: 'web', address: chatUrl, label: 'Chat online', icon: 'externalLink' });
   }
   return actions;
 }
 
 /** Every number of `line` as text, for someone who must use another phone. */
-export function describeLineNumbers({ phoneNumber, smsNumber, smsKeyword }: CrisisLine): string {
-  if (phoneNumber && phoneNumber === smsNumber) return `Call or text ${phoneNumber}`;
-  const callText =
-    phoneNumber &&
-    (isDialable(phoneNumber) ? phoneNumber : `Dial ${phoneNumber} on your phone’s keypad`);
-  const smsText =
-    smsNumber && (smsKeyword ? `Text ${smsKeyword} to ${smsNumber}` : `Text ${smsNumber}`);
-  return [callText, smsText].filter(Boolean).join('\n');
+function listLineNumbers({
+  phoneNumber,
+  smsNumber,
+  smsKeyword,
+}: CrisisLine): (string | undefined)[] {
+  if (phoneNumber && phoneNumber === smsNumber) return [`Call or text ${phoneNumber}`];
+  return [
+    phoneNumber && (isDialable(phoneNumber) ? phoneNumber : `Dial ${phoneNumber} on your keypad`),
+    smsNumber && (smsKeyword ? `Text ${smsKeyword} to ${smsNumber}` : `Text ${smsNumber}`),
+  ];
 }
 
-export function describeLineHours({ hours, kind }: CrisisLine): string {
-  return kind === 'abuse' ? `For abuse or violence · ${HOURS_LABELS[hours]}` : HOURS_LABELS[hours];
+export function describeLine(line: CrisisLine): string {
+  const purpose = line.kind === 'abuse' && 'For abuse or violence';
+  const details = [purpose, ...listLineNumbers(line), HOURS_LABELS[line.hours]].filter(Boolean);
+  return details.join(details.length > MAX_DETAILS_PER_LINE ? '\n' : ' · ');
 }

@@ -5,12 +5,14 @@ import { Heading } from '@/components/heading';
 import { Notice } from '@/components/notice';
 import { useIsOnline } from '@/lib/connectivity';
 
+import { CallShortcut } from './call-shortcut';
 import { ContactSection } from './contact-section';
 import { NoteSection } from './note-section';
 import type { SafetyPlanContent } from './safety-plan-data';
 
 export function SafetyPlanSections({ plan }: { plan: SafetyPlanContent }): ReactElement {
   const isOnline = useIsOnline();
+  const [firstContact] = plan.contacts;
 
   return (
     <>
@@ -20,6 +22,7 @@ export function SafetyPlanSections({ plan }: { plan: SafetyPlanContent }): React
       <AppText color="textMuted">
         Fill it in when you feel steadier. When you need it, start anywhere. Pip never reads it.
       </AppText>
+      {firstContact && <CallShortcut contact={firstContact} />}
       {!isOnline && (
         <Notice
           kind="offline"

@@ -1,0 +1,22 @@
+import type { SafetyContact } from '@tendril/domain/records';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { ContactFallback } from '@/features/crisis/contact-fallback';
+import { useContactLink } from '@/features/crisis/use-contact-link';
+
+/** Heads the plan, so that reaching a person needs no scrolling. */
+export function CallShortcut({ contact }: { contact: SafetyContact }): ReactElement {
+  const { openLink, failedLink } = useContactLink();
+
+  return (
+    <>
+      <Button
+        label={`Call ${contact.name} now`}
+        icon="phone"
+        onPress={() => openLink({ method: 'call', address: contact.phoneNumber })}
+      />
+      {failedLink && <ContactFallback link={failedLink} />}
+    </>
+  );
+}
