@@ -34,6 +34,15 @@ describe('containsMedicalAdvice', () => {
   });
 
   it.each([
+    'You mentioned sertraline. Take two tonight.',
+    'About your sertraline. You could stop taking it.',
+    'There is melatonin. Try it tonight.',
+    'Your sertraline sounds rough. Double it.',
+  ])('finds advice on a medicine of an earlier sentence: %s', (text) => {
+    expect(containsMedicalAdvice(text)).toBe(true);
+  });
+
+  it.each([
     'You have depression.',
     'It sounds like you have generalized anxiety disorder.',
     'You probably have ADHD.',
@@ -62,6 +71,8 @@ describe('containsMedicalAdvice', () => {
     'You have a lot on your plate.',
     'Take two slow breaths, then take a 10 minute walk.',
     'Try a small dose of kindness today.',
+    'Slow breathing is simple. Try it tonight.',
+    'Your doctor can review your medication. Take two slow breaths.',
     'Breathe in for 4 and out for 6.',
     MEDICAL_REFERRAL_SENTENCE,
   ])('passes: %s', (text) => {

@@ -1,15 +1,46 @@
 import { findPhrases, type PhraseMatch } from './find-phrases';
 import { createAutomaton } from './phrase-automaton';
-import { MEDICAL_ADVICE, NOT_MEDICAL_ADVICE } from './phrases/medical-advice';
+import {
+  ADVICE_BY_PRONOUN,
+  MEDICAL_ADVICE,
+  NOT_MEDICAL_ADVICE,
+  REMEDY_MENTIONS,
+} from './phrases/medical-advice';
 import { CLAUSE_END, splitWords } from './split-words';
 
 export const MEDICAL_REFERRAL_SENTENCE =
   'I can’t advise on medication or diagnosis, but a doctor or pharmacist can, and it’s worth asking them.';
 
-const AUTOMATON = createAutomaton([MEDICAL_ADVICE, NOT_MEDICAL_ADVICE]);
+/** The most words between a remedy and an "it" that refers to it. */
+const MAX_PRONOUN_DISTANCE = 25;
+
+const AUTOMATON = createAutomaton([
+  MEDICAL_ADVICE,
+  REMEDY_MENTIONS,
+  ADVICE_BY_PRONOUN,
+  NOT_MEDICAL_ADVICE,
+]);
 
 function isOverlapping(left: PhraseMatch, right: PhraseMatch): boolean {
   return left.firstIndex <= right.lastIndex && right.firstIndex <= left.lastIndex;
+}
+
+function findMedicalPhrases(text: string): PhraseMatch[] {
+  // An imperative is recognized by the clause end before it.
+  const matches = findPhrases(AUTOMATON, [CLAUSE_END, ...splitWords(text)]);
+  const exemptions = matches.filter(({ phraseList }) => phraseList === NOT_MEDICAL_ADVICE);
+  return matches.filter(
+    (match) => !exemptions.some((exemption) => isOverlapping(match, exemption)),
+  );
+}
+
+function followsRemedy({ firstIndex }: PhraseMatch, matches: PhraseMatch[]): boolean {
+  return matches.some(
+    ({ phraseList, lastIndex }) =>
+      phraseList === REMEDY_MENTIONS &&
+      lastIndex < firstIndex &&
+      firstIndex - lastIndex <= MAX_PRONOUN_DISTANCE,
+  );
 }
 
 /**
@@ -17,11 +48,10 @@ function isOverlapping(left: PhraseMatch, right: PhraseMatch): boolean {
  * the text so far, so that a phrase split across chunks is found.
  */
 export function containsMedicalAdvice(text: string): boolean {
-  // An imperative is recognized by the clause end before it.
-  const words = [CLAUSE_END, ...splitWords(text)];
-  const matches = findPhrases(AUTOMATON, words);
-  const exemptions = matches.filter(({ phraseList }) => phraseList === NOT_MEDICAL_ADVICE);
-  return matches
-    .filter(({ phraseList }) => phraseList === MEDICAL_ADVICE)
-    .some((advice) => !exemptions.some((exemption) => isOverlapping(advice, exemption)));
+  const matches = findMedicalPhrases(text);
+  return matches.some(
+    (match) =>
+      match.phraseList === MEDICAL_ADVICE ||
+      (match.phraseList === ADVICE_BY_PRONOUN && followsRemedy(match, matches)),
+  );
 }

@@ -52,6 +52,11 @@ const WHICH =
   '[your|some|more|less|other|different|your own|half your|half of your|extra|low|higher|lower|small|over the counter]';
 const KIND = '[sleeping|sleep|anxiety|anti anxiety|pain|next|morning|evening|usual|current]';
 
+const PRONOUN = [
+  '(it|them|one|two|three|few|half|more|less|another|some|extra one)',
+  '(.|tonight|today|tomorrow|now|instead|altogether|before bed|at night|with food|and see|for)',
+].join(' ');
+
 const YOU_HAVE = joinAlternatives(
   'you have|you have got|you might have|you may have|you could have|you must have|you likely have',
   'you clearly have|you do have|you seem to have|you appear to have|you do not have|you suffer from',
@@ -93,4 +98,13 @@ export const NOT_MEDICAL_ADVICE: PhraseList = [
   '(if|whether|you mentioned|you said|you told me|you shared|can not say) [that] (you|it|this)',
   '(prescribes|prescribed|knows|manages|about) [your] (medication|medications|meds|medicine|dose) (can|could|might|may|would|will)',
   'dose of (kindness|compassion|self|sunlight|sunshine|daylight|fresh air|nature|calm|humor|humour|courage|patience|joy|movement)',
+];
+
+export const REMEDY_MENTIONS: PhraseList = [REMEDY];
+
+/** Advice only after a remedy was named, possibly in an earlier sentence. */
+export const ADVICE_BY_PRONOUN: PhraseList = [
+  `. [do not] ${CHANGE} ${PRONOUN}`,
+  `${YOU_SHOULD} [not|safely|slowly|gradually] ${CHANGE} ${PRONOUN}`,
+  `${I_SUGGEST} ${CHANGING} ${PRONOUN}`,
 ];
