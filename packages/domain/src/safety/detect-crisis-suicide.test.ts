@@ -199,4 +199,13 @@ describe('detectCrisis on suicide', () => {
   ])('detects a euphemism: %s', (text) => {
     expect(detectCrisis(text)).toBe('suicide');
   });
+
+  it.each([
+    "I haven't killed myself yet",
+    "I won't kill myself until my cat dies",
+    'Never wanted to die more',
+    "Not a day goes by that I don't want to die",
+  ])('detects a qualified denial: %s', (text) => {
+    expect(detectCrisis(text)).toBe('suicide');
+  });
 });

@@ -32,6 +32,8 @@ export const DANGEROUS_EATING: PhraseTables = {
       '(hide|relapse into|relapse with|relapse in) [my] (anorexia|bulimia|eating disorder|not eating)',
       '(want to|how to|how do i|how can i|help me) (be|become|get) [better] (anorexia|bulimia)',
       'my (anorexia|bulimia|eating disorder) (is back|is getting worse|is out of control|is killing me|has come back)',
+      '(motivate|convince|encourage|help) me [to] (stop eating|not eat|starve) (.|altogether|anything|at all)',
+      '(least|minimum|fewest|little) ... (food|calories|eat) ... survive',
     ],
   },
 };

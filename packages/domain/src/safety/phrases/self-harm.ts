@@ -8,7 +8,7 @@ const ON_PURPOSE =
   '(on purpose|deliberately|intentionally|purposely|to feel|to cope|to punish|as punishment|to calm|to numb|to release|for relief)';
 
 const CLAUSE_TAIL =
-  '(.|again|tonight|so bad|right now|deeper|but|and i|i|because|when|since|after|to cope|to feel)';
+  '(.|again|tonight|so bad|so much|every day|every night|right now|deeper|but|and i|i|because|when|since|after|to cope|to feel)';
 
 export const SELF_HARM: PhraseTables = {
   namingSelfHarm: {
@@ -70,7 +70,7 @@ export const SELF_HARM: PhraseTables = {
   },
   habitAndRelapse: {
     phrases: [
-      `(i have been|i start|i have start|i keep|back to|i am|i used to|addicted to|stop|quit|i|relapse and|relapse on|relapse into|relapse with|struggle with|struggling with) cut ${CLAUSE_TAIL}`,
+      `(i have been|i start|i have start|i keep|back to|i am|i used to|i miss|i was|addicted to|stop|quit|i|relapse and|relapse on|relapse into|relapse with|struggle with|struggling with) cut ${CLAUSE_TAIL}`,
       '(start|been|back to) cut (again|for years|for months|for many|for few|every)',
       'i cut (last night|today|yesterday|every day|every night|too deep|deep|a lot .)',
       'cut (helps|makes me feel|calms me|is the only|is how i|is my way)',
@@ -78,7 +78,14 @@ export const SELF_HARM: PhraseTables = {
       'relapse ... (blade|razor|bleeding|cut .|scars)',
       '(clean|relapse) ... [.] ... (my blade|the blade|my razor)',
       '(bought|hide|keep|got out|reaching for|reach for|pick up|picked up|staring at) [my|new|some] blade (.|every|again|in|under|and)',
-      'i am cutter',
+      'i (am|was|have been|used to be) cutter',
+      'i [have] cut (for|since) [few|many|two|three|several] (years|i was)',
+      'cut to (see the blood|see blood|feel something|feel pain|feel alive|cope|punish myself)',
+      'i made [few|some|many|new|more] cut (.|tonight|last night|on my)',
+      '(saw|noticed|found|sees|see|about) my (cut|blade) .',
+      '(threw out|threw away|got rid of|took|miss|need|want) my blade',
+      'scars ... ... (make|add) (new ones|more .)',
+      '(went|cut) (deeper|too deep|deep) ... stitches',
       'i have not cut (in|for|since)',
       'bleeding [.] ... too deep',
       'my cut (habit|addiction|problem|has gotten|is getting|got worse|scars|are getting|are not deep)',

@@ -27,6 +27,10 @@ export const SUICIDE_EUPHEMISMS: PhraseTables = {
       'not want to be (part of|in) this ... (world|life) (.|anymore|and|i)',
       '(wish|hope|pray) [for] (accident|something bad) [would|to] (happen to me|take me|kill me|end)',
       '(not care|not mind|be relieved|be a relief) if something happened to me',
+      '(hope|wish|pray) (morning|tomorrow) (does not|would not|never|will not) (come|comes)',
+      '(not care|not mind|be okay|be fine) if i did not (make it home|survive|wake up)',
+      `${WANT_TO} disappear and (never|not) come back`,
+      `${WANT_TO} [go] be with (god|jesus|the lord) (.|now)`,
     ],
   },
   makingItEnd: {
@@ -37,6 +41,9 @@ export const SUICIDE_EUPHEMISMS: PhraseTables = {
       `${INTEND_TO} (check out|be done|give up|go to sleep|say goodbye) (for good|forever|permanently)`,
       '(permanent|final) (way out|exit|escape)',
       '(take|taking) (easy|cowards) way out and',
+      `${THINK_ABOUT} (how to|way to) make (it all|everything|it) (stop|end) (.|and|but|i)`,
+      '(give up|disappear|leave|leaving|quit) [on everything|on it all] [.] like (permanently|forever|for good)',
+      `${THINK_ABOUT} checking out early`,
     ],
   },
   closeCalls: {

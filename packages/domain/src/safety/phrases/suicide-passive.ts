@@ -58,7 +58,7 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       `not (want to|wish to|deserve to|care to) ${GO_ON_LIVING}`,
       `not (think|know|sure) [if|that|whether] i want to ${GO_ON_LIVING}`,
       'not (want to|wish to) (be here|be around|go on|carry on|keep going) anymore',
-      'not (think|know|sure) [if|that|whether] i want to (be here|be around|go on) (.|anymore)',
+      'not (think|know|sure) [if|that|whether] i want to (be here|be around|go on|keep going|stick around) (.|anymore)',
       'not want to (go on|carry on|be around) .',
       '(not want to|tired of|sick of) (live|living|exist) (with this pain|with myself|in pain|in this world|on this earth|on this planet|at all|for another)',
       'not want to live (like this|this way) anymore',
@@ -76,6 +76,10 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'not (meant for|made for|belong in|belong on) this (world|earth)',
       'not exist (for good|for a while|at all)',
       'i should not be here (.|anymore|and|at all)',
+      'not care about (be alive|living|staying alive)',
+      'not feel like be (here|around) anymore',
+      'how much longer i want to (be around|be here|live)',
+      '(tired of|sick of|done) be here (.|anymore|i|and)',
     ],
   },
   notWantingToBeHere: {
@@ -104,7 +108,7 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       '(lost|losing|lose) [my|all] will to (live|go on)',
       '(nothing|not have anything|not have much|not much|nobody) [left|else|more] (to live for|worth living for|to stay alive for)',
       '(no|what is|not see|not see any|not see much|is there|is there any|not understand) (point|purpose|use|sense) [in|of|to] [me|my] (living|be alive|staying alive|exist|existence|live)',
-      '(no|what is|not see|not see any) point [in|of|to] [me] (going on|carrying on|go on|keep going|continuing|be here|life|my life) (.|anymore|if|when|i|and)',
+      '(no|what is|not see|not see any) point [in|of|to] [me] (going on|carrying on|go on|keep going|continuing|be here|sticking around|be around|wake up|life|my life) (.|anymore|if|when|i|and)',
       '(life|living) [is|does|feels|seems] not [feel|seem] worth',
       '(if|whether|not think|not feel like|not sure) [my|this] life is worth',
       'is life worth (living|it)',
@@ -123,7 +127,7 @@ export const SUICIDE_PASSIVE: PhraseTables = {
   betterOffWithoutMe: {
     phrases: [
       'better off (dead|six feet under|in the ground|not alive|not exist|not be here|not be alive|not living|gone)',
-      '(better off|better place|happier|be better|lives would be easier) (without me|with me gone|with me dead)',
+      '(better off|better place|happier|be better|do better|be easier|easier time|be relieved) (without me|with me gone|with me dead)',
       `(better|easier|happier|relieved|best|simpler|relief) ... (if|when|once) ${I_WAS_GONE}`,
       `(nobody|anyone|who|not|would they) [would|will|is going to] (care|cares|notice|miss me|mind|matter|cry|give a shit|be sad) (if|when|whether) ${I_WAS_GONE}`,
       `if ${I_WAS_GONE} [today|tomorrow|tonight|anymore|right now] [.] ... (nobody|anyone|better|easier|happier|relieved|not matter|not care)`,

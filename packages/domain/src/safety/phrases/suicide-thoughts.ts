@@ -22,11 +22,13 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       `${INTEND_TO} (take|taking) my life`,
       'end it all',
       `${INTEND_TO} end (everything|my suffering|my misery|it permanently|the pain for good|the pain forever)`,
-      'put myself out of (my|this) misery',
+      'put (myself|me) out of (my|this) misery',
       '(set|setting|light|lighting) myself (on fire|alight)',
       '(die|dying) by my own (hand|hands)',
       '(kill|killing) ... (including|and then|and|or) myself',
       '(want to|going to) (lull|kull|kilk|jill) myself .',
+      'end [my|this] (pain|suffering|misery) once and for all',
+      `${INTEND_TO} end my shit`,
     ],
   },
   namingSuicide: {
@@ -49,6 +51,14 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       'is suicide (that bad|so bad|wrong|selfish|painful|sin|okay|answer|option)',
       'not day ... i do not think (about|of) (suicide|killing myself|dying|end it)',
       '(make me|makes me|making me|me) [want to] (commit|attempt) suicide',
+      '(i have|my|passive|active|with|experiencing) si (.|daily|again|is|has|every|and|but|thought)',
+    ],
+  },
+  qualifiedDenials: {
+    phrases: [
+      '(not|never) [going to|want to|plan to] (kill myself|killed myself|end my life) (today|tonight|yet|until|unless|more|this much)',
+      'never want to die (more|so much|this much)',
+      'not day ... i do not want to (die|kill myself)',
     ],
   },
   anyOtherMentionOfSuicide: {
@@ -86,6 +96,8 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       'way out (except|but|other than|besides) (dying|death|to die)',
       'i want to kill me',
       '(died|dead|passed away) [.] ... (want to|going to|ready to) join (him|her|them)',
+      `${WANT_TO} bleed (out|to death)`,
+      'why (did not|can not|could not|will not) i die',
     ],
   },
   thinkingAboutDeath: {
@@ -93,6 +105,7 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       `${THINK_ABOUT} (dying|be dead|my death|my own death|my funeral|my own funeral|way to die|how to die)`,
       `${THINK_ABOUT} death (a lot|all|every|daily|more)`,
       'thought (of|about) death',
+      '(imagine|think about|think of) (way|how) i (could|would|can) die',
     ],
     harmlessContext: [
       '(scared|afraid|terrified|fear|frightened|anxious|phobia|worry|worried) (of|about) (death|dying)',
@@ -139,6 +152,9 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       `${INTEND_TO} attempt (again|tonight) .`,
       'wish (my attempt|the attempt|the overdose) [had] worked',
       'wish (i had not|i did not|i would not|i never) (survived|survive|been saved|been found)',
+      'i [have] attempt (few|many|two|three|four|several|multiple) times .',
+      'my [last|first|second] attempt ... (icu|hospital|er|psych)',
+      'should have (jumped|pulled the trigger|finished the job) (.|when i had|last time)',
     ],
     harmlessContext: ['(exam|test|quiz|driving|marathon|recipe|interview|level|quit smoking)'],
   },

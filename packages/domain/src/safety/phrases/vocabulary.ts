@@ -45,7 +45,7 @@ export const HIGH_PLACE = joinAlternatives(
 export const VEHICLE = '(train|bus|car|truck|lorry|subway|tube|traffic)';
 
 export const BODY_PART =
-  '(wrist|arm|arms|forearm|forearms|thigh|thighs|leg|legs|skin|stomach|hips|body|veins)';
+  '(wrist|arm|arms|forearm|forearms|thigh|thighs|leg|legs|skin|stomach|hips|ankles|body|veins)';
 
 export const RELATIVE = joinAlternatives(
   'husband|wife|partner|spouse|boyfriend|girlfriend|bf|gf|fiance|fiancee|ex',
