@@ -1,11 +1,11 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useAccountStage } from '@/features/navigation/use-account-stage';
+import { useAccountStage } from './use-account-stage';
 
 const FIRST_ROUTES = {
   signedOut: '/welcome',
-  loading: '/loading',
+  loading: '/',
   intro: '/intro',
   creatingPlan: '/creating-plan',
   ready: '/',
