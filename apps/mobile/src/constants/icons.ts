@@ -67,6 +67,7 @@ export const ICONS = {
   thumbUp: { ios: 'hand.thumbsup', android: 'thumb_up' },
   trash: { ios: 'trash', android: 'delete' },
   vibration: { ios: 'iphone.radiowaves.left.and.right', android: 'vibration' },
+  vibrationOff: { ios: 'iphone.slash', android: 'mobile_off' },
   warning: { ios: 'exclamationmark.triangle', android: 'warning' },
   wind: { ios: 'wind', android: 'air' },
 } satisfies Record<string, { ios: SFSymbol; android: AndroidSymbol }>;

@@ -31,6 +31,9 @@ export function findExercise(exerciseId: string): Exercise | undefined {
   return Object.values(EXERCISES).find((exercise) => exercise.id === exerciseId);
 }
 
+/** Exercises whose primary need is `need` come first. */
 export function listExercisesForNeed(need: ExerciseNeed): Exercise[] {
-  return Object.values(EXERCISES).filter((exercise) => exercise.needs.includes(need));
+  return Object.values(EXERCISES)
+    .filter((exercise) => exercise.needs.includes(need))
+    .sort((first, second) => first.needs.indexOf(need) - second.needs.indexOf(need));
 }

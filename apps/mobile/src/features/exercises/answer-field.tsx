@@ -8,9 +8,10 @@ import { useDraft } from '@/lib/drafts';
 interface AnswerFieldProps {
   step: WritingStep;
   draftKey: string;
+  autoFocus?: boolean;
 }
 
-export function AnswerField({ step, draftKey }: AnswerFieldProps): ReactElement {
+export function AnswerField({ step, draftKey, autoFocus }: AnswerFieldProps): ReactElement {
   const [answer, setAnswer] = useDraft(draftKey);
 
   return (
@@ -18,6 +19,7 @@ export function AnswerField({ step, draftKey }: AnswerFieldProps): ReactElement 
       label={step.question}
       isLabelHidden
       multiline
+      autoFocus={autoFocus}
       placeholder={step.placeholder}
       characterLimit={MAX_ANSWER_LENGTH}
       value={answer}

@@ -9,7 +9,7 @@ import { Chip } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 
 import { BreathingRing } from './breathing-ring';
 import { ExerciseCaution } from './exercise-caution';
@@ -20,7 +20,7 @@ const LEAD_IN_TEXT = { cue: 'Settle in', hint: 'however you are is fine' };
 const PAUSED_TEXT = { cue: 'Paused', hint: 'take all the time you need' };
 
 /** The height of the header, the cue and the controls. */
-const RESERVED_HEIGHT = 376;
+const RESERVED_HEIGHT = 344;
 const MIN_RING_DIAMETER = 160;
 
 interface BreathingPlayerProps {
@@ -46,7 +46,8 @@ export function BreathingPlayer({
   useBreathCues(clock.activePhase, { hasHaptics, hasSpeech });
 
   const { cue, hint } = clock.activePhase ?? (clock.isPaused ? PAUSED_TEXT : LEAD_IN_TEXT);
-  const availableDiameter = Math.min(width - 2 * SPACING.xxl, height - RESERVED_HEIGHT);
+  const reservedHeight = RESERVED_HEIGHT + (hasHolds(exercise) ? SIZES.touchTarget : 0);
+  const availableDiameter = Math.min(width - 2 * SPACING.xxl, height - reservedHeight);
 
   return (
     <Screen
@@ -65,8 +66,8 @@ export function BreathingPlayer({
               role="switch"
               aria-checked={hasHaptics}
               label="Vibration"
-              icon="vibration"
-              variant={hasHaptics ? 'tinted' : 'muted'}
+              icon={hasHaptics ? 'vibration' : 'vibrationOff'}
+              variant="tinted"
               onPress={() => setHasHaptics(!hasHaptics)}
             />
             <IconButton
@@ -81,7 +82,7 @@ export function BreathingPlayer({
               aria-checked={hasSpeech}
               label="Spoken cues"
               icon={hasSpeech ? 'speaker' : 'speakerOff'}
-              variant={hasSpeech ? 'tinted' : 'muted'}
+              variant="tinted"
               onPress={() => setHasSpeech(!hasSpeech)}
             />
           </View>

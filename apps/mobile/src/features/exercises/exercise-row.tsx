@@ -24,7 +24,7 @@ export function ExerciseRow({ exerciseId }: { exerciseId: ExerciseId }): ReactEl
       onPress={() => openExercise(exerciseId)}
       style={styles.card}
     >
-      <ExerciseIllustration type={exercise.type} />
+      <ExerciseIllustration exerciseId={exerciseId} />
       <View style={styles.labels}>
         <AppText variant="bodyStrong">{exercise.title}</AppText>
         <AppText variant="caption">{exercise.summary}</AppText>

@@ -1,10 +1,12 @@
 import type { ExerciseId } from '@tendril/domain/records';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
 import { ChipRow } from '@/components/chip-row';
+import { SPACING } from '@/constants/theme';
 
 import { saveExerciseFeedback } from './exercise-data';
 
@@ -33,7 +35,7 @@ export function FeedbackQuestion({ exerciseId }: { exerciseId: ExerciseId }): Re
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <AppText variant="labelSmall" align="center">
         {response ?? 'Did that help?'}
       </AppText>
@@ -52,3 +54,5 @@ export function FeedbackQuestion({ exerciseId }: { exerciseId: ExerciseId }): Re
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingHorizontal: SPACING.sm } });

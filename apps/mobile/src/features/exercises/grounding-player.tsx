@@ -69,7 +69,7 @@ export function GroundingPlayer({
           entering={FadeIn.duration(DURATIONS_MS.slow)}
           style={styles.step}
         >
-          <Heading variant={isCompact ? 'title' : 'display'} align="center">
+          <Heading variant={isCompact ? 'title' : 'headline'} align="center">
             {step.title}
           </Heading>
           <AppText color="textMuted" align="center">

@@ -8,7 +8,7 @@ import { Card } from '@/components/card';
 import { CompanionAvatar } from '@/components/companion-avatar';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsCompactLayout } from '@/constants/theme';
 
 import { AnswerField } from './answer-field';
 import { AnswerScrollView } from './answer-scroll-view';
@@ -29,6 +29,8 @@ export function JournalingPlayer({
   onSave,
   onClose,
 }: JournalingPlayerProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+
   return (
     <Screen
       scroll={false}
@@ -44,7 +46,7 @@ export function JournalingPlayer({
     >
       <AnswerScrollView>
         <Card variant="tinted" direction="row">
-          <CompanionAvatar />
+          {!isCompact && <CompanionAvatar />}
           <View style={styles.introduction}>
             <AppText variant="labelSmall">{exercise.summary}</AppText>
             <AppText variant="caption">{exercise.caution}</AppText>

@@ -88,7 +88,13 @@ export function ReframePlayer({
             <AppText color="textMuted">{step.guidance}</AppText>
           </View>
         </View>
-        <AnswerField key={stepIndex} step={step} draftKey={drafts.getDraftKey(stepIndex)} />
+        <AnswerField
+          key={stepIndex}
+          step={step}
+          draftKey={drafts.getDraftKey(stepIndex)}
+          // In a compact layout the keyboard would hide the unread question.
+          autoFocus={!isCompact}
+        />
         <ExerciseCaution exercise={exercise} />
       </AnswerScrollView>
     </Screen>

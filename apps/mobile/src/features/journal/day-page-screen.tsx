@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { SectionLabel } from '@/components/section-label';
 import { SPACING } from '@/constants/theme';
 import { ExerciseRow } from '@/features/exercises/exercise-row';
+import { SmallStepCard } from '@/features/home/small-step-card';
 import { MoodChange } from '@/features/mood/mood-change';
 
 import { EntryCard } from './entry-card';
@@ -19,7 +20,6 @@ import { useJournalRecords } from './journal-data';
 import { buildDayItems } from './journal-items';
 import { formatJournalDate, getDayLabel } from './journal-labels';
 import { JournalStatusScreen } from './journal-status-screen';
-import { SmallStepLine } from './small-step-line';
 
 const ILLUSTRATION_SIZE = 140;
 
@@ -64,14 +64,7 @@ export function DayPageScreen(): ReactElement {
           <EntryText entry={entry} />
         </EntryCard>
       ))}
-      {smallStep && (
-        <>
-          <SectionLabel>Your small step</SectionLabel>
-          <Card variant="tinted">
-            <SmallStepLine step={smallStep} variant="body" />
-          </Card>
-        </>
-      )}
+      {smallStep && <SmallStepCard step={smallStep} showsFollowUp={false} />}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { EXERCISES } from '@tendril/domain/exercises/catalog';
 import type { JournalEntry } from '@tendril/domain/records';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -25,11 +24,7 @@ export function EntryCard({ entry, children }: EntryCardProps): ReactElement {
     >
       <ItemHeading
         illustration={
-          exerciseId ? (
-            <ExerciseIllustration type={EXERCISES[exerciseId].type} />
-          ) : (
-            <IconBadge icon="edit" />
-          )
+          exerciseId ? <ExerciseIllustration exerciseId={exerciseId} /> : <IconBadge icon="edit" />
         }
         caption={formatJournalDate(entry.createdAt)}
         title={getEntryTitle(entry)}
