@@ -19,7 +19,7 @@ const argumentsSchema = z.union([
 ]);
 
 function formatEntitlement({ isSubscriber, planId, expiresAtMs }: Entitlement): string {
-  if (expiresAtMs === null) return 'Never subscribed';
+  if (planId === null || expiresAtMs === null) return 'Never subscribed';
   const expiry = new Date(expiresAtMs).toISOString();
   return isSubscriber ? `Subscribed (${planId}) until ${expiry}` : `Not subscribed since ${expiry}`;
 }
