@@ -35,6 +35,7 @@ export function ChoiceRow<Value extends string>({
             label={option.label}
             selected={option.value === value}
             disabled={disabled}
+            style={styles.option}
             onPress={() => onChange(option.value)}
           />
         ))}
@@ -43,4 +44,7 @@ export function ChoiceRow<Value extends string>({
   );
 }
 
-const styles = StyleSheet.create({ options: { paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({
+  options: { gap: SPACING.xs, paddingBottom: SPACING.lg },
+  option: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+});

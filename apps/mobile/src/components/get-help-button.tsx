@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, MAX_BAR_FONT_SCALE, RADII, SIZES, SPACING } from '@/constants/theme';
+import { navigateToCrisisRoute } from '@/lib/crisis-route';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -13,11 +13,9 @@ interface GetHelpButtonProps {
   onPress?: () => void;
 }
 
-function openCrisisRoute(): void {
-  router.navigate('/crisis');
-}
-
-export function GetHelpButton({ onPress = openCrisisRoute }: GetHelpButtonProps): ReactElement {
+export function GetHelpButton({
+  onPress = navigateToCrisisRoute,
+}: GetHelpButtonProps): ReactElement {
   const styles = useStyles();
 
   return (

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
-import { createThemedStyles } from '@/constants/theme';
+import { createThemedStyles, useIsCompactLayout } from '@/constants/theme';
 
 import { AppText, type AppTextProps } from './app-text';
+
+const COMPACT_VARIANTS = { display: 'headline', headline: 'title', title: 'title' } as const;
 
 interface HeadingProps extends AppTextProps {
   children: string;
@@ -19,10 +21,15 @@ export function Heading({
   ...textProps
 }: HeadingProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const highlightIndex = highlight ? children.lastIndexOf(highlight) : -1;
 
   return (
-    <AppText role="heading" variant={variant} {...textProps}>
+    <AppText
+      role="heading"
+      variant={isCompact ? COMPACT_VARIANTS[variant] : variant}
+      {...textProps}
+    >
       {highlightIndex === -1 ? (
         children
       ) : (

@@ -22,7 +22,7 @@ function pressHeaderButton(name: string) {
 it('opens the Crisis sheet from "Get help"', () => {
   pressHeaderButton('Get help');
 
-  expect(mockRouter.navigate).toHaveBeenCalledWith('/crisis');
+  expect(mockRouter.navigate).toHaveBeenCalledWith({ pathname: '/crisis', params: {} });
 });
 
 it('goes back when there is history', () => {
@@ -38,5 +38,5 @@ it('goes to the first route when there is no history', () => {
 
   pressHeaderButton('Back');
 
-  expect(mockRouter.replace).toHaveBeenCalledWith('/');
+  expect(mockRouter.replace).toHaveBeenCalledWith('/start');
 });

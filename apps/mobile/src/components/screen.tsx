@@ -1,48 +1,81 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
 
-interface ScreenProps {
+// Keeps the error or counter under a focused field above the keyboard too.
+const FOCUSED_FIELD_MARGIN = 56;
+
+interface BodyProps {
   children: ReactNode;
-  header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+function ScrollingBody({ children, footer, contentStyle }: BodyProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.scrollContent, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={({ nativeEvent }) => {
+          setFooterHeight(nativeEvent.layout.height);
+        }}
+      >
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+function FixedBody({ children, footer, contentStyle }: BodyProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <View style={[styles.fill, contentStyle]}>{children}</View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScreenProps extends BodyProps {
+  header?: ReactNode;
   /** False gives a plain container without gutters, for content that is its own list. */
   scroll?: boolean;
   /** A tab screen leaves the bottom inset to the tab bar. */
   isTab?: boolean;
-  contentStyle?: StyleProp<ViewStyle>;
 }
 
 export function Screen({
-  children,
   header,
-  footer,
   scroll = true,
   isTab = false,
-  contentStyle,
+  ...bodyProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
 
   return (
     <SafeAreaView edges={isTab ? ['top'] : ['top', 'bottom']} style={styles.screen}>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-        {header}
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.scrollContent, contentStyle]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, contentStyle]}>{children}</View>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      {header}
+      {scroll ? <ScrollingBody {...bodyProps} /> : <FixedBody {...bodyProps} />}
     </SafeAreaView>
   );
 }
@@ -62,5 +95,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
+    backgroundColor: colors.background,
   },
 }));

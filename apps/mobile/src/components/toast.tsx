@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut, ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -34,8 +34,8 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   return (
     <Animated.View
-      entering={FadeInUp}
-      exiting={FadeOut}
+      entering={FadeIn.reduceMotion(ReduceMotion.Never)}
+      exiting={FadeOut.reduceMotion(ReduceMotion.Never)}
       style={[styles.toast, { top: insets.top + HEADER_OFFSET }]}
     >
       <AppText role="status" variant="labelSmall" color="background" align="center">

@@ -3,5 +3,5 @@ import { router } from 'expo-router';
 /** A screen opened by a deep link has no history, so it returns to the first route instead. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace('/start');
 }

@@ -1,11 +1,12 @@
 import { PLAN_DAY_COUNT } from '@tendril/domain/limits';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { Skeleton } from '@/components/skeleton';
-import { useIsCompactLayout } from '@/constants/theme';
+import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import { useProfile } from '@/features/account/profile-data';
 import { useServerNow } from '@/features/account/server-clock';
 import { AdBanner } from '@/features/ads/ad-banner';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       isTab
+      contentStyle={!isCompact && styles.regularContent}
       header={
         <ScreenHeader
           leading="avatar"
@@ -70,3 +72,5 @@ export function HomeScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ regularContent: { gap: SPACING.lg } });

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     minWidth: '30%',
     alignItems: 'center',
     gap: SPACING.xxs,
-    padding: SPACING.sm,
+    padding: SPACING.md,
     borderRadius: RADII.md,
   },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
 import { SelectionMark } from '@/components/selection-mark';
 import { showToast } from '@/components/toast';
 import { SPACING } from '@/constants/theme';
@@ -53,6 +54,18 @@ export function SmallStepCard({ step, showsFollowUp }: SmallStepCardProps): Reac
         )}
       </View>
       <SelectionMark shape="circle" checked={step.done} />
+    </Card>
+  );
+}
+
+export function EmptySmallStepCard(): ReactElement {
+  return (
+    <Card variant="tinted" direction="row" style={styles.card}>
+      <View style={styles.labels}>
+        <AppText variant="handwriting">Your small step</AppText>
+        <AppText color="textMuted">You’ll pick one at the end of Day 1.</AppText>
+      </View>
+      <Icon name="leaf" />
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Heading } from '@/components/heading';
-import { useIsCompactLayout } from '@/constants/theme';
 import { useIsSubscribed } from '@/features/account/profile-data';
 import { useServerNow } from '@/features/account/server-clock';
 import { useSmallSteps } from '@/features/plan/plan-data';
@@ -10,12 +9,11 @@ import type { PlanWithDays } from '@/features/plan/use-plan-with-days';
 import { DayStrip } from './day-strip';
 import { getHomeContent } from './home-content';
 import { getHomeState } from './home-state';
-import { SmallStepCard } from './small-step-card';
+import { EmptySmallStepCard, SmallStepCard } from './small-step-card';
 import { TodayCard } from './today-card';
 
 export function TodaySection({ plan, days }: PlanWithDays): ReactElement {
   const isSubscribed = useIsSubscribed();
-  const isCompact = useIsCompactLayout();
   const now = useServerNow();
   const [latestStep] = useSmallSteps().data;
   const state = getHomeState({ plan, days }, isSubscribed, now);
@@ -23,7 +21,7 @@ export function TodaySection({ plan, days }: PlanWithDays): ReactElement {
 
   return (
     <>
-      <Heading variant={isCompact ? 'title' : 'headline'} highlight={highlight}>
+      <Heading variant="headline" highlight={highlight}>
         {heading}
       </Heading>
       {days.length > 0 && <DayStrip days={days} />}
@@ -31,6 +29,7 @@ export function TodaySection({ plan, days }: PlanWithDays): ReactElement {
       {latestStep && (
         <SmallStepCard step={latestStep} showsFollowUp={state.kind === 'welcomeBack'} />
       )}
+      {!latestStep && plan.completedDayCount === 0 && <EmptySmallStepCard />}
     </>
   );
 }

@@ -10,11 +10,11 @@ import { DayIllustration } from '@/components/day-illustration';
 import { Icon } from '@/components/icon';
 import { IconBadge } from '@/components/icon-badge';
 import { showToast } from '@/components/toast';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsCompactLayout } from '@/constants/theme';
 
 import { describeUnlockTime } from './describe-unlock-time';
 
-const OPEN_ICON = <IconBadge icon="arrowRight" variant="primary" />;
+const OPEN_ICON = <IconBadge icon="arrowRight" variant="primary" size="small" />;
 const LOCK_ICON = <Icon name="lock" color="textMuted" />;
 
 const ACCESS_INDICATORS: Record<DayAccess, { label: string; icon: ReactElement }> = {
@@ -34,6 +34,7 @@ interface DayCardProps {
 
 export function DayCard({ plan, day, isSubscribed, now }: DayCardProps): ReactElement {
   const { dayNumber, topic, title } = day;
+  const isCompact = useIsCompactLayout();
   const access = getDayAccess(plan, day, isSubscribed);
   const isOpen = access === 'ready' || access === 'inProgress';
   const isLocked = access === 'locked' || access === 'needsSubscription';
@@ -58,7 +59,11 @@ export function DayCard({ plan, day, isSubscribed, now }: DayCardProps): ReactEl
       onPress={handlePress}
       style={styles.card}
     >
-      <DayIllustration dayNumber={dayNumber} isEmpty={isLocked} />
+      <DayIllustration
+        dayNumber={dayNumber}
+        size={isCompact ? 'small' : 'medium'}
+        isEmpty={isLocked}
+      />
       <View style={styles.labels}>
         <AppText variant="caption">{`Day ${dayNumber} · ${topic}${isOpen ? ' · Today' : ''}`}</AppText>
         <AppText variant="bodyStrong">{title}</AppText>

@@ -1,6 +1,7 @@
 import { SIGN_IN_CODE_RESEND_SECONDS } from '@tendril/domain/limits';
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-error';
 import { showToast } from '@/components/toast';
@@ -28,13 +29,20 @@ export function ResendButton({ email, onResent }: ResendButtonProps): ReactEleme
     showToast('A new code is on its way.');
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <AppText variant="caption" align="center">
+        Nothing yet? Check spam, or resend in {remainingSeconds} s.
+      </AppText>
+    );
+  }
   return (
     <>
       <Button
-        label={remainingSeconds > 0 ? `Resend code in ${remainingSeconds} s` : 'Resend code'}
-        variant="plain"
+        label="Resend code"
+        variant="tinted"
         busy={isPending}
-        disabled={remainingSeconds > 0 || !isOnline}
+        disabled={!isOnline}
         onPress={() => runRequest(resendCode)}
       />
       {errorMessage ? <FieldError message={errorMessage} /> : null}

@@ -1,0 +1,151 @@
+import { getDayId } from '@tendril/domain/ids';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getUserCollection } from '../../services/functions/src/lib/user-refs';
+import {
+  createTestMember,
+  renderApp,
+  seedRecords,
+  setDeviceState,
+  type PlanOptions,
+} from '../support/acceptance';
+import { pressButton } from './conversation-helpers';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+async function createMemberWithStep(planOptions?: PlanOptions) {
+  const user = await createTestMember(
+    { isSubscriber: true },
+    { completedDayCount: 1, ...planOptions },
+  );
+  const dayId = getDayId(user.plan.id, 1);
+  await seedRecords(user, 'smallSteps', [
+    { id: dayId, dayId, text: 'Text a friend', done: false, doneAt: null, createdAt: new Date() },
+  ]);
+  return user;
+}
+
+function findSmallStep() {
+  return screen.findByRole('checkbox', { name: /Text a friend/ });
+}
+
+describe('Home', () => {
+  it.each<[string, PlanOptions, string, string]>([
+    ['a day is ready', { completedDayCount: 2 }, 'Today, let’s slow down.', 'Start Day 3'],
+    [
+      'a session is in progress',
+      { days: { 1: { startedAt: new Date() } } },
+      'Right where you left off.',
+      'Continue Day 1',
+    ],
+    [
+      'today is done',
+      { completedDayCount: 2, isNextDayLocked: true },
+      'That’s enough for today.',
+      'Try an exercise',
+    ],
+    ['the plan is finished', { completedDayCount: 10 }, 'Ten days, all planted.', 'See your recap'],
+    [
+      'the next plan is generating',
+      { planNumber: 2, status: 'generating' },
+      'Your next plan is sprouting.',
+      'Check on it',
+    ],
+    [
+      'the next plan has failed',
+      { planNumber: 2, status: 'failed' },
+      'Let’s try that once more.',
+      'Finish my plan',
+    ],
+    [
+      'the next plan’s lease has expired',
+      { planNumber: 2, status: 'generating', leaseExpiresAt: new Date(0) },
+      'Let’s try that once more.',
+      'Finish my plan',
+    ],
+  ])('shows the next action when %s', async (_state, planOptions, heading, actionLabel) => {
+    await renderApp({ user: await createTestMember({ isSubscriber: true }, planOptions) });
+
+    expect(await screen.findByText(heading)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: actionLabel })).toBeEnabled();
+  });
+
+  it('leads a free user to the Paywall when Day 2 is due', async () => {
+    await renderApp({ user: await createTestMember({}, { completedDayCount: 1 }) });
+
+    await pressButton('See subscriptions');
+
+    expect(await screen.findByText('Restore purchases')).toBeOnTheScreen();
+  });
+
+  it('welcomes a user back after skipped days and asks about the last step', async () => {
+    const user = await createMemberWithStep();
+    user.clock.advanceBy(3 * DAY_MS);
+
+    await renderApp({ user });
+
+    expect(await screen.findByText('Welcome back. No rush.')).toBeOnTheScreen();
+    expect(await findSmallStep()).toHaveTextContent(/Did you get to this\?/);
+  });
+
+  it('stores a small step as done', async () => {
+    const user = await createMemberWithStep();
+    await renderApp({ user });
+
+    fireEvent.press(await findSmallStep());
+
+    await waitFor(async () => {
+      const { docs } = await getUserCollection(user, 'smallSteps').get();
+      expect(docs[0]?.data().done).toBe(true);
+    });
+    expect(await findSmallStep()).toBeChecked();
+  });
+
+  it('keeps the small step read-only offline', async () => {
+    await renderApp({ user: await createMemberWithStep() });
+    await findSmallStep();
+    setDeviceState({ isConnected: false });
+
+    fireEvent.press(await findSmallStep());
+
+    expect(await screen.findByText(/when you’re back online/)).toBeOnTheScreen();
+    expect(await findSmallStep()).not.toBeChecked();
+  });
+
+  it('is one tap from an unknown link', async () => {
+    await renderApp({ user: await createTestMember(), initialUrl: '/unknown' });
+
+    await pressButton('Take me back');
+
+    expect(await screen.findByRole('button', { name: 'Start Day 1' })).toBeOnTheScreen();
+  });
+});
+
+describe('the day-complete page', () => {
+  it('shows the day, its small step and when the next day opens', async () => {
+    const user = await createMemberWithStep({ isNextDayLocked: true });
+
+    await renderApp({ user, initialUrl: '/day-complete/1' });
+
+    expect(await screen.findByText('Day 1, planted')).toBeOnTheScreen();
+    expect(await screen.findByText('Text a friend')).toBeOnTheScreen();
+    expect(screen.getByText(/^Day 2 opens .*at .*No rush\.$/)).toBeOnTheScreen();
+  });
+
+  it('offers the recap after Day 10', async () => {
+    const user = await createMemberWithStep({ completedDayCount: 10 });
+
+    await renderApp({ user, initialUrl: '/day-complete/10' });
+
+    expect(await screen.findByText('Day 10, planted')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'See your recap' })).toBeOnTheScreen();
+  });
+
+  it.each(['2', '11', 'abc'])('shows no stamp for day %s', async (dayNumber) => {
+    const user = await createMemberWithStep();
+
+    await renderApp({ user, initialUrl: `/day-complete/${dayNumber}` });
+
+    expect(await screen.findByText('Not planted yet')).toBeOnTheScreen();
+  });
+});
