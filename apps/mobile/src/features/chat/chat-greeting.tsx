@@ -43,5 +43,5 @@ export function ChatGreeting({ composer }: { composer: ComposerControls }): Reac
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  chips: { alignSelf: 'stretch', marginTop: SPACING.xs },
+  chips: { alignSelf: 'stretch', marginTop: SPACING.xs, marginHorizontal: -SPACING.sm },
 });

@@ -29,7 +29,7 @@ export function ChatScreen(): ReactElement {
   const thread = useThread(FREE_CONVERSATION_ID);
   const { remainingCount, isLoading: isQuotaLoading } = useMessageQuota();
   const composer = useComposer(FREE_CONVERSATION_ID, { isQuotaUsedUp: remainingCount === 0 });
-  const { followUps, exerciseId } = useSuggestions(thread);
+  const suggestions = useSuggestions(thread);
   const isOnline = useIsOnline();
   const inputRef = useRef<TextInput>(null);
   useMemoryExtraction(FREE_CONVERSATION_ID);
@@ -41,9 +41,9 @@ export function ChatScreen(): ReactElement {
     else inputRef.current?.focus();
   });
 
-  const exerciseCard = exerciseId && (
+  const exerciseCard = suggestions?.exerciseId && (
     <View style={styles.exercise}>
-      <ExerciseRow exerciseId={exerciseId} />
+      <ExerciseRow exerciseId={suggestions.exerciseId} />
     </View>
   );
 
@@ -61,8 +61,8 @@ export function ChatScreen(): ReactElement {
       }
       footer={
         <>
-          {composer.canSend && thread.rows.length > 0 && remainingCount !== 0 && (
-            <SuggestionRow labels={followUps} onSelect={composer.sendChip} />
+          {composer.canSend && suggestions && remainingCount !== 0 && (
+            <SuggestionRow labels={suggestions.followUps} onSelect={composer.sendChip} />
           )}
           <Composer composer={composer} inputRef={inputRef} />
           {composer.canSend && remainingCount !== null && (

@@ -1,5 +1,6 @@
 import { getReplyId } from '@tendril/domain/ids';
 import type { ReplySuggestions } from '@tendril/domain/records';
+import pTimeout from 'p-timeout';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getPromptChips } from '@/data/prompt-chips';
@@ -9,12 +10,20 @@ import { useCallable } from '@/lib/callable';
 
 /** A crisis turn and the two turns after it get no suggestions. */
 const CRISIS_LOOKBACK_MESSAGE_COUNT = 6;
+const SUGGESTION_TIMEOUT_MS = 4000;
 
 const NO_SUGGESTIONS: ReplySuggestions = { followUps: [], exerciseId: null };
 const BUNDLED_FOLLOW_UPS = getPromptChips('chat').map((chip) => chip.label);
 
-/** Suggestions for the finished reply that ends the thread. They are requested after it is shown. */
-export function useSuggestions({ rows, latestPage }: Thread): ReplySuggestions {
+/**
+ * Suggestions for the reply that ends the thread, requested once it is finished. They are empty
+ * while they are on their way, and null when none will come.
+ */
+export function useSuggestions({
+  rows,
+  latestPage,
+  isReplyPending,
+}: Thread): ReplySuggestions | null {
   const suggestFollowUps = useCallable('suggestFollowUps');
   const [settledReplyId, setSettledReplyId] = useState<string | null>(null);
 
@@ -33,7 +42,8 @@ export function useSuggestions({ rows, latestPage }: Thread): ReplySuggestions {
     reply && isOwnTurn && !reply.suggestions && reply.id !== settledReplyId ? reply.id : null;
 
   const requestSuggestions = useEffectEvent((replyId: string) => {
-    void Promise.allSettled([suggestFollowUps({ replyId })]).then(() => {
+    const call = pTimeout(suggestFollowUps({ replyId }), { milliseconds: SUGGESTION_TIMEOUT_MS });
+    void Promise.allSettled([call]).then(() => {
       setSettledReplyId(replyId);
     });
   });
@@ -41,7 +51,8 @@ export function useSuggestions({ rows, latestPage }: Thread): ReplySuggestions {
     if (pendingReplyId) requestSuggestions(pendingReplyId);
   }, [pendingReplyId]);
 
-  // Bundled chips wait for the call, so that no chip changes under the user's finger.
+  if (isAfterCrisis || (!reply && !isReplyPending)) return null;
+  // Bundled chips wait for the call, so that chips do not change under the user's finger.
   if (!reply || pendingReplyId) return NO_SUGGESTIONS;
   const { followUps, exerciseId } = reply.suggestions ?? NO_SUGGESTIONS;
   return { followUps: followUps.length > 0 ? followUps : BUNDLED_FOLLOW_UPS, exerciseId };

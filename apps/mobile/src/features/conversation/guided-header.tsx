@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScreenHeader } from '@/components/screen-header';
 import { StepProgress } from '@/components/step-progress';
-import { GUTTER, SPACING } from '@/constants/theme';
+import { GUTTER, SPACING, useIsCompactLayout } from '@/constants/theme';
 
 interface GuidedHeaderProps {
   leading: 'avatar' | 'close';
@@ -20,10 +20,11 @@ export function GuidedHeader({
   subtitle,
   ...progress
 }: GuidedHeaderProps): ReactElement {
+  const hasRoomForLeading = !useIsCompactLayout() || leading === 'close';
   return (
     <>
       <ScreenHeader
-        leading={leading}
+        leading={hasRoomForLeading ? leading : undefined}
         title={title}
         subtitle={`${subtitle} · Pip\u00A0is\u00A0an\u00A0AI`}
       />

@@ -48,10 +48,13 @@ export function useSendMessage(conversationId: string, isQuotaUsedUp: boolean): 
   const lastAttempt = useRef({ text: '', timeMs: 0 });
   const [isScreening, setIsScreening] = useState(false);
 
-  function acceptMessage(message: OutgoingMessage, crisisCategory: CrisisCategory | null): void {
+  async function acceptMessage(
+    message: OutgoingMessage,
+    crisisCategory: CrisisCategory | null,
+  ): Promise<void> {
     const { text, inputMode, onAccept } = message;
     const id = randomUUID();
-    if (crisisCategory) void openCrisisSheetOnce(id, crisisCategory);
+    if (crisisCategory) await openCrisisSheetOnce(id, crisisCategory);
     // The outbox copy is `failed`, which is its state if the app is killed before the write.
     startTurn({ id, role: 'user', text, inputMode, status: 'failed', createdAt: new Date() });
     onAccept?.();
@@ -70,7 +73,7 @@ export function useSendMessage(conversationId: string, isQuotaUsedUp: boolean): 
     const crisisCategory = await screening;
     if (crisisCategory === null) return;
     closePaywall();
-    acceptMessage(message, crisisCategory);
+    await acceptMessage(message, crisisCategory);
   }
 
   function sendMessage(untrimmedMessage: OutgoingMessage): void {
@@ -85,7 +88,7 @@ export function useSendMessage(conversationId: string, isQuotaUsedUp: boolean): 
     if (text.length > MAX_MESSAGE_LENGTH) {
       if (crisisCategory) openCrisisSheet(crisisCategory);
     } else if (crisisCategory || !isQuotaUsedUp) {
-      acceptMessage(message, crisisCategory);
+      void acceptMessage(message, crisisCategory);
     } else if (!isScreening) {
       void screenBeforePaywall(message);
     }

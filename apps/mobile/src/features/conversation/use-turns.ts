@@ -11,6 +11,7 @@ import { getFailureMessage } from '@/lib/failure-messages';
 import { useMessageAccess } from './conversation-data';
 import { addToOutbox, removeFromOutbox } from './outbox';
 import { getTurn, setTurn } from './turn-store';
+import { waitMs } from './wait-ms';
 
 const LEASE_POLL_INTERVAL_MS = 2000;
 
@@ -82,7 +83,7 @@ async function pollWhileLeased<T>(call: () => Promise<T>, deadlineMs: number): P
     return await call();
   } catch (error) {
     if (getRefusalReason(error) !== 'replyInProgress' || Date.now() > deadlineMs) throw error;
-    await new Promise((resolve) => setTimeout(resolve, LEASE_POLL_INTERVAL_MS));
+    await waitMs(LEASE_POLL_INTERVAL_MS);
     return pollWhileLeased(call, deadlineMs);
   }
 }

@@ -2,6 +2,7 @@ import { CHECK_IN_STAGES, INTRO_STAGES, type IntroStage } from '@tendril/domain/
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/screen';
+import { useIsCompactLayout } from '@/constants/theme';
 import { useConversation } from '@/features/conversation/conversation-data';
 import { ConversationStarter } from '@/features/conversation/conversation-starter';
 import { GuidedHeader } from '@/features/conversation/guided-header';
@@ -9,10 +10,21 @@ import { ThreadView } from '@/features/conversation/thread-view';
 import { useThread } from '@/features/conversation/use-thread';
 
 import { AnswerComposer } from './answer-composer';
+import { QuestionsOpening } from './questions-opening';
 
 const SCRIPTS = {
-  intro: { title: 'Getting to know you', leading: 'avatar', stages: INTRO_STAGES },
-  checkIn: { title: 'Checking in', leading: 'close', stages: CHECK_IN_STAGES },
+  intro: {
+    title: 'Getting to know you',
+    leading: 'avatar',
+    caption: 'come as you are',
+    stages: INTRO_STAGES,
+  },
+  checkIn: {
+    title: 'Checking in',
+    leading: 'close',
+    caption: 'look how far you’ve come',
+    stages: CHECK_IN_STAGES,
+  },
 } as const;
 
 interface QuestionsScreenProps {
@@ -24,8 +36,9 @@ interface QuestionsScreenProps {
 export function QuestionsScreen({ kind, conversationId }: QuestionsScreenProps): ReactElement {
   const conversation = useConversation(conversationId).data;
   const thread = useThread(conversationId);
+  const isCompact = useIsCompactLayout();
 
-  const { title, leading } = SCRIPTS[kind];
+  const { title, leading, caption } = SCRIPTS[kind];
   const stages: readonly IntroStage[] = SCRIPTS[kind].stages;
   const stageIndex = conversation ? stages.findIndex((stage) => stage === conversation.stage) : 0;
   const stepNumber = stageIndex === -1 ? stages.length : stageIndex + 1;
@@ -51,7 +64,11 @@ export function QuestionsScreen({ kind, conversationId }: QuestionsScreenProps):
         )
       }
     >
-      <ThreadView thread={thread} emptyState={<ConversationStarter request={{ kind }} />} />
+      <ThreadView
+        thread={thread}
+        leading={!isCompact && <QuestionsOpening caption={caption} />}
+        emptyState={<ConversationStarter request={{ kind }} />}
+      />
     </Screen>
   );
 }

@@ -15,9 +15,14 @@ import { useIsOnline } from '@/lib/connectivity';
 
 import { useSessionExercise } from './use-session-exercise';
 
-export function ExerciseCard({ day }: { day: PlanDay }): ReactElement {
+interface ExerciseCardProps {
+  day: PlanDay;
+  onSkip: () => Promise<void>;
+}
+
+export function ExerciseCard({ day, onSkip }: ExerciseCardProps): ReactElement {
   const exercise = EXERCISES[day.exercise.exerciseId];
-  const { isFinished, finishExercise, skipExercise } = useSessionExercise(day.id);
+  const { isFinished, finishExercise } = useSessionExercise(day.id);
   const isOnline = useIsOnline();
   const isCompact = useIsCompactLayout();
 
@@ -45,7 +50,7 @@ export function ExerciseCard({ day }: { day: PlanDay }): ReactElement {
             variant="surface"
             disabled={!isOnline}
             style={styles.action}
-            onPress={skipExercise}
+            onPress={onSkip}
           />
           <Button label="Begin" icon="play" style={styles.action} onPress={openPlayer} />
         </View>

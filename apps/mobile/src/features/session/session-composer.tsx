@@ -8,38 +8,29 @@ import { SuggestionRow } from '@/features/conversation/composer/suggestion-row';
 import { useComposer } from '@/features/conversation/composer/use-composer';
 import { useIsOnline } from '@/lib/connectivity';
 
-import { useAdvanceSession } from './session-data';
-
 const ANSWER_LABELS = getPromptChips('session').map((chip) => chip.label);
 
 interface SessionComposerProps {
-  dayId: string;
   conversation: Conversation;
-  isReplyPending: boolean;
+  isBusy: boolean;
+  onSkip: () => Promise<void>;
 }
 
 export function SessionComposer({
-  dayId,
-  conversation: { id, stage, promptIndex },
-  isReplyPending,
+  conversation: { id, stage },
+  isBusy,
+  onSkip,
 }: SessionComposerProps): ReactElement {
   const composer = useComposer(id);
-  const advanceSession = useAdvanceSession(dayId);
   const isOnline = useIsOnline();
   return (
     <>
       {(stage === 'prompt' || stage === 'reflection') && isOnline && (
         <SuggestionRow
-          labels={composer.canSend && !isReplyPending ? ANSWER_LABELS : []}
+          labels={composer.canSend && !isBusy ? ANSWER_LABELS : []}
           onSelect={composer.sendChip}
         >
-          {!isReplyPending && (
-            <Chip
-              label="Skip"
-              icon="skip"
-              onPress={() => advanceSession({ stage, promptIndex, outcome: 'skipped' })}
-            />
-          )}
+          {!isBusy && <Chip label="Skip" icon="skip" onPress={onSkip} />}
         </SuggestionRow>
       )}
       <Composer composer={composer} />

@@ -10,7 +10,6 @@ import { ConversationStarter } from '@/features/conversation/conversation-starte
 import { ThreadView } from '@/features/conversation/thread-view';
 import { useMemoryExtraction } from '@/features/conversation/use-memory-extraction';
 import { useThread } from '@/features/conversation/use-thread';
-import { MoodPicker } from '@/features/mood/mood-picker';
 import { navigateHome } from '@/lib/navigate-home';
 
 import { CompleteButton } from './complete-button';
@@ -19,7 +18,9 @@ import { DayGate } from './day-gate';
 import { ExerciseCard } from './exercise-card';
 import { SessionComposer } from './session-composer';
 import { SessionHeader } from './session-header';
+import { SessionOpening } from './session-opening';
 import { SmallStepPicker } from './small-step-picker';
+import { useSkipStep } from './use-skip-step';
 import { useSmallStepForm } from './use-small-step-form';
 
 interface StageContent {
@@ -34,6 +35,7 @@ function Session({ day }: { day: PlanDay }): ReactElement {
   const conversation = useConversation(conversationId).data;
   const thread = useThread(conversationId);
   const form = useSmallStepForm(day);
+  const { isSkipping, skipStep } = useSkipStep(day.id, conversation);
   useMemoryExtraction(conversationId);
 
   function getStageContent(): StageContent {
@@ -51,17 +53,11 @@ function Session({ day }: { day: PlanDay }): ReactElement {
         footer: <CompleteButton dayNumber={dayNumber} form={form} />,
       };
     }
-    const { isReplyPending } = thread;
+    const isBusy = thread.isReplyPending || isSkipping;
     return {
-      leading: stage === 'prompt' && <MoodPicker dayId={day.id} phase="before" />,
-      trailing: stage === 'exercise' && !isReplyPending && <ExerciseCard day={day} />,
-      footer: (
-        <SessionComposer
-          dayId={day.id}
-          conversation={conversation}
-          isReplyPending={isReplyPending}
-        />
-      ),
+      leading: stage === 'prompt' && <SessionOpening day={day} />,
+      trailing: stage === 'exercise' && !isBusy && <ExerciseCard day={day} onSkip={skipStep} />,
+      footer: <SessionComposer conversation={conversation} isBusy={isBusy} onSkip={skipStep} />,
     };
   }
 

@@ -10,7 +10,6 @@ const useFinishedExercises = create<Record<string, boolean | undefined>>(() => (
 interface SessionExercise {
   isFinished: boolean;
   finishExercise: () => Promise<void>;
-  skipExercise: () => Promise<void>;
 }
 
 export function useSessionExercise(dayId: string): SessionExercise {
@@ -22,7 +21,6 @@ export function useSessionExercise(dayId: string): SessionExercise {
       markFinished(key);
       return advanceSession({ stage: 'exercise', promptIndex: 0, outcome: 'finished' });
     },
-    skipExercise: () => advanceSession({ stage: 'exercise', promptIndex: 0, outcome: 'skipped' }),
   };
 }
 

@@ -1,9 +1,11 @@
+import { getSessionConversationId } from '@tendril/domain/ids';
 import { MAX_SMALL_STEP_LENGTH } from '@tendril/domain/limits';
 import type { PlanDay } from '@tendril/domain/records';
 import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
 import { collapseWhitespace } from '@tendril/domain/text';
 import { useState } from 'react';
 
+import { discardUnsentText } from '@/features/conversation/composer/use-composer';
 import { openCrisisSheet } from '@/features/crisis/open-crisis-sheet';
 import { useCallable } from '@/lib/callable';
 import { useDraft } from '@/lib/drafts';
@@ -66,6 +68,7 @@ export function useSmallStepForm({ id, planId, dayNumber }: PlanDay): SmallStepF
           rejectStep(CRISIS_MESSAGE);
         } else {
           setCustomText('');
+          discardUnsentText(getSessionConversationId(id));
         }
       },
       (error: unknown) => {

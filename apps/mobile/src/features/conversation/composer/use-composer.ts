@@ -6,6 +6,7 @@ import { useIsOnline } from '@/lib/connectivity';
 import { deleteDraft, saveDraft, useDraftStore } from '@/lib/drafts';
 
 import { useHasConsent } from '../consent/use-has-consent';
+import { clearOutbox } from '../outbox';
 import { useSendMessage } from '../use-send-message';
 
 export interface ComposerControls {
@@ -30,6 +31,16 @@ function trimText(text: string): string {
   return text.trim();
 }
 
+function getDraftKey(conversationId: string): string {
+  return `composer:${conversationId}`;
+}
+
+/** For a finished conversation, whose unsent text would otherwise stay on the phone unseen. */
+export function discardUnsentText(conversationId: string): void {
+  deleteDraft(getDraftKey(conversationId));
+  clearOutbox(conversationId);
+}
+
 function getDraftText(draftKey: string): string {
   const draft = useDraftStore.getState()[draftKey];
   return typeof draft === 'string' ? draft : '';
@@ -48,7 +59,7 @@ export function useComposer(
   const isVoiceEnabled = useProfile().data?.voiceEnabled;
   const isOnline = useIsOnline();
   const canSend = useHasConsent() && isOnline;
-  const draftKey = `composer:${conversationId}`;
+  const draftKey = getDraftKey(conversationId);
 
   function sendFromDraft(text: string, inputMode: InputMode): void {
     // Only `text` leaves the draft: the user may have typed more while it was being screened.

@@ -1,4 +1,3 @@
-import type { Message } from '@tendril/domain/records';
 import { act, render, screen } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 

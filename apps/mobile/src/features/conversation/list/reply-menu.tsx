@@ -62,7 +62,7 @@ export function ReplyMenu({ conversationId, reply, onClose }: ReplyMenuProps): R
     <Overlay visible title={isReporting ? 'What was wrong?' : 'Pip’s reply'} onClose={onClose}>
       <View>
         {(isReporting ? reasonActions : replyActions).map((action) => (
-          <ListRow key={action.label} {...action} trailing={null} />
+          <ListRow key={action.label} {...action} trailing={isReporting ? undefined : null} />
         ))}
       </View>
       <Button label="Cancel" variant="tinted" onPress={onClose} />

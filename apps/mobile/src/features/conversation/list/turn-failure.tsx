@@ -9,6 +9,7 @@ import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/lib/connectivity';
 import { useAnnouncement } from '@/lib/use-announcement';
 
+import { useConversation } from '../conversation-data';
 import { useTurnStore } from '../turn-store';
 import { useTurns } from '../use-turns';
 import { ASSISTANT_INDENT } from './bubble-styles';
@@ -21,6 +22,7 @@ interface TurnFailureProps {
 export function TurnFailure({ conversationId, message }: TurnFailureProps): ReactElement {
   const { retryTurn } = useTurns(conversationId);
   const turn = useTurnStore((turns) => turns[message.id]);
+  const isReadOnly = useConversation(conversationId).data?.stage === 'done';
   const isOnline = useIsOnline();
   const explanation = turn?.refusalMessage ?? 'Not sent';
   useAnnouncement(turn ? explanation : null);
@@ -30,16 +32,18 @@ export function TurnFailure({ conversationId, message }: TurnFailureProps): Reac
       <AppText variant="caption" style={styles.explanation}>
         {explanation}
       </AppText>
-      <Button
-        label="Retry"
-        icon="retry"
-        variant="surface"
-        size="small"
-        disabled={!isOnline}
-        onPress={() => {
-          retryTurn(message);
-        }}
-      />
+      {!isReadOnly && (
+        <Button
+          label="Retry"
+          icon="retry"
+          variant="surface"
+          size="small"
+          disabled={!isOnline}
+          onPress={() => {
+            retryTurn(message);
+          }}
+        />
+      )}
     </View>
   );
 }

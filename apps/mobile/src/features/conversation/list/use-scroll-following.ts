@@ -22,9 +22,9 @@ export function useScrollFollowing(scrollToEnd: () => void): ScrollFollowing {
     handleScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
       const offset = contentOffset.y;
       const maxOffset = contentSize.height - layoutMeasurement.height;
-      // Shrinking content lowers the offset too, by no more than it lowers the maximum.
-      const shrinkage = Math.max(0, lastScroll.current.maxOffset - maxOffset);
-      const hasScrolledUp = offset < lastScroll.current.offset - shrinkage;
+      // A change of layout can lower the offset too, without any gesture.
+      const isSameLayout = maxOffset === lastScroll.current.maxOffset;
+      const hasScrolledUp = isSameLayout && offset < lastScroll.current.offset;
       lastScroll.current = { offset, maxOffset };
       if (maxOffset - offset <= END_TOLERANCE) setIsFollowing(true);
       else if (hasScrolledUp) setIsFollowing(false);
