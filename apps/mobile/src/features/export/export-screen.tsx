@@ -11,7 +11,7 @@ import { Notice } from '@/components/notice';
 import { RadioCard } from '@/components/radio-card';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import { getServerNow } from '@/features/account/server-clock';
 import { useAppLockStore } from '@/features/app-lock/app-lock-store';
 import { useIsOnline } from '@/lib/connectivity';
@@ -20,6 +20,8 @@ import { useAction } from '@/lib/use-action';
 
 import { buildExportFile, type ExportFormat } from './build-export-file';
 import { useDownloadDocuments } from './export-data';
+
+const ILLUSTRATION_SIZE = 152;
 
 const FORMAT_OPTIONS = [
   {
@@ -38,6 +40,7 @@ export function ExportScreen(): ReactElement {
   const { fileAccess } = useServices();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactLayout();
   const downloadDocuments = useDownloadDocuments();
   const [exportFormat, setExportFormat] = useState<ExportFormat>('journal');
   const { runAction, isRunning, errorMessage } = useAction(async () => {
@@ -65,11 +68,13 @@ export function ExportScreen(): ReactElement {
       }
     >
       <Heading highlight="to keep">Yours to keep</Heading>
-      <AppText color="textMuted">Take a copy of what you’ve written, whenever you like.</AppText>
-      <Card variant="ruled" direction="row" style={styles.illustrations}>
-        <DayIllustration dayNumber={1} size="large" />
-        <DayIllustration dayNumber={2} size="large" />
-      </Card>
+      <AppText color="textMuted">Take a copy whenever you like.</AppText>
+      {!isCompact && (
+        <Card variant="ruled" style={styles.illustration}>
+          <DayIllustration dayNumber={7} size={ILLUSTRATION_SIZE} />
+          <AppText variant="handwriting">Every word is yours</AppText>
+        </Card>
+      )}
       <View role="radiogroup" aria-label="What to export" style={styles.options}>
         {FORMAT_OPTIONS.map(({ id, label, description }) => (
           <RadioCard
@@ -83,13 +88,13 @@ export function ExportScreen(): ReactElement {
         ))}
       </View>
       <AppText variant="caption" align="center">
-        Anyone with the file can read it, so keep it somewhere private.
+        Anyone with the file can read it, so keep it private.
       </AppText>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  illustrations: { flexGrow: 1, justifyContent: 'center' },
+  illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   options: { gap: SPACING.md },
 });

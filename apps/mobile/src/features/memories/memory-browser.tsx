@@ -95,7 +95,7 @@ export function MemoryBrowser({ memories }: { memories: Memory[] }): ReactElemen
           {...dialogProps}
           destructive
           title="Forget this note?"
-          message={`“${memoryToDelete.fact}”\n\nSo it can’t come back, Pip will also stop looking at your earlier messages. You can still read them, and your other notes stay.`}
+          message={`“${memoryToDelete.fact}”\n\nPip also stops using your earlier messages, so it can’t come back. You can still read them.`}
           confirmLabel="Forget it"
           cancelLabel="Keep it"
         />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING, useIsCompactLayout } from '@/constants/theme';
 import { useServerNow } from '@/features/account/server-clock';
 import { useIsOnline } from '@/lib/connectivity';
 
@@ -20,28 +20,32 @@ interface MemoryCardProps {
 export function MemoryCard({ memory, onTogglePin, onDelete }: MemoryCardProps): ReactElement {
   const now = useServerNow();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactLayout();
   return (
-    <Card direction="row" style={styles.card}>
-      <View accessible style={styles.texts}>
-        <AppText>{memory.fact}</AppText>
-        <AppText variant="caption">{describeMemorySource(memory, now)}</AppText>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
+      {isCompact && <AppText style={styles.fullWidthFact}>{memory.fact}</AppText>}
+      <View style={styles.row}>
+        <View accessible style={styles.texts}>
+          {!isCompact && <AppText>{memory.fact}</AppText>}
+          <AppText variant="caption">{describeMemorySource(memory, now)}</AppText>
+        </View>
+        <IconButton
+          icon="pin"
+          size="small"
+          variant={memory.isPinned ? 'highlight' : 'muted'}
+          label={`${memory.isPinned ? 'Unpin' : 'Pin'}: ${memory.fact}`}
+          disabled={!isOnline}
+          onPress={() => onTogglePin(memory)}
+        />
+        <IconButton
+          icon="trash"
+          size="small"
+          variant="muted"
+          label={`Delete: ${memory.fact}`}
+          disabled={!isOnline}
+          onPress={() => onDelete(memory)}
+        />
       </View>
-      <IconButton
-        icon="pin"
-        size="small"
-        variant={memory.isPinned ? 'highlight' : 'muted'}
-        label={`${memory.isPinned ? 'Unpin' : 'Pin'}: ${memory.fact}`}
-        disabled={!isOnline}
-        onPress={() => onTogglePin(memory)}
-      />
-      <IconButton
-        icon="trash"
-        size="small"
-        variant="muted"
-        label={`Delete: ${memory.fact}`}
-        disabled={!isOnline}
-        onPress={() => onDelete(memory)}
-      />
     </Card>
   );
 }
@@ -54,5 +58,8 @@ const styles = StyleSheet.create({
     paddingEnd: SPACING.xs,
     borderRadius: RADII.md,
   },
+  compactCard: { paddingBottom: 0 },
+  fullWidthFact: { paddingEnd: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1, gap: SPACING.xxs },
 });

@@ -10,7 +10,7 @@ import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import { useIsSubscribed, useProfile } from '@/features/account/profile-data';
 import { navigateBack } from '@/lib/navigate-back';
 import { useAnnouncement } from '@/lib/use-announcement';
@@ -25,6 +25,7 @@ export function SubscriptionDetails(): ReactElement {
   const profile = useProfile().data;
   // Just after a purchase, the profile can still describe an earlier subscription.
   const subscription = useIsSubscribed() ? profile : null;
+  const isCompact = useIsCompactLayout();
   useAnnouncement(TITLE);
 
   return (
@@ -33,7 +34,7 @@ export function SubscriptionDetails(): ReactElement {
       footer={<Button label="Continue" onPress={navigateBack} />}
     >
       <Card variant="tinted" style={styles.summary}>
-        <CompanionAvatar pose="happy" size="xlarge" />
+        <CompanionAvatar pose="happy" size={isCompact ? 'medium' : 'xlarge'} />
         <Heading highlight="all set" align="center">
           {TITLE}
         </Heading>
@@ -66,5 +67,5 @@ export function SubscriptionDetails(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
 });

@@ -11,7 +11,7 @@ import { useIsCompactLayout } from '@/constants/theme';
 import { navigateBack } from '@/lib/navigate-back';
 
 import { BenefitList } from './benefit-list';
-import { IllustrationFan } from './illustration-fan';
+import { PaywallIllustration } from './paywall-illustration';
 import { PaywallLinks } from './paywall-links';
 import { PlanPicker } from './plan-picker';
 import { PLAN_TERMS } from './plan-terms';
@@ -19,46 +19,45 @@ import { PurchaseNotice } from './purchase-notice';
 import { useBillingPlans } from './use-billing-plans';
 import type { Purchase } from './use-purchase';
 
-const ILLUSTRATION_SIZES = { regular: 112, compact: 72 };
-
 export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactElement {
   const { plans, status, retry } = useBillingPlans();
   const [preferredPlanId, setPreferredPlanId] = useState<BillingPlanId>('monthly');
   const plan = plans.find(({ id }) => id === preferredPlanId) ?? plans[0];
   const isCompact = useIsCompactLayout();
 
-  const actions = (
+  const terms = (
     <>
-      <PurchaseNotice status={purchase.status} />
       {plan && (
-        <>
-          <Button
-            label={`Subscribe for ${plan.displayPrice} ${PLAN_TERMS[plan.id].periodText}`}
-            busy={purchase.status === 'purchasing'}
-            disabled={purchase.status === 'restoring'}
-            onPress={() => purchase.purchasePlan(plan.id)}
-          />
-          <AppText variant="caption" align="center">
-            Renews automatically until you cancel in your app store.
-          </AppText>
-        </>
-      )}
-      {status === 'error' && <Button label="Retry" icon="retry" onPress={retry} />}
-      {(status === 'unavailable' || status === 'offline') && (
-        <Button label="Not now" variant="tinted" onPress={navigateBack} />
+        <AppText variant="caption" align="center">
+          Renews automatically until you cancel in your app store.
+        </AppText>
       )}
       <PaywallLinks purchase={purchase} />
     </>
   );
 
-  // On a small screen, pinned actions would hide the plans that they refer to.
+  const footer = (
+    <>
+      <PurchaseNotice status={purchase.status} />
+      {plan && (
+        <Button
+          label={`Subscribe for ${plan.displayPrice} ${PLAN_TERMS[plan.id].periodText}`}
+          busy={purchase.status === 'purchasing'}
+          disabled={purchase.status === 'restoring'}
+          onPress={() => purchase.purchasePlan(plan.id)}
+        />
+      )}
+      {status === 'error' && <Button label="Retry" icon="retry" onPress={retry} />}
+      {(status === 'unavailable' || status === 'offline') && (
+        <Button label="Not now" variant="tinted" onPress={navigateBack} />
+      )}
+      {!isCompact && terms}
+    </>
+  );
+
   return (
-    <Screen
-      header={<ScreenHeader leading="close" />}
-      footer={!isCompact && actions}
-      contentStyle={styles.content}
-    >
-      <IllustrationFan size={ILLUSTRATION_SIZES[isCompact ? 'compact' : 'regular']} />
+    <Screen header={<ScreenHeader leading="close" />} footer={footer} contentStyle={styles.content}>
+      {!isCompact && <PaywallIllustration />}
       <Heading highlight="growing" align="center">
         Keep growing
       </Heading>
@@ -70,7 +69,7 @@ export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactEl
         disabled={purchase.isBusy}
         onSelect={setPreferredPlanId}
       />
-      {isCompact && actions}
+      {isCompact && terms}
     </Screen>
   );
 }

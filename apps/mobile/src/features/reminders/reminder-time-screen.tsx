@@ -77,6 +77,6 @@ export function ReminderTimeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  clock: { alignItems: 'center', overflow: 'hidden' },
+  clock: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   presets: { gap: SPACING.sm },
 });

@@ -45,7 +45,7 @@ export function CompanionSection({ profile }: { profile: Profile }): ReactElemen
         <SwitchRow
           icon="speaker"
           label="Speak replies aloud"
-          description="When you use the microphone"
+          description="After a voice message"
           value={profile.voiceEnabled}
           disabled={isOffline}
           onValueChange={(voiceEnabled) => savePreferences({ voiceEnabled })}

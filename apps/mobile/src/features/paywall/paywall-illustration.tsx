@@ -4,17 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { DayIllustration } from '@/components/day-illustration';
 import { SPACING } from '@/constants/theme';
 
-const SIDE_SCALE = 0.82;
+const MIDDLE_SIZE = 112;
+const SIDE_SIZE = 92;
 
-/** Three overlapping day illustrations. `size` is the side length of the middle one. */
-export function IllustrationFan({ size }: { size: number }): ReactElement {
+/** Three overlapping day illustrations. */
+export function PaywallIllustration(): ReactElement {
   return (
     <View style={styles.row}>
-      <DayIllustration dayNumber={4} size={size * SIDE_SCALE} rotation={-9} />
+      <DayIllustration dayNumber={4} size={SIDE_SIZE} rotation={-9} />
       <View style={styles.middle}>
-        <DayIllustration dayNumber={9} size={size} rotation={0} />
+        <DayIllustration dayNumber={9} size={MIDDLE_SIZE} rotation={0} />
       </View>
-      <DayIllustration dayNumber={10} size={size * SIDE_SCALE} rotation={9} />
+      <DayIllustration dayNumber={10} size={SIDE_SIZE} rotation={9} />
     </View>
   );
 }
