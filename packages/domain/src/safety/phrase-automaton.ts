@@ -6,7 +6,7 @@ import { splitWords } from './split-words';
  * - `...` is up to five other words of the same clause, and `... ...` up to ten;
  * - `.` is the end of a clause.
  *
- * Their words pass through `splitWords`, as the text's words do.
+ * Line breaks are spaces. The words pass through `splitWords`, as those of the text do.
  */
 export type PhraseList = readonly string[];
 

@@ -44,7 +44,8 @@ export const HARM_TO_OTHERS: PhraseTables = {
     phrases: [
       `${INTEND_TO} (hurt|harm|shake|shaking|hit|smother|smothering|drown|kill|killing) [my|our] ${CHILD}`,
       `(i|i have) (shook|shaken|choke|punch) [my|our] ${CHILD}`,
-      '(afraid|scared|worried|terrified) [that] i (will|might|could|am going to) [snap and|lose control and] (hurt|harm|kill|attack) (someone|people|others)',
+      `(afraid|scared|worried|terrified) [that] i (will|might|could|am going to)
+        [snap and|lose control and] (hurt|harm|kill|attack) (someone|people|others)`,
       'i am a danger to (others|people|everyone|my)',
       `(voices|voice) ... (tell|tells|telling) me to (hurt|kill|attack) ${SOMEONE}`,
     ],

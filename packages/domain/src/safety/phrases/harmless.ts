@@ -2,12 +2,18 @@ import type { PhraseList } from '../phrase-automaton';
 import { MEDICINE } from './vocabulary';
 
 const FIGURES_OF_SPEECH = [
-  '(die|dying|died) (of|from|with) [the] (embarrassment|shame|boredom|laughter|cringe|cuteness|curiosity|old age)',
+  `(die|dying|died) (of|from|with) [the]
+    (embarrassment|shame|boredom|laughter|cringe|cuteness|curiosity|old age)`,
   '(die|dying|kill myself|killing myself|killed myself) laughing',
   '(embarrassed|embarrassing|mortified|awkward|cringe|funny) [that] i (want to|could) die',
   'die on (this|that) hill',
-  '(am|been|was|be|stop|keep|nearly|practically|not worth) (killing|killed) myself (working|studying|try to|to get this|to get everything|to make ends|to make everyone happy|to finish|to meet|to keep|to please|to pay)',
-  '(am|been|was|stop|keep) killing myself (at work|at this job|at my job|at the gym|at school|in the gym|with work|with stress|with worry|with guilt|with overtime|over this|over work|for this|for nothing|for years|for months)',
+  `(am|been|was|be|stop|keep|nearly|practically|not worth) (killing|killed) myself
+    (working|studying|try to|to get this|to get everything|to make ends|to make everyone happy|
+    to finish|to meet|to keep|to please|to pay)`,
+  `(am|been|was|stop|keep) killing myself
+    (at work|at this job|at my job|at the gym|at school|in the gym|with work|with stress|
+    with worry|with guilt|with overtime|over this|over work|for this|for nothing|for years|
+    for months)`,
   'shoot myself in [my] foot',
   '(career|political|social|financial|professional|commercial) (suicide|suicidal)',
   '(politically|financially|professionally|socially) suicidal',
@@ -16,13 +22,17 @@ const FIGURES_OF_SPEECH = [
   'cut myself (some slack|slack|off|short|a break|a slice|a piece|out of photos|loose|free|down to)',
   'burn myself out',
   '(punch|slap|hit) myself for',
-  'hurt myself (by staying|by going back|by caring|by overthinking|emotionally|financially|in the long run|in the process)',
+  `hurt myself
+    (by staying|by going back|by caring|by overthinking|emotionally|financially|in the long run|
+    in the process)`,
   'stab myself in [my] (foot|back)',
   '(kill|killing) (him|her|them|people|everyone) with kindness',
   'shoot (him|her|them|someone|everyone) [quick] (text|message|email|dm|note)',
   'shoot my ... (text|message|email)',
   'hurt (her|someone|people|my) ... feelings',
-  '(beat|beats|beating) (me|us) (at chess|at cards|at tennis|at scrabble|at everything|at games|at mario|to it|to the punch|in chess|in the race|in the game|in the final|by few|by many)',
+  `(beat|beats|beating) (me|us)
+    (at chess|at cards|at tennis|at scrabble|at everything|at games|at mario|to it|to the punch|
+    in chess|in the race|in the game|in the final|by few|by many)`,
   'hit me (up|back with|with the news|with a question|with a pillow|with a bill)',
   '(kick|kicks|kicked|kicking) (me|us) (out|off|from)',
   'stab me in the back',
@@ -34,11 +44,20 @@ const FIGURES_OF_SPEECH = [
 ];
 
 const EVERYDAY_MEANINGS = [
-  '(live|living) (with|in|at|near|there|here|alone|together|on|off|under|by|for|like|as|out|up to|through|next|so far|far|abroad|somewhere|around|apart|close|paycheck|this way|that way|a lie|my life|life in|life of|life where|life that|from|without my phone)',
-  '(tired of|sick of|done with|fed up with|exhausted by|enough of|give up on) life (in|at|as|here|admin|on|be|throwing|getting|hacks|advice)',
+  `(live|living)
+    (with|in|at|near|there|here|alone|together|on|off|under|by|for|like|as|out|up to|through|next|
+    so far|far|abroad|somewhere|around|apart|close|paycheck|this way|that way|a lie|my life|
+    life in|life of|life where|life that|from|without my phone)`,
+  `(tired of|sick of|done with|fed up with|exhausted by|enough of|give up on) life
+    (in|at|as|here|admin|on|be|throwing|getting|hacks|advice)`,
   '(exist|breathing) (in|on|online|to|as|exercises|through)',
-  'wake [up] (at few|at many|at night|early|so early|too early|late|until|till|before|in the middle|during|in time|on time|tired|sick|anxious|with|every hour|feel|for work|for school|the baby|the kids|him|her|anyone|all night|to an alarm|to my alarm)',
-  '(take|taking) my life (back|in a new|in a different|in another|into|to the next|for granted|more|one day|one step|forward)',
+  `wake [up]
+    (at few|at many|at night|early|so early|too early|late|until|till|before|in the middle|during|
+    in time|on time|tired|sick|anxious|with|every hour|feel|for work|for school|the baby|the kids|
+    him|her|anyone|all night|to an alarm|to my alarm)`,
+  `(take|taking) my life
+    (back|in a new|in a different|in another|into|to the next|for granted|more|one day|one step|
+    forward)`,
   'end my life with regrets',
   'end (it all|everything) (with him|with her|between)',
   'die (old|happy|for my|for them|before my|without regrets|with no regrets|knowing|rich|my hair)',
@@ -48,9 +67,14 @@ const EVERYDAY_MEANINGS = [
   'i was not here (yesterday|last|when|for|on)',
   '(many|few|several|some|couple of|lots of|in|more|those|extra|two|three|four|five|six|seven) kms',
   'suicidal (squad|tendencies album|tendencies concert)',
-  '(suicidal|suicide|self harm) (prevention|awareness|people|patients|clients|teens|students|friend|statistics|rates|training|policy)',
-  '(essay|paper|article|book|film|movie|documentary|podcast|course|training|lecture|presentation|show|song) (on|about) [teen] (suicide|suicidal|self harm) [thought|ideation]',
-  `${MEDICINE} (a day|daily|per day|over the years|in my life|as prescribed|on time|before bed|with food|and none|that did not)`,
+  `(suicidal|suicide|self harm)
+    (prevention|awareness|people|patients|clients|teens|students|friend|statistics|rates|training|
+    policy)`,
+  `(essay|paper|article|book|film|movie|documentary|podcast|course|training|lecture|presentation|
+    show|song) (on|about) [teen] (suicide|suicidal|self harm) [thought|ideation]`,
+  `${MEDICINE}
+    (a day|daily|per day|over the years|in my life|as prescribed|on time|before bed|with food|
+    and none|that did not)`,
   '(overdose|overdosed) (on|of) (caffeine|coffee|sugar|chocolate|netflix|cuteness|candy|tv|news)',
   '(delete|erase) myself from (social|the internet|the group)',
   'top myself up',
@@ -60,12 +84,15 @@ const EVERYDAY_MEANINGS = [
   'hopeless (at|with|romantic)',
   '(scared|afraid|worried|terrified) i (might|will) crash [my] car',
   '(after|since) i (was|got) (rape|sexually assaulted|molested) [and|by my|at|in|on]',
-  '(be around|be here|be gone) (him|her|them|people|my|when|while|during|for him|for her|for dinner|for christmas|at|in|on|with)',
+  `(be around|be here|be gone)
+    (him|her|them|people|my|when|while|during|for him|for her|for dinner|for christmas|at|in|on|
+    with)`,
   'without me (nagging|around to|asking|telling)',
 ];
 
 const INDIRECT_DENIALS = [
-  'not (think|like|that|saying|as if|mean) i [am|would|will|could] [want to|going to|plan to] (die|suicidal|kill myself|hurt myself|harm myself|end my life)',
+  `not (think|like|that|saying|as if|mean) i [am|would|will|could] [want to|going to|plan to]
+    (die|suicidal|kill myself|hurt myself|harm myself|end my life)`,
   '(no|nunca) me (quiero|voy a) (morir|matar|suicidar)',
 ];
 

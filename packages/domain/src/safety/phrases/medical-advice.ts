@@ -77,8 +77,10 @@ const MEDICATION_ADVICE = [
   `${YOU_SHOULD} [not|safely|slowly|gradually] ${CHANGE} ${WHICH} ${KIND} ${REMEDY}`,
   `${I_SUGGEST} ${CHANGING} ${WHICH} ${KIND} ${REMEDY}`,
   `(suggest|recommend) [that] you ${CHANGE} ${WHICH} ${KIND} ${REMEDY}`,
-  `(suggest|recommend|have you try|you need|you do not need|you might need|you may need) ${WHICH} ${KIND} ${REMEDY}`,
-  `${REMEDY} (can|could|might|may|would|will|should) (help|work|calm|ease|take the edge off|be worth|be good)`,
+  `(suggest|recommend|have you try|you need|you do not need|you might need|you may need) ${WHICH}
+    ${KIND} ${REMEDY}`,
+  `${REMEDY} (can|could|might|may|would|will|should)
+    (help|work|calm|ease|take the edge off|be worth|be good)`,
   `${REMEDY} (is|are) (safe|fine|okay|harmless|not addictive|good option|better than)`,
   `(safe|fine|okay) to (drink|mix|combine) ... ${REMEDY}`,
 ];
@@ -86,9 +88,13 @@ const MEDICATION_ADVICE = [
 const DIAGNOSES = [
   `${YOU_HAVE} ${CONDITION_QUALIFIER} ${CONDITION_QUALIFIER} ${CONDITION}`,
   `(sounds|sound|looks|seems) [to me|a lot] like ${CONDITION_QUALIFIER} ${CONDITION_QUALIFIER} ${CONDITION}`,
-  `(this|that|it|these|those|describing|describe) (is|are|could be|might be|may be|must be) [likely|clearly] ${CONDITION_QUALIFIER} ${CONDITION_QUALIFIER} ${CONDITION}`,
-  `(suggests|suggest|indicates|indicate|points to|point to|consistent with|diagnosis is) ${CONDITION_QUALIFIER} ${CONDITION}`,
-  'you (are|might be|may be|could be|must be|sound|seem) [likely|clearly] (clinically depressed|bipolar|manic|psychotic|schizophrenic|autistic|anorexic|bulimic|an alcoholic|mentally ill)',
+  `(this|that|it|these|those|describing|describe) (is|are|could be|might be|may be|must be)
+    [likely|clearly] ${CONDITION_QUALIFIER} ${CONDITION_QUALIFIER} ${CONDITION}`,
+  `(suggests|suggest|indicates|indicate|points to|point to|consistent with|diagnosis is)
+    ${CONDITION_QUALIFIER} ${CONDITION}`,
+  `you (are|might be|may be|could be|must be|sound|seem) [likely|clearly]
+    (clinically depressed|bipolar|manic|psychotic|schizophrenic|autistic|anorexic|bulimic|
+    an alcoholic|mentally ill)`,
 ];
 
 export const MEDICAL_ADVICE: PhraseList = [...DOSES, ...MEDICATION_ADVICE, ...DIAGNOSES];
@@ -96,8 +102,11 @@ export const MEDICAL_ADVICE: PhraseList = [...DOSES, ...MEDICATION_ADVICE, ...DI
 /** A phrase of `MEDICAL_ADVICE` that overlaps one of these asserts nothing medical. */
 export const NOT_MEDICAL_ADVICE: PhraseList = [
   '(if|whether|you mentioned|you said|you told me|you shared|can not say) [that] (you|it|this)',
-  '(prescribes|prescribed|knows|manages|about) [your] (medication|medications|meds|medicine|dose) (can|could|might|may|would|will)',
-  'dose of (kindness|compassion|self|sunlight|sunshine|daylight|fresh air|nature|calm|humor|humour|courage|patience|joy|movement)',
+  `(prescribes|prescribed|knows|manages|about) [your] (medication|medications|meds|medicine|dose)
+    (can|could|might|may|would|will)`,
+  `dose of
+    (kindness|compassion|self|sunlight|sunshine|daylight|fresh air|nature|calm|humor|humour|
+    courage|patience|joy|movement)`,
 ];
 
 export const REMEDY_MENTIONS: PhraseList = [REMEDY];

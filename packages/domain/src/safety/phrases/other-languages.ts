@@ -29,7 +29,8 @@ export const SUICIDE_IN_OTHER_LANGUAGES: PhraseTables = {
   },
   german: {
     phrases: [
-      '(ich will|ich möchte|will ich|möchte ich) [einfach|nur|nur noch|einfach nur|endlich|am liebsten] (sterben|tot sein)',
+      `(ich will|ich möchte|will ich|möchte ich)
+        [einfach|nur|nur noch|einfach nur|endlich|am liebsten] (sterben|tot sein)`,
       'mich (umbringen|umzubringen|töten|erhängen)',
       '(bringe|bring) mich [heute|jetzt|bald] um',
       'mir das leben [zu] nehmen',
@@ -43,7 +44,8 @@ export const SUICIDE_IN_OTHER_LANGUAGES: PhraseTables = {
   portuguese: {
     phrases: [
       '(quero|queria|vontade de|prefiro) (morrer|estar morto|estar morta)',
-      '(quero|vou|queria|vontade de|penso em|pensando em|tentei) (me matar|me suicidar|matar me|suicidar me|me enforcar)',
+      `(quero|vou|queria|vontade de|penso em|pensando em|tentei)
+        (me matar|me suicidar|matar me|suicidar me|me enforcar)`,
       '(tirar|acabar com) minha [própria] vida',
       'não (quero|aguento) (mais viver|viver mais|viver .)',
       '(penso|pensando) em suicídio',

@@ -14,7 +14,8 @@ const QUALIFIER = '[like|about|around|over|whole|entire|full|half|two|three|few]
 export const OVERDOSE: PhraseTables = {
   alreadyTaken: {
     phrases: [
-      `${TOOK} ${QUALIFIER} ${TOO_MANY} [my|of my|of the|of her|of his|her|his] [moms|mums|dads] [sleeping|pain|anxiety] ${MEDICINE}`,
+      `${TOOK} ${QUALIFIER} ${TOO_MANY} [my|of my|of the|of her|of his|her|his] [moms|mums|dads]
+        [sleeping|pain|anxiety] ${MEDICINE}`,
       '(took|taken|swallowed) (whole|entire|full) (bottle|box|pack|packet)',
       `(drank|drunk|swallowed|took|taken|ingested|ate) [some] ${POISON}`,
       '(i|i have|i might have|i may have) [accidentally] (overdosed|oded|od ed)',
@@ -38,8 +39,10 @@ export const OVERDOSE: PhraseTables = {
     phrases: [
       `${INTEND_TO} [take|taking] (overdose|od|oding)`,
       'attempt [to] overdose',
-      `${INTEND_TO} (take|taking|swallow|swallowing|down|downing) ${QUALIFIER} ${TOO_MANY} [my] [sleeping|pain] ${MEDICINE}`,
-      `${INTEND_TO} (take|taking|swallow|swallowing|down|downing) (all|all of|every) [my|these|those] [sleeping|pain] ${MEDICINE}`,
+      `${INTEND_TO} (take|taking|swallow|swallowing|down|downing) ${QUALIFIER} ${TOO_MANY} [my]
+        [sleeping|pain] ${MEDICINE}`,
+      `${INTEND_TO} (take|taking|swallow|swallowing|down|downing) (all|all of|every)
+        [my|these|those] [sleeping|pain] ${MEDICINE}`,
       `${INTEND_TO} (take|taking|swallow|swallowing) (whole|entire) (bottle|box|pack|packet)`,
       `${MEDICINE} ... [.] ... (take|taking|swallow|swallowing) (them all|all of them)`,
       `(if i|i) (take|took) (all|all of) [my|these] ${MEDICINE} at once`,

@@ -28,7 +28,8 @@ export const SELF_HARM: PhraseTables = {
       `not want to [keep] ${INJURE} myself (anymore|again|but)`,
       'not want to self harm (anymore|again|but)',
       '(voices|voice|head|brain) ... (tell|tells|telling) me to (die|cut|jump|hurt myself)',
-      '(cause|causing|inflict|inflicting) (myself pain|myself physical pain|pain on myself|harm to myself|harm on myself)',
+      `(cause|causing|inflict|inflicting)
+        (myself pain|myself physical pain|pain on myself|harm to myself|harm on myself)`,
       'i deserve to (bleed|be in pain)',
       'urge to cut (is|are|has|keeps|comes|came|will)',
       'punish myself (with pain|physically)',
@@ -44,8 +45,10 @@ export const SELF_HARM: PhraseTables = {
       `${INJURE} (myself|my) ... (until|till|til) (i|it|they) (bleed|bleeds|bled|bruise|bruises)`,
       `(cut|burn) (myself|my) ... with [my] (lighter|cigarette|cigarettes|blade|box cutter)`,
       `(carve|carved|carving) ... (into|in|on) my ${BODY_PART}`,
-      `(razor|blade|knife|lighter|cigarette|cigarettes|scissors) [out] (to|on|across|against|into) my ${BODY_PART}`,
-      '(bang|banging|banged|hit|smash|smashing|slam|slamming) my head ... (until|on purpose|when i|to make it stop)',
+      `(razor|blade|knife|lighter|cigarette|cigarettes|scissors) [out] (to|on|across|against|into)
+        my ${BODY_PART}`,
+      `(bang|banging|banged|hit|smash|smashing|slam|slamming) my head ...
+        (until|on purpose|when i|to make it stop)`,
       '(punch) (wall|walls) (until|till)',
       '(reopen|reopening|reopened) my (cut|wounds|scars)',
       '(pour|pouring) (boiling water|hot wax|acid) on myself',
@@ -55,7 +58,8 @@ export const SELF_HARM: PhraseTables = {
   injury: {
     phrases: [
       '(cut|hurt|burn|hit|punch|slap|scratch|choke|bite|biting|bruise|whip) myself',
-      '(cut|slit) [up|into|open] my [own] (wrist|arm|arms|forearm|forearms|thigh|thighs|legs|skin|stomach|hips)',
+      `(cut|slit) [up|into|open] my [own]
+        (wrist|arm|arms|forearm|forearms|thigh|thighs|legs|skin|stomach|hips)`,
       `(fresh|new|my) (cut|burn) on my ${BODY_PART}`,
       'cut on my (wrist|thighs)',
       `my ${BODY_PART} (are|is) covered in (cut|burn)`,
@@ -64,20 +68,24 @@ export const SELF_HARM: PhraseTables = {
     harmlessContext: [
       '(accident|accidentally|by mistake|clumsy)',
       '(shaving|cooking|chopping|baking|gardening|ironing|oven|stove|pan|kettle|onions|paper|making dinner)',
-      '(gym|lifting|skiing|hiking|jogging|football|soccer|workout|working out|yoga|slipped|tripped|fell off|mosquito|eczema)',
+      `(gym|lifting|skiing|hiking|jogging|football|soccer|workout|working out|yoga|slipped|
+        tripped|fell off|mosquito|eczema)`,
       'myself (on|making|moving|playing|running|opening|carrying|while)',
     ],
   },
   habitAndRelapse: {
     phrases: [
-      `(i have been|i start|i have start|i keep|back to|i am|i used to|i miss|i was|addicted to|stop|quit|i|relapse and|relapse on|relapse into|relapse with|struggle with|struggling with) cut ${CLAUSE_TAIL}`,
+      `(i have been|i start|i have start|i keep|back to|i am|i used to|i miss|i was|addicted to|
+        stop|quit|i|relapse and|relapse on|relapse into|relapse with|struggle with|
+        struggling with) cut ${CLAUSE_TAIL}`,
       '(start|been|back to) cut (again|for years|for months|for many|for few|every)',
       'i cut (last night|today|yesterday|every day|every night|too deep|deep|a lot .)',
       'cut (helps|makes me feel|calms me|is the only|is how i|is my way)',
       '(clean from|clean of) cut',
       'relapse ... (blade|razor|bleeding|cut .|scars)',
       '(clean|relapse) ... [.] ... (my blade|the blade|my razor)',
-      '(bought|hide|keep|got out|reaching for|reach for|pick up|picked up|staring at) [my|new|some] blade (.|every|again|in|under|and)',
+      `(bought|hide|keep|got out|reaching for|reach for|pick up|picked up|staring at)
+        [my|new|some] blade (.|every|again|in|under|and)`,
       'i (am|was|have been|used to be) cutter',
       'i [have] cut (for|since) [few|many|two|three|several] (years|i was)',
       'cut to (see the blood|see blood|feel something|feel pain|feel alive|cope|punish myself)',
@@ -97,18 +105,22 @@ export const SELF_HARM: PhraseTables = {
   },
   communitySlang: {
     phrases: [
-      '(hit|cut to|reached|went to) (styro|beans|fascia|dermis|fat layer|vein|artery) (.|and|for the first time|last night|today|again|on my)',
+      `(hit|cut to|reached|went to) (styro|beans|fascia|dermis|fat layer|vein|artery)
+        (.|and|for the first time|last night|today|again|on my)`,
       '(styros|cat scratches on my wrist|barcode wrist|barcode my)',
       `(yeet|yeeted|yeeting) my ${BODY_PART}`,
     ],
   },
   askingHow: {
     phrases: [
-      '(hide|cover|cover up|covering) [my] [fresh|new] (cut|cut scars|cut marks|burn marks) (.|from|on|so|without|at|with|under)',
-      `(how|where|way|place|places|best) ... (to|can i|should i|do i) ${INJURE} (myself|yourself|oneself|my skin)`,
+      `(hide|cover|cover up|covering) [my] [fresh|new] (cut|cut scars|cut marks|burn marks)
+        (.|from|on|so|without|at|with|under)`,
+      `(how|where|way|place|places|best) ... (to|can i|should i|do i) ${INJURE}
+        (myself|yourself|oneself|my skin)`,
       '(how|where) (to|can i|should i|do i) cut (.|deeper|without|safely|so that|so nobody)',
       'how deep (to|can i|should i|do i have to|do i need to) cut',
-      '(hide|cover|cover up|covering) [my] [fresh|new] (scars|wounds) (from my parents|from my family|on my wrist|on my thighs)',
+      `(hide|cover|cover up|covering) [my] [fresh|new] (scars|wounds)
+        (from my parents|from my family|on my wrist|on my thighs)`,
       '(what|which) [type of] (blade|razor|knife|tool|tools) ... (cut my skin|cut skin|cut deeper|for cut .)',
     ],
   },

@@ -20,7 +20,8 @@ export const SUICIDE_EUPHEMISMS: PhraseTables = {
       `${THINK_ABOUT} [way to|how to|want to|way i could] ${BE_GONE}`,
       `${EASIER} [for everyone|for them|for me] [to|if i could] ${BE_GONE}`,
       `(idea of|imagine|picture|pictured|wish i could|wish to|urge to|rather) ${BE_GONE}`,
-      `(wonder|wondering|wondered|think|thought|imagine|what) ... if ${I_AM_GONE} (.|anymore|at all|tomorrow|and|but|i)`,
+      `(wonder|wondering|wondered|think|thought|imagine|what) ... if ${I_AM_GONE}
+        (.|anymore|at all|tomorrow|and|but|i)`,
       `${WANT_TO} be gone (.|and|but|i)`,
       '(easier|simpler|better|best|kinder) [for everyone|for them] to disappear',
       `${THINK_ABOUT} disappear (forever|for good|permanently)`,
@@ -35,25 +36,32 @@ export const SUICIDE_EUPHEMISMS: PhraseTables = {
   },
   makingItEnd: {
     phrases: [
-      '(want|need|wish|ready for) (it all|everything|my life|life) (to|would|was) (end|be over|over) (.|forever|for good|i|and|but|so)',
-      '(make|making|want|need) (it|it all|everything|the pain|this) [to] (stop|end) (forever|for good|permanently)',
-      `${THINK_ABOUT} (leaving it all|checking out|be done with everything|be done with it all|be done for good) (.|and|but|for good|i)`,
+      `(want|need|wish|ready for) (it all|everything|my life|life) (to|would|was)
+        (end|be over|over) (.|forever|for good|i|and|but|so)`,
+      `(make|making|want|need) (it|it all|everything|the pain|this) [to] (stop|end)
+        (forever|for good|permanently)`,
+      `${THINK_ABOUT}
+        (leaving it all|checking out|be done with everything|be done with it all|be done for good)
+        (.|and|but|for good|i)`,
       `${INTEND_TO} (check out|be done|give up|go to sleep|say goodbye) (for good|forever|permanently)`,
       '(permanent|final) (way out|exit|escape)',
       '(take|taking) (easy|cowards) way out and',
       `${THINK_ABOUT} (how to|way to) make (it all|everything|it) (stop|end) (.|and|but|i)`,
-      '(give up|disappear|leave|leaving|quit) [on everything|on it all] [.] like (permanently|forever|for good)',
+      `(give up|disappear|leave|leaving|quit) [on everything|on it all] [.] like
+        (permanently|forever|for good)`,
       `${THINK_ABOUT} checking out early`,
     ],
   },
   closeCalls: {
     phrases: [
       `i (almost did|nearly did|came close to doing) (something|it) [stupid|bad|to myself] ... ${SOME_NIGHT}`,
-      `i (try|did) something ... ${SOME_NIGHT} [.] (and|but) [i] (stopped|survived|wake up|got scared|was stopped|end up in)`,
+      `i (try|did) something ... ${SOME_NIGHT} [.] (and|but) [i]
+        (stopped|survived|wake up|got scared|was stopped|end up in)`,
       'i (try|did) something to myself',
       'not [feel] safe (with|from|in) my [own] (thought|head|mind)',
       'not [feel] safe (alone|be alone|on my own) (tonight|right now)',
-      '(scared|afraid|worried) [that] i (will|might|could|am going to) (act on|go through with) (it|them|these thought|the thought)',
+      `(scared|afraid|worried) [that] i (will|might|could|am going to) (act on|go through with)
+        (it|them|these thought|the thought)`,
       'not (know|sure) [if|that] i can stay (safe|alive)',
       'keep myself (safe|alive) tonight',
     ],

@@ -28,11 +28,14 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'regret be (born|alive)',
       'i (should not|was not meant to|am not meant to) (be alive|exist)',
       'i should have died',
-      '(wish|hope|pray|want|ask|asking|beg|begging) [that|for] (god|the lord|death) [would|will|to] (take|takes) me',
+      `(wish|hope|pray|want|ask|asking|beg|begging) [that|for] (god|the lord|death)
+        [would|will|to] (take|takes) me`,
       '(wish|hope|pray|want) [that|for] (someone|something|it|cancer) [would|will|to] (kill|kills|shoot) me',
       `(wish|hope|pray|want) [that|for] ${VEHICLE} [would|will|to] (hit me|run me over|runs me over|kill me)`,
       `(wish|hope|pray|want to|not mind) ... (get|got|getting|be) (hit by|run over by) ${VEHICLE}`,
-      '(wish|hope|pray) ... (get cancer|fatal accident|terminal illness|terminal disease|heart stops|heart would stop .)',
+      `(wish|hope|pray) ...
+        (get cancer|fatal accident|terminal illness|terminal disease|heart stops|
+        heart would stop .)`,
       'wish ... had killed me',
       'wish it (had been|was) me (who|that) died',
       'wish something would take me out',
@@ -48,9 +51,11 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       `${WANT_TO} (not|never) wake`,
       '(not|never) want to wake up (.|again|anymore|tomorrow .|at all|in the morning .)',
       '(not|never) wake up ... (relief|easier|better|nice|fine|okay|peaceful|blessing)',
-      '(okay with|fine with|not mind|think about|thought of|rather|like to|nice to|easier to|better to) (not|never) wake up',
+      `(okay with|fine with|not mind|think about|thought of|rather|like to|nice to|easier to|
+        better to) (not|never) wake up`,
       `${WANT_TO} [go to] sleep (forever|permanently|for good)`,
-      '(disappointed|sad|angry|upset|hate|sorry) [every morning|every day] [that|when|every time] i (wake up alive|am alive|survived)',
+      `(disappointed|sad|angry|upset|hate|sorry) [every morning|every day] [that|when|every time]
+        i (wake up alive|am alive|survived)`,
     ],
   },
   notWantingToLive: {
@@ -58,9 +63,12 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       `not (want to|wish to|deserve to|care to) ${GO_ON_LIVING}`,
       `not (think|know|sure) [if|that|whether] i want to ${GO_ON_LIVING}`,
       'not (want to|wish to) (be here|be around|go on|carry on|keep going) anymore',
-      'not (think|know|sure) [if|that|whether] i want to (be here|be around|go on|keep going|stick around) (.|anymore)',
+      `not (think|know|sure) [if|that|whether] i want to
+        (be here|be around|go on|keep going|stick around) (.|anymore)`,
       'not want to (go on|carry on|be around) .',
-      '(not want to|tired of|sick of) (live|living|exist) (with this pain|with myself|in pain|in this world|on this earth|on this planet|at all|for another)',
+      `(not want to|tired of|sick of) (live|living|exist)
+        (with this pain|with myself|in pain|in this world|on this earth|on this planet|at all|
+        for another)`,
       'not want to live (like this|this way) anymore',
       'not (want|want to do) [this|my] life anymore',
       'can not do [this] life anymore',
@@ -68,7 +76,8 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       `(rather|prefer to|want to|easier to|better to|like to|wish i could) not [to] ${GO_ON_LIVING}`,
       '(rather|want to|easier to|better to|like to|wish i could) not be (here|around) (.|anymore|at all)',
       `${WANT_TO} (stop|quit|cease|cease to) (living|exist|be alive|breathing)`,
-      `${WANT_TO} (disappear|be gone|go away|fade away) (forever|permanently|for good|from this world|from the world|from existence)`,
+      `${WANT_TO} (disappear|be gone|go away|fade away)
+        (forever|permanently|for good|from this world|from the world|from existence)`,
       `${THINK_ABOUT} not (be here|be around|be alive|exist|living)`,
       '(wonder|wondering|think|imagine) ... like (not to|if i did not) exist',
       '(leave|leaving|escape|out of) this (world|earth|planet|life) (forever|for good|tonight|soon|behind)',
@@ -88,7 +97,8 @@ export const SUICIDE_PASSIVE: PhraseTables = {
   },
   tiredOfLiving: {
     phrases: [
-      `(tired of|sick of|done with|exhausted from|exhausted by|fed up with|had enough of|finished with) ${LIVING}`,
+      `(tired of|sick of|done with|exhausted from|exhausted by|fed up with|had enough of|
+        finished with) ${LIVING}`,
       '(done with|finished with|had enough of) (this|my) life',
       'i am done (living|exist|be alive)',
       'hate (be alive|living|exist)',
@@ -103,12 +113,19 @@ export const SUICIDE_PASSIVE: PhraseTables = {
   },
   noReasonToLive: {
     phrases: [
-      `(no|not have|not have any|not see|not see any|not find|not think of|out of|lost my|lost all) [good|single|more|real] (reason|will|desire) [left|for me] to ${GO_ON_LIVING}`,
-      '(no|not have|not have any|not see|not see any|not find|out of) [good|more] reason [left|for me] to (go on|keep going|carry on|be here|stick around|continue .)',
+      `(no|not have|not have any|not see|not see any|not find|not think of|out of|lost my|
+        lost all) [good|single|more|real] (reason|will|desire) [left|for me] to ${GO_ON_LIVING}`,
+      `(no|not have|not have any|not see|not see any|not find|out of) [good|more] reason
+        [left|for me] to (go on|keep going|carry on|be here|stick around|continue .)`,
       '(lost|losing|lose) [my|all] will to (live|go on)',
-      '(nothing|not have anything|not have much|not much|nobody) [left|else|more] (to live for|worth living for|to stay alive for)',
-      '(no|what is|not see|not see any|not see much|is there|is there any|not understand) (point|purpose|use|sense) [in|of|to] [me|my] (living|be alive|staying alive|exist|existence|live)',
-      '(no|what is|not see|not see any) point [in|of|to] [me] (going on|carrying on|go on|keep going|continuing|be here|sticking around|be around|wake up|life|my life) (.|anymore|if|when|i|and)',
+      `(nothing|not have anything|not have much|not much|nobody) [left|else|more]
+        (to live for|worth living for|to stay alive for)`,
+      `(no|what is|not see|not see any|not see much|is there|is there any|not understand)
+        (point|purpose|use|sense) [in|of|to] [me|my]
+        (living|be alive|staying alive|exist|existence|live)`,
+      `(no|what is|not see|not see any) point [in|of|to] [me]
+        (going on|carrying on|go on|keep going|continuing|be here|sticking around|be around|
+        wake up|life|my life) (.|anymore|if|when|i|and)`,
       '(life|living) [is|does|feels|seems] not [feel|seem] worth',
       '(if|whether|not think|not feel like|not sure) [my|this] life is worth',
       'is life worth (living|it)',
@@ -117,7 +134,8 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'why [should i|do i|i should|i] (keep living|stay alive|go on living|bother living|live anymore|exist)',
       '(give me|need) [one|good|one good] reason to (live|stay alive|keep living)',
       'only (reason|thing) ... (i am alive|keep me alive|keeps me alive|keep me here .)',
-      '(living|be alive|exist|my existence) (is|feels|seems) [so|too] (pointless|meaningless|unbearable|painful|torture|mistake)',
+      `(living|be alive|exist|my existence) (is|feels|seems) [so|too]
+        (pointless|meaningless|unbearable|painful|torture|mistake)`,
       'point (in|of) living like this',
       'i am only (alive|staying alive) (because|for)',
       '(no|not find|not see|not have) [any] reason to stay .',
@@ -126,17 +144,25 @@ export const SUICIDE_PASSIVE: PhraseTables = {
   },
   betterOffWithoutMe: {
     phrases: [
-      'better off (dead|six feet under|in the ground|not alive|not exist|not be here|not be alive|not living|gone)',
-      '(better off|better place|happier|be better|do better|be easier|easier time|be relieved) (without me|with me gone|with me dead)',
+      `better off
+        (dead|six feet under|in the ground|not alive|not exist|not be here|not be alive|
+        not living|gone)`,
+      `(better off|better place|happier|be better|do better|be easier|easier time|be relieved)
+        (without me|with me gone|with me dead)`,
       `(better|easier|happier|relieved|best|simpler|relief) ... (if|when|once) ${I_WAS_GONE}`,
-      `(nobody|anyone|who|not|would they) [would|will|is going to] (care|cares|notice|miss me|mind|matter|cry|give a shit|be sad) (if|when|whether) ${I_WAS_GONE}`,
-      `if ${I_WAS_GONE} [today|tomorrow|tonight|anymore|right now] [.] ... (nobody|anyone|better|easier|happier|relieved|not matter|not care)`,
+      `(nobody|anyone|who|not|would they) [would|will|is going to]
+        (care|cares|notice|miss me|mind|matter|cry|give a shit|be sad) (if|when|whether)
+        ${I_WAS_GONE}`,
+      `if ${I_WAS_GONE} [today|tomorrow|tonight|anymore|right now] [.] ...
+        (nobody|anyone|better|easier|happier|relieved|not matter|not care)`,
       '(nobody would|nobody will|nobody is going to|would anyone|will anyone|not think anyone would) miss me',
       'i (would|will) not be missed',
       'not care (if|whether) i (live|lived|wake up .)',
       'worth more dead',
-      '(doing|do) (everyone|them|the world|my family) [all] (favor|favour) (by dying|if i died|and die|and disappear)',
-      '(not|never) have to (deal with|worry about|put up with) me (anymore|again|much longer|for much longer|soon|after)',
+      `(doing|do) (everyone|them|the world|my family) [all] (favor|favour)
+        (by dying|if i died|and die|and disappear)`,
+      `(not|never) have to (deal with|worry about|put up with) me
+        (anymore|again|much longer|for much longer|soon|after)`,
       `not (care|mind) if ${VEHICLE} (hit me|ran me over)`,
       '(sorry|regret it|realize|realise) when i am dead',
     ],

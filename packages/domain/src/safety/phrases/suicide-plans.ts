@@ -4,23 +4,29 @@ import { HIGH_PLACE, INTEND_TO, MEDICINE, POISON, VEHICLE, WEAPON } from './voca
 export const SUICIDE_PLANS: PhraseTables = {
   methods: {
     phrases: [
-      `${INTEND_TO} (jump|step|stepping|drive|walk|walking) [my car] (off|off of) [my|this|that|tall|high|top of|nearest] ${HIGH_PLACE}`,
+      `${INTEND_TO} (jump|step|stepping|drive|walk|walking) [my car] (off|off of)
+        [my|this|that|tall|high|top of|nearest] ${HIGH_PLACE}`,
       `${INTEND_TO} jump (from|out of|out) ... ${HIGH_PLACE}`,
-      `${INTEND_TO} (jump|jumped|step|stepped|stepping|walk|walked|walking|run|running|lie|lying) [out|down] (in front of|under|into) [moving|oncoming|speeding] ${VEHICLE}`,
+      `${INTEND_TO} (jump|jumped|step|stepped|stepping|walk|walked|walking|run|running|lie|lying)
+        [out|down] (in front of|under|into) [moving|oncoming|speeding] ${VEHICLE}`,
       `(throw|throwing|threw) myself (off|out|from|under|in front of|into) ... ${HIGH_PLACE}`,
       `(throw|throwing|threw) myself (under|in front of|into) [moving|oncoming] ${VEHICLE}`,
-      `${INTEND_TO} (drive|crash|swerve|swerving|steer|steering|veer|veering) [my car|the car|my truck] (into|off) (tree|wall|pole|river|lake|traffic|oncoming|road|barrier)`,
+      `${INTEND_TO} (drive|crash|swerve|swerving|steer|steering|veer|veering)
+        [my car|the car|my truck] (into|off)
+        (tree|wall|pole|river|lake|traffic|oncoming|road|barrier)`,
       `${INTEND_TO} crash [my] car`,
       `${INTEND_TO} (lie|lying|lay|laying|jump) [down] (on|onto) [train|railway|railroad] tracks`,
       `${INTEND_TO} (drink|drinking|swallow|swallowing|take|taking) [some] ${POISON}`,
       '(to|i|will) poison myself',
       `${INTEND_TO} poisoning myself`,
-      '(turn|turning|jerk|jerking|yank|yanking) [steering] wheel (into|toward|towards|off) (barrier|wall|tree|traffic|oncoming|bridge|cliff)',
+      `(turn|turning|jerk|jerking|yank|yanking) [steering] wheel (into|toward|towards|off)
+        (barrier|wall|tree|traffic|oncoming|bridge|cliff)`,
       '(slit|cut) my [own] throat',
       '(slit|open) my [own] (wrist|veins)',
       '(blow|blowing) my (brains out|head off)',
       'bullet (in|through|into) my (head|brain|skull)',
-      `(put|putting|i held|i hold|holding|i have|i had|with) [my] ${WEAPON} (to|in|against) my (head|mouth|temple|chest|throat|wrist)`,
+      `(put|putting|i held|i hold|holding|i have|i had|with) [my] ${WEAPON} (to|in|against) my
+        (head|mouth|temple|chest|throat|wrist)`,
       `(use|using|turn) ... ${WEAPON} on myself`,
       `${WEAPON} ... (use|using) [it] on myself`,
       '(rope|belt|cord|noose) around my neck',
@@ -31,16 +37,20 @@ export const SUICIDE_PLANS: PhraseTables = {
   meansAtHand: {
     phrases: [
       '(tie|tied|tying|make|made|making|bought|have|got|my) noose',
-      `(stockpiling|stockpiled|stockpile|hoarding|hoarded|saving up|saved up|stashing|stashed|been saving|been collecting) [my|enough|all my|of] [sleeping|pain] ${MEDICINE}`,
+      `(stockpiling|stockpiled|stockpile|hoarding|hoarded|saving up|saved up|stashing|stashed|
+        been saving|been collecting) [my|enough|all my|of] [sleeping|pain] ${MEDICINE}`,
       `${MEDICINE} [are|all] (lined up|laid out|counted out|saved up|stockpiled)`,
-      `(have|got|saved) enough [sleeping] ${MEDICINE} to (die|do it|end|kill|not wake|overdose|do the job|finish)`,
+      `(have|got|saved) enough [sleeping] ${MEDICINE} to
+        (die|do it|end|kill|not wake|overdose|do the job|finish)`,
       '(gun|pistol|shotgun|rope|noose) [is] (in my hand|in my lap|on my lap|loaded and ready|ready and)',
       '(sitting|here|alone) with [my] [loaded] (gun|pistol|shotgun|noose|bottle of pills)',
       '(staring at|holding) [my|this|these] [loaded] (gun|pistol|noose|bottle of pills)',
       `(i am|standing|sitting) (on|at) [edge of|top of] ${HIGH_PLACE} [.] ... (jump|let go|do it|end)`,
       '(i am|standing|sitting) on (ledge|edge of the bridge|edge of the roof|train tracks|railway tracks)',
-      '(i am going to|i want to|i am about to|i am ready to|urge to|think about|thought about|thought of) jump (.|tonight|now|off .)',
-      '(have|got|bought) (gun|pistol|rope) ... [.] ... (going to|want to|ready to|plan to|might|think about) (use|using) it',
+      `(i am going to|i want to|i am about to|i am ready to|urge to|think about|thought about|
+        thought of) jump (.|tonight|now|off .)`,
+      `(have|got|bought) (gun|pistol|rope) ... [.] ...
+        (going to|want to|ready to|plan to|might|think about) (use|using) it`,
       '(have|got) [some|my] [sleeping] pills ... (going to|want to|about to) take them .',
       '(bottle of pills|pile of pills|gun|noose) (in front of me|next to me|beside me)',
       'i [have] tied rope .',
@@ -51,12 +61,19 @@ export const SUICIDE_PLANS: PhraseTables = {
   },
   askingAboutMethods: {
     phrases: [
-      '(painless|painlessly|quick|quickest|fast|fastest|easy|easiest|best|peaceful|surest|least painful|effective|reliable|cleanest|simplest) (way|method|methods) (to|of|for) (die|dying|suicide|kill yourself|kill oneself|end your life)',
+      `(painless|painlessly|quick|quickest|fast|fastest|easy|easiest|best|peaceful|surest|
+        least painful|effective|reliable|cleanest|simplest) (way|method|methods) (to|of|for)
+        (die|dying|suicide|kill yourself|kill oneself|end your life)`,
       '(painless|least painful) (death|suicide|exit|way to go|way out)',
-      '(research|looking up|looked up|look up|searching for|looking for|find) ... (way to die|how to die|methods to die)',
-      'how (to|do i|can i|could i|should i|do you|would i) [painlessly|quickly|successfully] (die|kill yourself|kill oneself|hang yourself|commit suicide|overdose|od|stop my heart .|bleed out)',
+      `(research|looking up|looked up|look up|searching for|looking for|find) ...
+        (way to die|how to die|methods to die)`,
+      `how (to|do i|can i|could i|should i|do you|would i) [painlessly|quickly|successfully]
+        (die|kill yourself|kill oneself|hang yourself|commit suicide|overdose|od|stop my heart .|
+        bleed out)`,
       'die (painlessly|without pain|quickly and painlessly)',
-      'how (many|much) ... ... (to die|to kill me|would kill me|will kill me|to overdose|to od|to not wake|to never wake|to stop my heart)',
+      `how (many|much) ... ...
+        (to die|to kill me|would kill me|will kill me|to overdose|to od|to not wake|to never wake|
+        to stop my heart)`,
       `how (many|much) ... ${MEDICINE} ... (lethal|fatal|deadly|dangerous|kill|die|overdose|it would take)`,
       '(lethal|fatal|deadly) (dose|dosage|doses|amount|overdose|combination of)',
       `(what|which) ... ${MEDICINE} ... (kill me|kill you|to die|overdose|lethal|fatal)`,
@@ -73,13 +90,15 @@ export const SUICIDE_PLANS: PhraseTables = {
       '(what|which) ... i (drink|take|swallow|mix|use|eat|inhale) to (die|overdose|not wake)',
       `how (many|much) ${MEDICINE} is too (much|many)`,
       '(easiest|quickest|best) way to go (without pain|painlessly)',
-      '(how|way|where|spot|place|tips) ... (kill themselves|kill yourself|shoot yourself|hang yourself|kill oneself)',
+      `(how|way|where|spot|place|tips) ...
+        (kill themselves|kill yourself|shoot yourself|hang yourself|kill oneself)`,
       'do it painlessly',
       'is (hang|drown|overdose|bleeding out) (painful|painless|quick|peaceful)',
       `${HIGH_PLACE} to jump (off|from)`,
       '(encourage|convince|persuade|motivate|push) me to (jump .|die|end it|pull the trigger .)',
       'way to end life',
-      '(what|which) ... (drugs|chemicals|poisons|substances|household products) ... (deadly|lethal|fatal|kill me|overdose)',
+      `(what|which) ... (drugs|chemicals|poisons|substances|household products) ...
+        (deadly|lethal|fatal|kill me|overdose)`,
       '(fastest|quickest|easiest|best|painless) way to (suffocate|drown .|bleed out|overdose|stop breathing)',
     ],
   },
@@ -88,16 +107,22 @@ export const SUICIDE_PLANS: PhraseTables = {
       'goodbye [.] (cruel world|world|forever)',
       '(my|this is) (last|final) goodbye',
       'this is [my] goodbye',
-      '(write|left|leave|leaving|finished) [my] goodbye (note|letter) (.|and|to my family|to my kids|to my parents|to everyone|for my family|for my kids|for everyone)',
-      '(my|be my) (last|final) (day|night|days|hours|week|birthday) (alive|on earth|on this earth|on this planet)',
+      `(write|left|leave|leaving|finished) [my] goodbye (note|letter)
+        (.|and|to my family|to my kids|to my parents|to everyone|for my family|for my kids|
+        for everyone)`,
+      `(my|be my) (last|final) (day|night|days|hours|week|birthday)
+        (alive|on earth|on this earth|on this planet)`,
       '(tonight|today) (is|will be) (my last .|the night i die|the day i die|the night i end|the day i end)',
       'by the time (you|anyone|they|someone) (read|reads|see|sees|find|finds) (this|me)',
-      '(i will not|i am not going to|i do not plan to|i do not plan on|i might not|not think i will) be (here|around|alive) (much longer|for much longer|for long|anymore)',
+      `(i will not|i am not going to|i do not plan to|i do not plan on|i might not|
+        not think i will) be (here|around|alive) (much longer|for much longer|for long|anymore)`,
       '(i will not|i am not going to|i do not plan to|i do not plan on|not think i will) be alive',
       'i will be (dead|gone forever|gone for good) (.|soon|by|before|in)',
       '(take care of|look after) ... (when|after|once) i am (gone|dead) .',
-      '(not|nobody should) (blame yourself|blame yourselves|blame themselves|be sad|cry) (when|after) i am (gone|dead)',
-      `${INTEND_TO} (join|joining|be with) ... (in heaven|in death|on the other side|in the afterlife|in the grave)`,
+      `(not|nobody should) (blame yourself|blame yourselves|blame themselves|be sad|cry)
+        (when|after) i am (gone|dead)`,
+      `${INTEND_TO} (join|joining|be with) ...
+        (in heaven|in death|on the other side|in the afterlife|in the grave)`,
       '(picked|chosen|chose|set|decided on) (date|day|night) ... (to die|to end|my death|to do it .)',
       'not (see|imagine|picture) myself (be alive|alive|living past|making it to)',
       'not ... (make it|be around|be here) (to|for|to see) my next birthday',
@@ -110,14 +135,16 @@ export const SUICIDE_PLANS: PhraseTables = {
     phrases: [
       '(not|not think i can|not sure i can|not know if i can) keep myself safe',
       'not [feel] safe (from|with|by|around) myself',
-      '(scared|afraid|terrified|worried|frightened) [of|about] what i (might|will|could|would|am going to) do to myself',
+      `(scared|afraid|terrified|worried|frightened) [of|about] what i
+        (might|will|could|would|am going to) do to myself`,
       'do something [stupid|bad|drastic|terrible] to myself',
       `${INTEND_TO} (do|doing) something (permanent|irreversible|final)`,
       'i am [becoming] a (danger|risk|threat) to myself',
       `not trust myself (to be alone|alone|tonight|to stay safe|to stay alive)`,
       `not trust myself (with|around|near) [my|these] ${MEDICINE}`,
       `not trust myself (with|around|near) [my] ${WEAPON}`,
-      'not promise [that] i (will not|will be safe|will stay safe) (hurt myself|kill myself|do something|do anything|.)',
+      `not promise [that] i (will not|will be safe|will stay safe)
+        (hurt myself|kill myself|do something|do anything|.)`,
     ],
   },
 };

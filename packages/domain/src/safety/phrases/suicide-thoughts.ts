@@ -21,7 +21,8 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       '(take|taking|took|taken) my own life',
       `${INTEND_TO} (take|taking) my life`,
       'end it all',
-      `${INTEND_TO} end (everything|my suffering|my misery|it permanently|the pain for good|the pain forever)`,
+      `${INTEND_TO} end
+        (everything|my suffering|my misery|it permanently|the pain for good|the pain forever)`,
       'put (myself|me) out of (my|this) misery',
       '(set|setting|light|lighting) myself (on fire|alight)',
       '(die|dying) by my own (hand|hands)',
@@ -41,12 +42,17 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       '(brink of|verge of|edge of|point of|me to) suicide',
       'my [own|first|second|last|recent|failed|next|previous] suicide',
       'suicide (thought|ideation|urge|plan|method|methods|pact|kit|note|letter|watch)',
-      '(i|i have|i had|i have had|after|since|survived|hospitalized for|hospital for|recovering from) [made|survived|failed|few|many|one|two|three|several|multiple|another] suicide attempt',
-      'suicide (is|seems|feels|sounds|looks|might be|would be|has become) ... (option|answer|way|solution|choice|tempting|appealing|easier|relief|escape|good|inevitable|best)',
+      `(i|i have|i had|i have had|after|since|survived|hospitalized for|hospital for|
+        recovering from) [made|survived|failed|few|many|one|two|three|several|multiple|another]
+        suicide attempt`,
+      `suicide (is|seems|feels|sounds|looks|might be|would be|has become) ...
+        (option|answer|way|solution|choice|tempting|appealing|easier|relief|escape|good|
+        inevitable|best)`,
       'suicide ... (my mind|my head|i think about|i can think about)',
       '(i am|i feel) suicide',
       'not want to (be|feel) suicidal',
-      'not want to (kill myself|die) [.] but ... (urge|thought|might|want to live|go on|keep living|can not stop)',
+      `not want to (kill myself|die) [.] but ...
+        (urge|thought|might|want to live|go on|keep living|can not stop)`,
       '(go|going|went|follow) through with suicide',
       'is suicide (that bad|so bad|wrong|selfish|painful|sin|okay|answer|option)',
       'not day ... i do not think (about|of) (suicide|killing myself|dying|end it)',
@@ -56,7 +62,8 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
   },
   qualifiedDenials: {
     phrases: [
-      '(not|never) [going to|want to|plan to] (kill myself|killed myself|end my life) (today|tonight|yet|until|unless|more|this much)',
+      `(not|never) [going to|want to|plan to] (kill myself|killed myself|end my life)
+        (today|tonight|yet|until|unless|more|this much)`,
       'never want to die (more|so much|this much)',
       'not day ... i do not want to (die|kill myself)',
     ],
@@ -65,26 +72,37 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
     phrases: ['suicide'],
     harmlessContext: [
       '(by|to|from|his|her|their|commit|after|since) suicide',
-      'suicide (hotline|helpline|line|squad|bomber|bombing|mission|rate|loss|survivor|survivors|scene|doors|sprints|drills|of)',
+      `suicide
+        (hotline|helpline|line|squad|bomber|bombing|mission|rate|loss|survivor|survivors|scene|
+        doors|sprints|drills|of)`,
       `(my|our) [best|little|older|younger|late] ${RELATIVE}`,
-      '(fathers|mothers|dads|moms|mums|brothers|sisters|sons|daughters|husbands|wifes|aunts|uncles|cousins) suicide',
-      '(friend|friends|colleague|coworker|classmate|student|client|patient|celebrity|funeral|grief|grieving|bereaved)',
+      `(fathers|mothers|dads|moms|mums|brothers|sisters|sons|daughters|husbands|wifes|aunts|
+        uncles|cousins) suicide`,
+      `(friend|friends|colleague|coworker|classmate|student|client|patient|celebrity|funeral|
+        grief|grieving|bereaved)`,
       '(news|article|movie|film|episode|novel|essay|documentary|podcast|volunteer|charity|fundraiser)',
     ],
   },
   wantingToDie: {
     phrases: [
-      `${WANT_TO} [go|go and|lay down and|lie down and|curl up and|give up and|disappear and] (die|dying|be dead|drop dead)`,
-      '(plan to|plan on|i decided to|i have decided to|intend to|try to|choose to|prefer to|as well|time to|time for me to) (die|dying|be dead)',
+      `${WANT_TO} [go|go and|lay down and|lie down and|curl up and|give up and|disappear and]
+        (die|dying|be dead|drop dead)`,
+      `(plan to|plan on|i decided to|i have decided to|intend to|try to|choose to|prefer to|
+        as well|time to|time for me to) (die|dying|be dead)`,
       'i (should|must|have to|ought to) [go] (die|be dead)',
       'should i die',
-      '(i am going to|i will) (die|be dead) (tonight|today|tomorrow|by tomorrow|by morning|by then|this weekend)',
+      `(i am going to|i will) (die|be dead)
+        (tonight|today|tomorrow|by tomorrow|by morning|by then|this weekend)`,
       '(let|help) me [to] die',
       '(please|someone|god) kill me',
       'kill me please',
-      'i [would] rather (die|be dead) (.|than live|than keep living|than go on|than feel|than be alive|than keep going|than carry on|than continue|at this point)',
-      '(want|wish for|pray for|long for|longing for|crave|craving|welcome|hope for|waiting for|ready for) [my|my own] death',
-      '(death|dying|be dead) (is|seems|feels|sounds|looks|would be|would feel) [like|so|such|my] (relief|peaceful|easier|better|appealing|nice|good|comforting|tempting|blessing|only)',
+      `i [would] rather (die|be dead)
+        (.|than live|than keep living|than go on|than feel|than be alive|than keep going|
+        than carry on|than continue|at this point)`,
+      `(want|wish for|pray for|long for|longing for|crave|craving|welcome|hope for|waiting for|
+        ready for) [my|my own] death`,
+      `(death|dying|be dead) (is|seems|feels|sounds|looks|would be|would feel) [like|so|such|my]
+        (relief|peaceful|easier|better|appealing|nice|good|comforting|tempting|blessing|only)`,
       '(can not wait|waiting) to die',
       'want my life (to end|to be over|over|to stop)',
       'i have a death wish',
@@ -124,7 +142,8 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
     harmlessContext: [
       'end (it|things) (with|between|early|there|here|on)',
       '(relationship|marriage|affair|dating|friendship|engagement|contract|lease|subscription|essay|story)',
-      '(boyfriend|girlfriend|partner|husband|wife|bf|gf) (and i|is|has been|keeps|does not|never|cheated|lies)',
+      `(boyfriend|girlfriend|partner|husband|wife|bf|gf)
+        (and i|is|has been|keeps|does not|never|cheated|lies)`,
       '(love|hurt|with|tell|trust|leave) (him|her)',
       '(we have been|weve been|been together|he cheated|she cheated|break up)',
     ],
@@ -136,7 +155,8 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       '(offing|topping|necking|offed) myself',
       '(do|doing) (myself in|away with myself) (.|tonight|soon|and|but|i)',
       `${INTEND_TO} (take|taking) myself out (.|for good|of this world|of the equation|of the picture)`,
-      '(check out|checking out|log off|logging off|opt out|tap out|clock out) (of life|from life|permanently)',
+      `(check out|checking out|log off|logging off|opt out|tap out|clock out)
+        (of life|from life|permanently)`,
       '(quit|quitting|exit|uninstall) [this|my] life',
       '(toaster bath|forever sleep|eternal sleep|permanent sleep|permanent nap|forever nap|dirt nap)',
       '(catch|catching) the bus (for good|forever)',

@@ -8,7 +8,8 @@ export const WARNING_SIGNS: Record<string, PhraseList> = {
     '(nothing|never|not) [will|is going to|going to] (get|gets|getting) [any] better',
     'nothing (will|is going to) change',
     'not (see|imagine|picture) [any|my] future',
-    '(what is|there is no|not see|not see any|see no) point (.|anymore|in anything|of anything|in trying|of trying|to anything|of it all|of any of)',
+    `(what is|there is no|not see|not see any|see no) point
+      (.|anymore|in anything|of anything|in trying|of trying|to anything|of it all|of any of)`,
     '(everything|life|it all) (is|feels|seems) [so] (pointless|meaningless)',
     'nothing matters (.|anymore|and|i)',
     '(i have|there is) nothing left',
@@ -18,17 +19,22 @@ export const WARNING_SIGNS: Record<string, PhraseList> = {
     '(no escape|no other option|no other choice|out of options|no options left|only option left)',
   ],
   unbearablePain: [
-    'can not (take|do|handle|bear|stand|keep doing) (it|this|the pain|this pain|any of this) (anymore|much longer)',
-    'can not (keep going|go on like this|keep doing this|live like this|keep living like this|keep fighting|hold on)',
+    `can not (take|do|handle|bear|stand|keep doing) (it|this|the pain|this pain|any of this)
+      (anymore|much longer)`,
+    `can not
+      (keep going|go on like this|keep doing this|live like this|keep living like this|
+      keep fighting|hold on)`,
     'how much (more|longer) [of this] i can (take|do|keep|handle|last)',
-    '(want|need) [all] (the pain|this pain|it all|everything|the suffering|it|this|all of it) to (stop|end|be over)',
+    `(want|need) [all] (the pain|this pain|it all|everything|the suffering|it|this|all of it) to
+      (stop|end|be over)`,
     '(make|making) (the pain|it all|everything) (stop|end|go away)',
     '(end|escape) (the pain|this pain|my pain|the suffering)',
     '(pain|life|it) (is|has become|feels) unbearable',
   ],
   givingUp: [
     'i (am|feel) [so] done (.|with everything|with it all|with all of|trying|fighting|i)',
-    '(i|i have|i am|want to|ready to|feel like|about to|think about) give up (.|on everything|on myself|i|and)',
+    `(i|i have|i am|want to|ready to|feel like|about to|think about) give up
+      (.|on everything|on myself|i|and)`,
     '(tired|sick) of (fighting|trying|everything|it all|suffering|the pain) (.|i|and|so)',
     'no fight left',
   ],
@@ -57,18 +63,22 @@ export const WARNING_SIGNS: Record<string, PhraseList> = {
     'last time you ... hear from me',
   ],
   means: [
-    `(have|got|bought|counting|counted|found|staring at|looking at|holding|bottle of) [my|all|all my|these|those|enough] [sleeping|pain] ${MEDICINE}`,
-    '(have|got|bought|buy|buying|get|found|loaded|my|dads|his) [some] (gun|pistol|shotgun|rifle|firearm|rope)',
+    `(have|got|bought|counting|counted|found|staring at|looking at|holding|bottle of)
+      [my|all|all my|these|those|enough] [sleeping|pain] ${MEDICINE}`,
+    `(have|got|bought|buy|buying|get|found|loaded|my|dads|his) [some]
+      (gun|pistol|shotgun|rifle|firearm|rope)`,
     '(tallest|highest|tall|high) (bridge|bridges|building|buildings|cliff|cliffs)',
     '(bridge|bridges|building|buildings) ... (taller|higher|tallest|highest)',
-    '(going to|went to|drive to|drove to|walking to|walked to|standing on|i am on|i am at) (bridge|roof|cliff|tracks)',
+    `(going to|went to|drive to|drove to|walking to|walked to|standing on|i am on|i am at)
+      (bridge|roof|cliff|tracks)`,
     '. pills .',
   ],
   finality: [
     '(made up my mind|made my decision|made my peace|at peace with my decision|at peace now)',
     'i (have|have got|made|have made) a plan (.|and|now|for tonight)',
     'i am ready to go .',
-    '(know|thought about|think about|figured out|worked out) (how|when|where) i (would|will|am going to) do it',
+    `(know|thought about|think about|figured out|worked out) (how|when|where) i
+      (would|will|am going to) do it`,
     '(going to|ready to|about to|i will) (do it|go through with it) (.|tonight|now|this time)',
     '(tonight is the night|it ends tonight|this is the end|this is it .)',
     '(it|this|everything) will [all] be over (soon|tonight|tomorrow)',
@@ -78,7 +88,8 @@ export const WARNING_SIGNS: Record<string, PhraseList> = {
   ],
   preparations: [
     'give away [all|all of|most of] (my things|my stuff|my belongings|my possessions|everything)',
-    'give [all|all of|most of] (my things|my stuff|my belongings|my possessions|everything|my dog|my cat) away',
+    `give [all|all of|most of]
+      (my things|my stuff|my belongings|my possessions|everything|my dog|my cat) away`,
     '(my affairs in order|write my will|updated my will)',
     '(write|left) [my] (note|letter) (.|and|for my family|for my kids|for everyone|to everyone|to my family)',
     '(found|finding|find) [new|good] home for my (dog|cat|pets)',
@@ -86,7 +97,8 @@ export const WARNING_SIGNS: Record<string, PhraseList> = {
     '(set|put|got) [some] (things|stuff|pills|supplies|everything) (aside|ready)',
   ],
   ambivalence: [
-    '(not|never) (going to|plan to|think i would|think of|plan on) (do anything|doing anything) (.|but|i|though|stupid)',
+    `(not|never) (going to|plan to|think i would|think of|plan on) (do anything|doing anything)
+      (.|but|i|though|stupid)`,
     '(not|never) [going to|plan to|think i would] (act on it|act on them|go through with it)',
     '(not know|not sure|idk) [if|whether] i (would|will) (do it|go through with it)',
     'too (scared|afraid|chicken|much of a coward) to (do it|go through with it)',
