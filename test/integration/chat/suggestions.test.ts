@@ -2,8 +2,16 @@ import { getReplyId } from '@tendril/domain/ids';
 
 import { clearChat } from '../../../services/functions/src/chat/clear-chat';
 import { suggestFollowUps } from '../../../services/functions/src/chat/suggest-follow-ups';
+import { getProfileRef } from '../../../services/functions/src/lib/user-refs';
 import { createTestUser, type TestUser } from '../../support/integration';
-import { CRISIS_TEXT, deferAnswer, readMessages, readReply, sendMessage } from './chat-helpers';
+import {
+  CRISIS_TEXT,
+  deferAnswer,
+  readCounter,
+  readMessages,
+  readReply,
+  sendMessage,
+} from './chat-helpers';
 
 const SUGGESTIONS = { followUps: ['It’s mostly at night'], exerciseId: 'long-exhale' };
 
@@ -11,6 +19,11 @@ async function sendAndSuggest(user: TestUser, text: string) {
   const { request } = await sendMessage(user, text);
   await suggestFollowUps(user, { replyId: getReplyId(request.messageId) });
   return (await readReply(user, request))?.suggestions;
+}
+
+async function receiveReply(user: TestUser) {
+  const { request } = await sendMessage(user, 'Hello');
+  return getReplyId(request.messageId);
 }
 
 describe('suggestFollowUps', () => {
@@ -51,13 +64,42 @@ describe('suggestFollowUps', () => {
 
   it('asks the model once for a reply', async () => {
     const user = await createTestUser();
-    const { request } = await sendMessage(user, 'Hello');
-    const replyId = getReplyId(request.messageId);
+    const replyId = await receiveReply(user);
 
     await suggestFollowUps(user, { replyId });
     await suggestFollowUps(user, { replyId });
 
     expect(user.aiClient.getRequests('suggestions')).toHaveLength(1);
+  });
+
+  it('asks the model once for simultaneous calls', async () => {
+    const user = await createTestUser();
+    const replyId = await receiveReply(user);
+
+    await Promise.all(Array.from({ length: 5 }, () => suggestFollowUps(user, { replyId })));
+
+    expect(user.aiClient.getRequests('suggestions')).toHaveLength(1);
+  });
+
+  it('takes nothing from the limits of messages', async () => {
+    const user = await createTestUser();
+    const replyId = await receiveReply(user);
+    const expectedCounter = await readCounter(user);
+
+    await suggestFollowUps(user, { replyId });
+
+    expect(await readCounter(user)).toEqual(expectedCounter);
+  });
+
+  it('sends nothing to the model once consent is withdrawn', async () => {
+    const user = await createTestUser();
+    const replyId = await receiveReply(user);
+    await getProfileRef(user).update({ aiConsentVersion: null });
+
+    const result = suggestFollowUps(user, { replyId });
+
+    await expect(result).rejects.toMatchObject({ reason: 'consentRequired' });
+    expect(user.aiClient.getRequests('suggestions')).toEqual([]);
   });
 
   it('does not restore a reply that was cleared meanwhile', async () => {

@@ -77,6 +77,8 @@ export interface Message {
   crisisFlag?: boolean;
   crisisCategory?: CrisisCategory;
   suggestions?: ReplySuggestions;
+  /** Server-only: this reply has had its one model request for `suggestions`. */
+  hasSuggestionCall?: boolean;
   /** Server-only: the `chatReply` call that holds the lease on this user message. */
   attemptId?: string;
   leaseExpiresAt?: Date;

@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { generateObject } from '../ai/generate-object';
 import type { UserContext } from '../dependencies';
 import { getMessagesCollection } from '../lib/user-refs';
-import { claimAiCall } from '../usage/claim-ai-call';
+import { claimSuggestionCall } from '../usage/claim-suggestion-call';
 import { buildPromptContext, loadRecentMessages } from './prompt-context';
 import { buildSuggestionsPrompt, MAX_FOLLOW_UP_COUNT } from './prompts/suggestions-prompt';
 
@@ -28,7 +28,6 @@ function needsSuggestions(recentMessages: Message[], replyId: string): boolean {
     reply?.id === replyId &&
     reply.role === 'assistant' &&
     reply.status === 'sent' &&
-    reply.suggestions === undefined &&
     !recentMessages.some(({ crisisFlag }) => crisisFlag)
   );
 }
@@ -57,7 +56,9 @@ export async function suggestFollowUps(
   const messages = await loadRecentMessages(context, FREE_CONVERSATION_ID, RECENT_MESSAGE_COUNT);
   if (!needsSuggestions(messages, replyId)) return null;
 
-  const profile = await claimAiCall(context);
+  const replyRef = getMessagesCollection(context, FREE_CONVERSATION_ID).doc(replyId);
+  const profile = await claimSuggestionCall(context, replyRef);
+  if (!profile) return null;
   const { history } = buildPromptContext(profile, { facts: [], messages });
   if (history.length === 0) return null;
   const answer = await generateObject(context.aiClient, suggestionsSchema, {
@@ -65,11 +66,9 @@ export async function suggestFollowUps(
     messages: buildSuggestionsPrompt(history),
   });
 
-  const replyRef = getMessagesCollection(context, FREE_CONVERSATION_ID).doc(replyId);
   await context.firestore.runTransaction(async (transaction) => {
-    const reply = (await transaction.get(replyRef)).data();
-    // The chat can have been cleared, or a second device's chips can be on screen already.
-    if (!reply || reply.suggestions) return;
+    // The chat can have been cleared meanwhile.
+    if (!(await transaction.get(replyRef)).exists) return;
     transaction.update(replyRef, { suggestions: filterSuggestions(answer, history) });
   });
   return null;

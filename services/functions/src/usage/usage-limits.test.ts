@@ -35,8 +35,8 @@ describe('findUsageRefusal', () => {
   });
 
   it.each([
-    [389, undefined],
-    [390, 'modelQuotaExceeded'],
+    [374, undefined],
+    [375, 'modelQuotaExceeded'],
   ])('answers 11 model calls after %i with %s', (modelCallCount, expectedReason) => {
     const cost = { ...CALL_COST, modelCallCount: 11 };
 

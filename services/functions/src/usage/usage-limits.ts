@@ -1,10 +1,17 @@
 import { countRemainingMessages, hasAiConsent, hasSubscription } from '@tendril/domain/access';
-import { MAX_AI_CALLS_PER_MINUTE, MAX_FREE_MODEL_CALLS_PER_DAY } from '@tendril/domain/limits';
+import {
+  FREE_MESSAGES_ON_CRISIS_DAY,
+  MAX_AI_CALLS_PER_MINUTE,
+  MAX_FREE_MODEL_CALLS_PER_DAY,
+} from '@tendril/domain/limits';
 import type { Profile, UsageCounter } from '@tendril/domain/records';
 
 import { Refusal } from '../lib/refusal';
 
 const RATE_WINDOW_MS = 60_000;
+
+/** The rest of the daily limit is reserved for suggestions, at one for each free-chat reply. */
+export const MAX_COUNTED_MODEL_CALLS = MAX_FREE_MODEL_CALLS_PER_DAY - FREE_MESSAGES_ON_CRISIS_DAY;
 
 /** Everything that the limits depend on, at one instant. */
 export interface Usage {
@@ -45,18 +52,22 @@ function getCallTimesInWindow({ counter, now }: Usage): number[] {
   );
 }
 
+export function findConsentRefusal(profile: Usage['profile']): Refusal | null {
+  if (hasAiConsent(profile)) return null;
+  return new Refusal('consentRequired', 'The profile has no current aiConsentVersion');
+}
+
 /** Returns why a call of `cost` is not allowed, or null when it is. */
 export function findUsageRefusal(usage: Usage, cost: UsageCost): Refusal | null {
   const { profile, counter, now } = usage;
-  if (!hasAiConsent(profile)) {
-    return new Refusal('consentRequired', 'The profile has no current aiConsentVersion');
-  }
+  const consentRefusal = findConsentRefusal(profile);
+  if (consentRefusal) return consentRefusal;
   if (cost.messageCount > countRemainingMessages(counter)) {
     return new Refusal('messageQuotaExceeded', `No free messages remain on ${counter.id}`);
   }
   const modelCallCount = counter.modelCallCount + cost.modelCallCount;
-  if (!hasSubscription(profile, now) && modelCallCount > MAX_FREE_MODEL_CALLS_PER_DAY) {
-    const message = `The limit is ${MAX_FREE_MODEL_CALLS_PER_DAY} model calls a day`;
+  if (!hasSubscription(profile, now) && modelCallCount > MAX_COUNTED_MODEL_CALLS) {
+    const message = `The limit is ${MAX_COUNTED_MODEL_CALLS} model calls a day`;
     return new Refusal('modelQuotaExceeded', message);
   }
   if (cost.countsTowardRate && getCallTimesInWindow(usage).length >= MAX_AI_CALLS_PER_MINUTE) {
