@@ -64,7 +64,7 @@ export function EntryScreen(): ReactElement | null {
         <Heading>{getEntryTitle(entry)}</Heading>
         <AppText color="textMuted">{format(entry.createdAt, 'EEEE d MMMM yyyy')}</AppText>
       </View>
-      <Card style={styles.page}>
+      <Card variant="tinted" style={styles.page}>
         <EntryText entry={entry} selectable />
       </Card>
       <ConfirmDialog
@@ -82,7 +82,7 @@ export function EntryScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1 },
+  page: { paddingVertical: SPACING.xl },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   editButton: { flex: 1 },
 });

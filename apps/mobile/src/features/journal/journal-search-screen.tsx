@@ -32,7 +32,7 @@ export function JournalSearchScreen(): ReactElement {
       scroll={!hasResults}
       header={
         <>
-          <ScreenHeader leading="back" title="Search your journal" />
+          <ScreenHeader leading="back" title="Search" />
           <View style={styles.field}>
             <TextField
               label="Search your journal"

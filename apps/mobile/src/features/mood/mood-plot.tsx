@@ -9,7 +9,7 @@ import { MoodFace } from './mood-face';
 import type { SessionMood } from './session-mood';
 
 export const AXIS_WIDTH = 22;
-const ROW_HEIGHT = 22;
+const ROW_HEIGHT = 25;
 const PLOT_HEIGHT = 5 * ROW_HEIGHT;
 const CONNECTOR_WIDTH = 7;
 const MARKER_RADII = { before: 5, after: 9 };
@@ -85,6 +85,6 @@ export function MoodPlot({ moods }: { moods: SessionMood[] }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  axis: { justifyContent: 'space-between' },
+  axis: { justifyContent: 'space-between', paddingVertical: (ROW_HEIGHT - AXIS_WIDTH) / 2 },
   plot: { flex: 1 },
 });

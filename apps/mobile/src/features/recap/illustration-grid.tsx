@@ -28,7 +28,7 @@ interface IllustrationGridProps {
 /** The illustrations of a finished plan. Each opens its day's journal page. */
 export function IllustrationGrid({ dayItems, caption }: IllustrationGridProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const contentWidth = useWindowDimensions().width - 2 * (GUTTER + SPACING.sm);
+  const contentWidth = useWindowDimensions().width - 2 * (GUTTER + SPACING.lg);
   const sideLength = Math.min(MAX_SIDE_LENGTH, contentWidth / MAX_COLUMN_COUNT - SPACING.sm);
 
   return (

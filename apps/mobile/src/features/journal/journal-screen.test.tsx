@@ -1,0 +1,58 @@
+import type { JournalEntry } from '@tendril/domain/records';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import type { QueryStatus } from '@/lib/mirror/mirrored-query';
+
+import { useJournalRecords } from './journal-data';
+import { JournalScreen } from './journal-screen';
+
+jest.mock('expo-router', () => ({}));
+jest.mock('@/features/account/profile-data', () => ({ useProfile: () => ({ data: null }) }));
+jest.mock('./journal-data', () => ({
+  useJournalRecords: jest.fn(),
+  getEntryDraftKey: () => 'new',
+}));
+jest.useFakeTimers();
+
+const retry = jest.fn();
+
+function renderJournal(status: QueryStatus, entries: JournalEntry[] = []) {
+  const data = { plans: [], days: [], smallSteps: [], moodRatings: [], entries };
+  jest.mocked(useJournalRecords).mockReturnValue({ data, status, isSynced: false, retry });
+  render(<JournalScreen />);
+}
+
+it('shows a skeleton while loading', () => {
+  renderJournal('loading');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading your journal' })).toBeOnTheScreen();
+});
+
+it('retries after an error', () => {
+  renderJournal('error');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(retry).toHaveBeenCalledTimes(1);
+});
+
+it('offers writing when offline with nothing mirrored', () => {
+  renderJournal('offline');
+
+  expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Write a note' })).toBeEnabled();
+});
+
+it.each([
+  ['offline', /^You’re offline/],
+  ['error', /^Some pages didn’t load/],
+] as const)('shows what it has, with a notice, when the status is %s', (status, expectedNotice) => {
+  const createdAt = new Date();
+
+  renderJournal(status, [
+    { id: 'entry', text: 'Tea', exerciseId: null, dayId: null, createdAt, updatedAt: createdAt },
+  ]);
+
+  expect(screen.getByText('Tea')).toBeOnTheScreen();
+  expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+});
