@@ -8,9 +8,8 @@ import { prepareFunctionsBundle } from '../../scripts/functions-bundle';
 import { checkPrerequisites } from './check-prerequisites';
 import { DevStateStore } from './dev-state';
 import { spawnEmulators } from './emulators';
-import { getDevCommandUrl } from './send-dev-command';
 import { startSmtpServer } from './smtp-server';
-import type { Stack } from './stacks';
+import { getFunctionUrl, type Stack } from './stacks';
 
 const START_TIMEOUT_MS = 180_000;
 
@@ -19,17 +18,20 @@ interface BackendOptions {
   /** The address on which the emulators listen. */
   host: string;
   shouldWatchFunctions: boolean;
+  /** The entry point of the functions. */
+  entryPath?: string;
 }
 
 export interface Backend {
   logPath: string;
+  state: DevStateStore;
   /** Aborted on Ctrl-C, on termination and when the emulators exit. */
   stopSignal: AbortSignal;
 }
 
 function waitForFunctions(stack: Stack): Promise<void> {
   return waitOn({
-    resources: [getDevCommandUrl(stack)],
+    resources: [getFunctionUrl(stack, 'syncAccount')],
     // A loaded callable refuses a HEAD request with 400; an unknown one gives 404.
     validateStatus: (status) => status === 400,
     simultaneous: 1,
@@ -38,9 +40,9 @@ function waitForFunctions(stack: Stack): Promise<void> {
   });
 }
 
-/** Starts the emulators, the dev functions and the SMTP server, runs `runApp`, and stops them. */
+/** Starts the emulators, the functions and the SMTP server, runs `runApp`, and stops them. */
 export async function runWithBackend(
-  { stack, host, shouldWatchFunctions }: BackendOptions,
+  { stack, host, shouldWatchFunctions, entryPath = 'dev/functions/index.ts' }: BackendOptions,
   runApp: (backend: Backend) => Promise<void>,
 ): Promise<void> {
   await checkPrerequisites(stack.ports);
@@ -49,7 +51,7 @@ export async function runWithBackend(
   const directory = path.join('dist', stack.projectId);
   const logPath = path.join(directory, 'emulators.log');
   const bundler = await context(
-    await prepareFunctionsBundle('dev/functions/index.ts', path.join(directory, 'functions')),
+    await prepareFunctionsBundle(entryPath, path.join(directory, 'functions')),
   );
   await bundler.rebuild();
   if (shouldWatchFunctions) await bundler.watch();
@@ -75,7 +77,7 @@ export async function runWithBackend(
     if (!stopSignal.aborted) throw new Error(`The Firebase emulators stopped. See ${logPath}.`);
   });
   try {
-    const appExit = waitForFunctions(stack).then(() => runApp({ logPath, stopSignal }));
+    const appExit = waitForFunctions(stack).then(() => runApp({ logPath, state, stopSignal }));
     await Promise.race([emulatorExit, appExit, once(stopSignal, 'abort')]);
   } finally {
     stopBackend();

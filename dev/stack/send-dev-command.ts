@@ -1,14 +1,8 @@
-import { FUNCTIONS_REGION } from '@tendril/domain/callables';
-
 import type { DevCommand, DevStatus } from '../dev-commands';
-import type { Stack } from './stacks';
-
-export function getDevCommandUrl({ projectId, ports }: Stack): string {
-  return `http://127.0.0.1:${ports.functions}/${projectId}/${FUNCTIONS_REGION}/runDevCommand`;
-}
+import { getFunctionUrl, type Stack } from './stacks';
 
 export async function sendDevCommand(stack: Stack, command: DevCommand): Promise<DevStatus> {
-  const response = await fetch(getDevCommandUrl(stack), {
+  const response = await fetch(getFunctionUrl(stack, 'runDevCommand'), {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ data: command }),

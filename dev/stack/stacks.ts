@@ -1,3 +1,5 @@
+import { FUNCTIONS_REGION } from '@tendril/domain/callables';
+
 /** A set of local servers. The `demo-` prefix keeps the Firebase CLI away from real projects. */
 export interface Stack {
   projectId: string;
@@ -14,6 +16,10 @@ export interface Stack {
     | 'smtp',
     number
   >;
+}
+
+export function getFunctionUrl({ projectId, ports }: Stack, functionName: string): string {
+  return `http://127.0.0.1:${ports.functions}/${projectId}/${FUNCTIONS_REGION}/${functionName}`;
 }
 
 function defineStack(projectId: string, portOffset: number): Stack {
@@ -36,4 +42,6 @@ function defineStack(projectId: string, portOffset: number): Stack {
 
 // The Jest suites use the offset 10,000, in firebase.test.json.
 export const DEV_STACK = defineStack('demo-tendril', 0);
+export const BENCH_STACK = defineStack('demo-tendril-bench', 15_000);
+export const LOAD_STACK = defineStack('demo-tendril-load', 16_000);
 export const E2E_STACK = defineStack('demo-tendril-e2e', 20_000);

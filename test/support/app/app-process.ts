@@ -6,7 +6,6 @@ import { disableNetwork } from 'firebase/firestore';
 import type { FirebaseClient } from '@/lib/services';
 
 import { createEmulatorClient } from '../../../dev/mobile/emulator-client';
-import { emulators } from '../../../firebase.test.json';
 import { deviceState, watchDeviceState } from '../device/device-state';
 import { connectFetch } from './connect-fetch';
 import { trackTimers } from './track-timers';
@@ -20,13 +19,15 @@ export interface AppProcess {
 export function startAppProcess(): AppProcess {
   const clearTimers = trackTimers();
   const disconnectFetch = connectFetch();
+  const authUrl = new URL(`http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`);
+  const firestoreUrl = new URL(`http://${process.env.FIRESTORE_EMULATOR_HOST}`);
   const ports = {
-    auth: emulators.auth.port,
-    firestore: emulators.firestore.port,
+    auth: Number(authUrl.port),
+    firestore: Number(firestoreUrl.port),
     functions: testBackend.functionsPort,
   };
   const firebase = createEmulatorClient(
-    { projectId: String(process.env.GCLOUD_PROJECT), host: emulators.auth.host, ports },
+    { projectId: String(process.env.GCLOUD_PROJECT), host: authUrl.hostname, ports },
     getReactNativePersistence(AsyncStorage),
   );
 

@@ -5,20 +5,25 @@ import { FUNCTIONS_REGION } from '@tendril/domain/callables';
 import express from 'express';
 
 import { createFunctions } from '../../../services/functions/src/create-functions';
+import type { DependencyProvider } from '../../../services/functions/src/lib/define-callable';
 import { createTestDependencies, type TestDependencies } from '../test-dependencies';
 
-export interface TestBackend {
+interface FunctionsServer {
   functionsPort: number;
-  getDependencies: () => TestDependencies;
-  resetDependencies: () => void;
   stopServer: () => void;
 }
 
+export interface TestBackend extends FunctionsServer {
+  getDependencies: () => TestDependencies;
+  resetDependencies: () => void;
+}
+
 /** Serves the real functions on a free loopback port, at the Functions emulator's paths. */
-export async function startTestBackend(): Promise<TestBackend> {
-  let dependencies = createTestDependencies();
+export async function serveFunctions(
+  getDependencies: DependencyProvider,
+): Promise<FunctionsServer> {
   const app = express().use(express.json({ limit: '32mb' }));
-  for (const [name, handler] of Object.entries(createFunctions(() => dependencies))) {
+  for (const [name, handler] of Object.entries(createFunctions(getDependencies))) {
     app.post(`/:projectId/${FUNCTIONS_REGION}/${name}`, handler);
   }
   const server = app.listen(0, '127.0.0.1');
@@ -26,12 +31,20 @@ export async function startTestBackend(): Promise<TestBackend> {
 
   return {
     functionsPort: (server.address() as AddressInfo).port,
+    stopServer: () => {
+      server.close().closeAllConnections();
+    },
+  };
+}
+
+/** Serves the functions with fakes. */
+export async function startTestBackend(): Promise<TestBackend> {
+  let dependencies = createTestDependencies();
+  return {
+    ...(await serveFunctions(() => dependencies)),
     getDependencies: () => dependencies,
     resetDependencies: () => {
       dependencies = createTestDependencies();
-    },
-    stopServer: () => {
-      server.close().closeAllConnections();
     },
   };
 }
