@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { BackHandler, Platform, TextInput } from 'react-native';
 
 import { Overlay } from '@/components/overlay';
 import { showToast } from '@/components/toast';
@@ -112,6 +112,21 @@ describe('at launch', () => {
 
     expect(await screen.findByLabelText('Note')).toBeVisible();
   });
+});
+
+it('leaves the app on Android Back while locked', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  authenticator.authenticateUser.mockResolvedValue(false);
+  await launchApp(true);
+  await waitFor(() => expect(addBackListener).toHaveBeenCalled());
+  platform.restore();
+
+  const isHandled = addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
+
+  expect(isHandled).toBe(true);
+  expect(exitApp).toHaveBeenCalledTimes(1);
 });
 
 describe('in the background', () => {

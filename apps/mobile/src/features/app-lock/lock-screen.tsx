@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -34,6 +34,16 @@ export function LockScreen(): ReactElement {
   useEffect(() => {
     if (isPromptDue && isFocused) requestAutoUnlock();
   }, [isPromptDue, isFocused]);
+
+  // Without this, Back would close the screens that are hidden under the lock.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
 
   return (
     <Screen

@@ -13,7 +13,7 @@ const SECTIONS: LegalSection[] = [
   {
     title: 'What goes to the AI',
     paragraphs: [
-      'With your consent, our AI provider receives your name, what you write or say to Pip, and Pip’s notes, to write replies and plans. Exercise notes and your own small steps are also checked there for signs of a crisis.',
+      'With your consent, our AI provider receives your name, what you write or say to Pip, Pip’s notes and which exercises helped, to write replies and plans. Journal entries, exercise notes and your own small steps are also checked there for signs of a crisis.',
       'A recording is turned into text, and we don’t store the audio. Your email address and your safety plan are never sent. You can withdraw consent in Settings at any time.',
     ],
   },
