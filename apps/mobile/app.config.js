@@ -65,6 +65,9 @@ module.exports = ({ assetDirectory = './assets' }) => ({
     bundleIdentifier: APP_ID,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     privacyManifests,
   },
   android: {
@@ -86,6 +89,8 @@ module.exports = ({ assetDirectory = './assets' }) => ({
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // An app built with the iOS 27 SDK is terminated at launch unless it adopts scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-apple-authentication',
     'expo-localization',
     [
