@@ -1,9 +1,12 @@
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Heading } from '@/components/heading';
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { SectionLabel } from '@/components/section-label';
@@ -18,9 +21,10 @@ interface LegalPageProps {
   title: string;
   summary: string;
   sections: LegalSection[];
+  relatedPage: { label: string; href: Href };
 }
 
-export function LegalPage({ title, summary, sections }: LegalPageProps): ReactElement {
+export function LegalPage({ title, summary, sections, relatedPage }: LegalPageProps): ReactElement {
   return (
     <Screen header={<ScreenHeader leading="back" />}>
       <Heading>{title}</Heading>
@@ -38,6 +42,14 @@ export function LegalPage({ title, summary, sections }: LegalPageProps): ReactEl
           ))}
         </View>
       ))}
+      <ListGroup>
+        <ListRow
+          role="link"
+          icon="document"
+          label={relatedPage.label}
+          onPress={() => router.replace(relatedPage.href)}
+        />
+      </ListGroup>
     </Screen>
   );
 }

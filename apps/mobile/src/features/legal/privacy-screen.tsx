@@ -13,8 +13,8 @@ const SECTIONS: LegalSection[] = [
   {
     title: 'What goes to the AI',
     paragraphs: [
-      'With your consent, our AI provider receives your name, what you write or say to Pip, Pip’s notes and which exercises helped, to write replies and plans. Journal entries, exercise notes and your own small steps are also checked there for signs of a crisis.',
-      'A recording is turned into text, and we don’t store the audio. Your email address and your safety plan are never sent. You can withdraw consent in Settings at any time.',
+      'With your consent, our AI provider receives your name, what you write or say to Pip, Pip’s notes and which exercises helped, to write replies and plans. Exercise notes and your own small steps are also checked there for signs of a crisis.',
+      'A recording is turned into text, and we don’t store the audio. Your email address, moods, own journal entries and safety plan are never sent. You can withdraw consent in Settings at any time.',
     ],
   },
   {
@@ -46,6 +46,7 @@ export function PrivacyScreen(): ReactElement {
       title="Your privacy"
       summary="What you share is used to run Tendril for you. It is never sold or used to pick ads, and you can export or delete all of it."
       sections={SECTIONS}
+      relatedPage={{ label: 'Read the terms of use', href: '/terms' }}
     />
   );
 }

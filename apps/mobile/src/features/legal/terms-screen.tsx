@@ -46,6 +46,7 @@ export function TermsScreen(): ReactElement {
       title="Terms of use"
       summary="Tendril is self-care for adults, not treatment. Pip is an AI. A subscription renews until you cancel it in your app store."
       sections={SECTIONS}
+      relatedPage={{ label: 'Read about your privacy', href: '/privacy' }}
     />
   );
 }

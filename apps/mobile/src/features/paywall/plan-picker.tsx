@@ -58,7 +58,7 @@ export function PlanPicker({
     const { icon, title, message } = EMPTY_STATES[status];
     return (
       <Card variant="tinted" style={styles.emptyState}>
-        <IconBadge icon={icon} variant="surface" />
+        <IconBadge icon={icon} variant="primary" />
         <Heading variant="title" align="center">
           {title}
         </Heading>

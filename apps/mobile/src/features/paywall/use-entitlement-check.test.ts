@@ -1,8 +1,10 @@
-import { renderHook, waitFor } from '@testing-library/react-native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { showToast } from '@/components/toast';
+import { watchConnectivity } from '@/lib/connectivity';
 
 import { createFakeDeviceServices } from '../../../../../test/fakes/fake-device-services';
+import { setDeviceState } from '../../../../../test/support/device/set-device-state';
 import { createServicesWrapper } from '../../../../../test/support/render-with-services';
 import { useEntitlementCheck } from './use-entitlement-check';
 
@@ -11,6 +13,8 @@ jest.mock('@/features/account/profile-data', () => ({
   useProfile: () => ({ data: { id: 'uid-1' }, isSynced: mockIsSynced }),
 }));
 jest.mock('@/components/toast', () => ({ showToast: jest.fn() }));
+
+watchConnectivity();
 
 it('checks once, when the server first answers', () => {
   const services = createFakeDeviceServices();
@@ -26,6 +30,21 @@ it('checks once, when the server first answers', () => {
   }
 
   expect(services.billing.getEntitlement).toHaveBeenCalledTimes(1);
+});
+
+it('repeats, without a message, a check that a lost connection interrupted', async () => {
+  const services = createFakeDeviceServices();
+  const failedCheck = Promise.reject(new Error('Network failure'));
+  services.billing.getEntitlement.mockReturnValueOnce(failedCheck);
+  mockIsSynced = true;
+  renderHook(useEntitlementCheck, { wrapper: createServicesWrapper(services) });
+  setDeviceState({ isConnected: false });
+  await act(() => Promise.allSettled([failedCheck]));
+
+  setDeviceState({ isConnected: true });
+
+  expect(services.billing.getEntitlement).toHaveBeenCalledTimes(2);
+  expect(showToast).not.toHaveBeenCalled();
 });
 
 it('shows a message when the check fails', async () => {

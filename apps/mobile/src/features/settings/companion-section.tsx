@@ -1,24 +1,21 @@
-import { TONES, type Profile, type Tone } from '@tendril/domain/records';
+import type { Profile, Tone } from '@tendril/domain/records';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/chip';
-import { ChipRow } from '@/components/chip-row';
+import { ChoiceRow } from '@/components/choice-row';
 import { ListGroup } from '@/components/list-group';
 import { SectionLabel } from '@/components/section-label';
 import { SwitchRow } from '@/components/switch-row';
-import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/lib/connectivity';
 
 import { NameRow } from './name-row';
 import { ReplyLengthRow } from './reply-length-row';
 import { useSavePreferences } from './settings-data';
 
-const TONE_LABELS: Record<Tone, string> = {
-  gentle: 'Gentle',
-  direct: 'Direct',
-  playful: 'Playful',
-};
+const TONE_OPTIONS: { value: Tone; label: string }[] = [
+  { value: 'gentle', label: 'Gentle' },
+  { value: 'direct', label: 'Direct' },
+  { value: 'playful', label: 'Playful' },
+];
 
 export function CompanionSection({ profile }: { profile: Profile }): ReactElement {
   const savePreferences = useSavePreferences();
@@ -28,19 +25,14 @@ export function CompanionSection({ profile }: { profile: Profile }): ReactElemen
       <SectionLabel>How Pip talks to you</SectionLabel>
       <ListGroup>
         <NameRow displayName={profile.displayName} disabled={isOffline} />
-        <ChipRow role="radiogroup" aria-label="Tone" style={styles.tones}>
-          {TONES.map((tone) => (
-            <Chip
-              key={tone}
-              role="radio"
-              label={TONE_LABELS[tone]}
-              selected={tone === profile.tone}
-              disabled={isOffline}
-              onPress={() => savePreferences({ tone })}
-              style={styles.tone}
-            />
-          ))}
-        </ChipRow>
+        <ChoiceRow
+          icon="heart"
+          label="Tone"
+          options={TONE_OPTIONS}
+          value={profile.tone}
+          disabled={isOffline}
+          onChange={(tone) => savePreferences({ tone })}
+        />
         <ReplyLengthRow replyLength={profile.replyLength} disabled={isOffline} />
         <SwitchRow
           icon="speaker"
@@ -54,8 +46,3 @@ export function CompanionSection({ profile }: { profile: Profile }): ReactElemen
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tones: { paddingVertical: SPACING.md },
-  tone: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm },
-});
