@@ -18,14 +18,11 @@ export function useAccountSyncSchedule(): void {
   const isOnline = useIsOnline();
   const hasFailed = useHasSyncFailed();
   const lastSync = useServerTime();
-  const profile = useProfile();
+  const profile = useProfile().data;
   const plan = useCurrentPlan().data;
 
   const nextSyncTimeMs =
-    lastSync &&
-    getNextSyncTimeMs(lastSync, [plan?.nextUnlockAt, profile.data?.subscriptionExpiresAt]);
-  // The account was deleted on another device. The refused sync signs this one out.
-  const isProfileMissing = lastSync !== null && profile.isSynced && profile.data === null;
+    lastSync && getNextSyncTimeMs(lastSync, [plan?.nextUnlockAt, profile?.subscriptionExpiresAt]);
 
   function startSync(): void {
     refreshServerNow();
@@ -37,7 +34,7 @@ export function useAccountSyncSchedule(): void {
 
   useEffect(() => {
     startScheduledSync();
-  }, [isOnline, isProfileMissing]);
+  }, [isOnline]);
 
   useEffect(() => {
     const dueDelayMs = nextSyncTimeMs === null ? null : nextSyncTimeMs - getServerNow().getTime();

@@ -1,6 +1,7 @@
 import { useAccountSyncSchedule } from '@/features/account/use-account-sync-schedule';
 import { useFirestoreReconnect } from '@/features/account/use-firestore-reconnect';
 import { useMissedExtraction } from '@/features/account/use-missed-extraction';
+import { useSignOutOnDeletion } from '@/features/account/use-sign-out-on-deletion';
 import { useAppLock } from '@/features/app-lock/use-app-lock';
 import { useEntitlementCheck } from '@/features/paywall/use-entitlement-check';
 import { useReminderSync } from '@/features/reminders/use-reminder-sync';
@@ -12,6 +13,7 @@ export function SignedInEffects(): null {
   useAppLock();
   useFirestoreReconnect();
   useAccountSyncSchedule();
+  useSignOutOnDeletion();
   useEntitlementCheck();
   usePendingWriteSync();
   useReminderSync();
