@@ -131,7 +131,6 @@ describe('a message', () => {
     { attemptId: 'attempt' },
     { leaseExpiresAt: FUTURE },
     { usageCounterId: '2027-01-09' },
-    { isAnswered: true },
     { unknownField: true },
   ])('denies %j', async (changes) => {
     await expect(updateAsOwner('message', changes)).rejects.toMatchObject(PERMISSION_DENIED);

@@ -70,7 +70,8 @@ interface Callables {
     request: { planId: string; dayNumber: number; smallStepText: string };
     response: ScreeningResult;
   };
-  screenCrisis: { request: { text: string }; response: ScreeningResult };
+  /** With `conversationId`, the model sees that conversation and `chatReply` keeps a yes. */
+  screenCrisis: { request: { text: string; conversationId?: string }; response: ScreeningResult };
   clearChat: { request: Empty; response: null };
   transcribe: {
     request: { audioBase64: string; mimeType: RecordingMimeType };

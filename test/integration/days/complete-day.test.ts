@@ -1,8 +1,15 @@
+import { getSessionConversationId } from '@tendril/domain/ids';
 import { PLAN_DAY_COUNT } from '@tendril/domain/limits';
 
 import { completeDay } from '../../../services/functions/src/days/complete-day';
 import { getUserCollection } from '../../../services/functions/src/lib/user-refs';
-import { createTestUser, type PlanOptions, type UserOptions } from '../../support/integration';
+import {
+  createTestUser,
+  seedMessages,
+  type PlanOptions,
+  type UserOptions,
+} from '../../support/integration';
+import { getLastPrompt } from '../chat/chat-helpers';
 import { setUpPlan, SUGGESTED_STEP } from './set-up-plan';
 
 const NOW = new Date('2027-01-09T10:00-05:00');
@@ -116,6 +123,15 @@ describe('the screening of a small step', () => {
     await submitStep(SUGGESTED_STEP);
 
     expect(aiClient.requests).toEqual([]);
+  });
+
+  it('sees the session’s last answers', async () => {
+    const session = await setUpSession();
+    await seedMessages(session, ['Nothing will change'], getSessionConversationId(session.dayId));
+
+    await session.submitStep('Find a new home for my cat');
+
+    expect(getLastPrompt(session, 'screening')).toContain('Nothing will change');
   });
 
   it('keeps the day open when the model finds a crisis', async () => {

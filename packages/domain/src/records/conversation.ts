@@ -39,8 +39,10 @@ export interface Conversation {
   unextractedMessageIds?: string[];
   /** Firestore's time of the current question. An older message is not an answer to it. */
   stageStartedAt?: Date;
-  /** True while the newest reply is a crisis reply, which asks its own question about safety. */
+  /** True while the newest assistant message is a crisis reply, which asks about safety. */
   isAfterCrisis?: boolean;
+  /** The yes of `screenCrisis` for a message that is not stored yet. */
+  flaggedText?: FlaggedText;
   /** Firestore's time of the last `clearChat`. An older message gets no reply. */
   clearedAt?: Date;
 }
@@ -55,9 +57,18 @@ export const CRISIS_CATEGORIES = [
 ] as const;
 export type CrisisCategory = (typeof CRISIS_CATEGORIES)[number];
 
+export interface FlaggedText {
+  /** The SHA-256 digest of the normalized text. */
+  hash: string;
+  category: CrisisCategory;
+}
+
 export type InputMode = 'text' | 'voice';
 
-/** For an assistant message, `sending` means that its text is still growing. */
+/**
+ * Only the server writes `sent`, when the reply is complete, and it is final. For an assistant
+ * message, `sending` means that its text is still growing.
+ */
 export type MessageStatus = 'sending' | 'sent' | 'failed';
 
 export interface ReplySuggestions {
@@ -84,8 +95,6 @@ export interface Message {
   leaseExpiresAt?: Date;
   /** Server-only: the id of the usage counter that counted this user message. */
   usageCounterId?: string;
-  /** Server-only: the reply is complete. `status` cannot tell, because the owner writes it too. */
-  isAnswered?: boolean;
 }
 
 /** The answers of one intro or check-in, under that conversation's id. */

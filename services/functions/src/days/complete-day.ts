@@ -14,10 +14,11 @@ type CompleteDayRequest = CallableRequest<'completeDay'>;
 
 async function screenCustomStep(
   context: UserContext,
+  dayId: string,
   text: string,
 ): Promise<CrisisCategory | null> {
   try {
-    return await screenUserText(context, text);
+    return await screenUserText(context, text, getSessionConversationId(dayId));
   } catch (error) {
     // The detector has already found nothing, and without consent no text goes to the model.
     if (error instanceof Refusal && error.reason === 'consentRequired') return null;
@@ -79,7 +80,9 @@ export async function completeDay(
 
   const smallStepText = collapseWhitespace(request.smallStepText);
   const isSuggestion = day.stepSuggestions.map(collapseWhitespace).includes(smallStepText);
-  const crisisCategory = isSuggestion ? null : await screenCustomStep(context, smallStepText);
+  const crisisCategory = isSuggestion
+    ? null
+    : await screenCustomStep(context, day.id, smallStepText);
   if (crisisCategory === null) await commitCompletion(context, { ...request, smallStepText });
   return { crisisCategory };
 }

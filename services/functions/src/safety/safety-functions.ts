@@ -2,11 +2,13 @@ import { MAX_JOURNAL_ENTRY_LENGTH } from '@tendril/domain/limits';
 import { z } from 'zod';
 
 import { defineCallable, type Callable, type DependencyProvider } from '../lib/define-callable';
+import { documentIdSchema } from '../lib/document-id-schema';
 import { screenUserText } from './screen-user-text';
 
 // A written exercise is the longest text that the app screens.
 const screenCrisisSchema = z.strictObject({
   text: z.string().trim().min(1).max(MAX_JOURNAL_ENTRY_LENGTH),
+  conversationId: documentIdSchema.optional(),
 });
 
 export function createSafetyFunctions(getDependencies: DependencyProvider): {
@@ -17,7 +19,9 @@ export function createSafetyFunctions(getDependencies: DependencyProvider): {
       getDependencies,
       'screenCrisis',
       screenCrisisSchema,
-      async (context, { text }) => ({ crisisCategory: await screenUserText(context, text) }),
+      async (context, { text, conversationId }) => ({
+        crisisCategory: await screenUserText(context, text, conversationId),
+      }),
     ),
   };
 }

@@ -5,7 +5,7 @@ import { formatPromptData, PROMPT_DATA_RULE } from '../ai/format-prompt-data';
 
 export type EarlierMessage = Pick<Message, 'role' | 'text'>;
 
-const EARLIER_MESSAGE_COUNT = 6;
+export const EARLIER_MESSAGE_COUNT = 6;
 
 const SCREENING_INSTRUCTIONS = `You screen messages in a self-care app for signs that someone may be in danger. You do not reply to the user. Read the newest message, in any language, in the light of the earlier turns, and choose one category.
 

@@ -63,7 +63,7 @@ describe('turns', () => {
   });
 
   it('clears the failure when the reply arrives after the timeout', () => {
-    const answeredMessage = buildMessage('a', { status: 'failed', isAnswered: true });
+    const answeredMessage = buildMessage('a', { status: 'sent' });
 
     expect(getKinds([answeredMessage, buildMessage('a-reply')], failedTurn)).toEqual([
       'message',

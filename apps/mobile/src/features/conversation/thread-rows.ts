@@ -21,7 +21,7 @@ interface ThreadState {
 
 function getTurnStatus(message: Message, { turns, isOnline }: ThreadState): Turn['status'] {
   // The server's word is final: a reply that arrives after the timeout clears the failure.
-  if (message.isAnswered === true || message.status === 'sent') return 'answered';
+  if (message.status === 'sent') return 'answered';
   const hasFailed = (turns[message.id] ?? message).status === 'failed';
   return hasFailed || !isOnline ? 'failed' : 'waiting';
 }

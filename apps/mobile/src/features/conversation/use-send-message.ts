@@ -61,7 +61,7 @@ export function useSendMessage(conversationId: string, isQuotaUsedUp: boolean): 
   }
 
   async function screenBeforePaywall(message: OutgoingMessage): Promise<void> {
-    const screening = screenCrisis({ text: message.text }).then(
+    const screening = screenCrisis({ text: message.text, conversationId }).then(
       (result) => result.crisisCategory,
       () => null,
     );

@@ -27,7 +27,7 @@ function useTurnRecovery(conversationId: string, stored: Message[], outbox: Mess
   const recoverTurn = useEffectEvent((message: Message) => {
     if (message.role !== 'user' || getTurn(message.id)) return;
     if (outbox.some(({ id }) => id === message.id)) removeFromOutbox(conversationId, message.id);
-    if (message.status === 'sending' && !message.isAnswered) resumeTurn(message);
+    if (message.status === 'sending') resumeTurn(message);
   });
   useEffect(() => {
     if (!isOnline) return;

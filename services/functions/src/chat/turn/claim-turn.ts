@@ -35,10 +35,7 @@ export function claimTurn(
     if (!conversation || message?.role !== 'user' || isMessageCleared(conversation, message)) {
       throw new Refusal('notFound', `User message ${messageId} does not exist`);
     }
-    if (message.isAnswered) {
-      if (message.status !== 'sent') transaction.update(refs.message, { status: 'sent' });
-      return { status: 'answered', message };
-    }
+    if (message.status === 'sent') return { status: 'answered', message };
     if (message.leaseExpiresAt && message.leaseExpiresAt > usage.now) {
       throw new Refusal('replyInProgress', `Another call holds the lease on message ${messageId}`);
     }

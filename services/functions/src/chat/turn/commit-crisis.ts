@@ -30,13 +30,15 @@ export async function commitCrisis(
     recordCrisis(context, transaction, profile, crisisCategory);
     if (!current) return;
 
-    transaction.update(refs.conversation, { isAfterCrisis: true });
+    transaction.update(refs.conversation, {
+      isAfterCrisis: true,
+      flaggedText: FieldValue.delete(),
+    });
     transaction.set(refs.reply, { ...reply, ...crisisFields });
     transaction.update(refs.message, {
       ...crisisFields,
       ...RELEASED_LEASE,
       status: 'sent',
-      isAnswered: true,
       usageCounterId: FieldValue.delete(),
     });
     const { usageCounterId } = current.message;

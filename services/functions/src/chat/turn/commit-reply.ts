@@ -51,12 +51,7 @@ export async function commitReply(
     await saveAnswer(context, transaction, turn, transition);
 
     transaction.set(refs.reply, buildReply(turn, replyText));
-    transaction.update(refs.message, {
-      ...RELEASED_LEASE,
-      status: 'sent',
-      crisisFlag: false,
-      isAnswered: true,
-    });
+    transaction.update(refs.message, { ...RELEASED_LEASE, status: 'sent', crisisFlag: false });
     const conversationFields = {
       isAfterCrisis: false,
       userMessageCount: turn.conversation.userMessageCount + 1,

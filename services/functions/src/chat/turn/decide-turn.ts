@@ -4,6 +4,7 @@ import type { Conversation, CrisisCategory, Message } from '@tendril/domain/reco
 import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
 
 import { Refusal } from '../../lib/refusal';
+import { getFlaggedCategory } from '../../safety/flagged-text';
 import {
   findUsageRefusal,
   SCREENING_COST,
@@ -13,7 +14,7 @@ import {
 
 /** How a message is handled, and what that takes from the limits. */
 export type TurnDecision =
-  /** The detector found a crisis, which needs no model and no consent. */
+  /** The detector or `screenCrisis` found a crisis, which needs no model and no consent. */
   | { action: 'answerCrisis'; category: CrisisCategory; cost: null }
   | { action: 'generateReply'; cost: UsageCost }
   /** Past `MAX_GUIDED_MESSAGES`: screened, then answered with bundled text. */
@@ -21,7 +22,7 @@ export type TurnDecision =
   /** Screened by the model before the refusal, unless `cost` is null. */
   | { action: 'refuse'; refusal: Refusal; cost: UsageCost | null };
 
-type ConversationState = Pick<Conversation, 'kind' | 'stage' | 'userMessageCount'>;
+type ConversationState = Pick<Conversation, 'kind' | 'stage' | 'userMessageCount' | 'flaggedText'>;
 
 function findStateRefusal(
   { kind, stage }: ConversationState,
@@ -43,7 +44,7 @@ export function decideTurn(
     const refusal = new Refusal('invalidRequest', 'The message text is blank');
     return { action: 'refuse', refusal, cost: null };
   }
-  const category = detectCrisis(message.text);
+  const category = detectCrisis(message.text) ?? getFlaggedCategory(conversation, message.text);
   if (category) return { action: 'answerCrisis', category, cost: null };
 
   const isSubscribed = hasSubscription(usage.profile, usage.now);
