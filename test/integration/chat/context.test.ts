@@ -29,6 +29,15 @@ describe('the reply prompt', () => {
     expect(prompt.match(/fact-\d+/g)).toEqual(createLabels('fact', 35).slice(-30));
   });
 
+  it('lists a pinned memory after an older one that it corrects', async () => {
+    const user = await createTestUser();
+    await seedMemories(user, ['Lives with Alex.', { fact: 'Has left Alex.', isPinned: true }]);
+
+    await sendMessage(user, 'Hello');
+
+    expect(getLastPrompt(user, 'reply')).toContain('["Lives with Alex.","Has left Alex."]');
+  });
+
   it('leaves out a message that was never screened', async () => {
     const user = await createTestUser();
     await writeMessage(user, 'Never screened');

@@ -118,13 +118,22 @@ describe('the intro', () => {
     expect(await readAnswers(user)).toMatchObject({ feelings: [], freeText: '' });
   });
 
-  it('does not take the answer to a crisis reply as the answer to its own question', async () => {
-    const user = await startIntro([CRISIS_TEXT, 'Yes, I’m safe', 'Robin']);
+  it.each(['Yes, I’m safe', 'My sister is with me', 'Sí', '👍'])(
+    'does not take %j after a crisis reply as the answer to its own question',
+    async (text) => {
+      const user = await startIntro(['Robin', CRISIS_TEXT, text, 'Worn out']);
 
-    expect(await readProfile(user)).toMatchObject({ displayName: 'Robin' });
+      expect(await readAnswers(user)).toMatchObject({ feelings: ['Worn out'], freeText: '' });
+    },
+  );
+
+  it('tells the model which question is still open after a crisis', async () => {
+    const user = await startIntro([CRISIS_TEXT, 'Yes, I’m safe']);
+
+    expect(getLastPrompt(user, 'reply')).toContain('"question":"What should I call you?"');
   });
 
-  it('goes on with an ordinary answer after a crisis', async () => {
+  it('goes on with a chip answer after a crisis', async () => {
     const user = await startIntro(['Robin', CRISIS_TEXT, 'Tired']);
 
     expect(await readAnswers(user)).toMatchObject({ feelings: ['Tired'] });

@@ -12,6 +12,7 @@ import { DEFAULT_REPLY } from '../../fakes/fake-ai-client';
 import { createTestUser, seedPlan, type TestUser } from '../../support/integration';
 import {
   CRISIS_TEXT,
+  getLastPrompt,
   readConversation,
   readTexts,
   sendMessage,
@@ -115,6 +116,24 @@ describe('a running session', () => {
       promptIndex: 0,
       userMessageCount: 0,
     });
+  });
+
+  it('takes an answer to the prompt that a skip opened after a crisis', async () => {
+    const user = await startFirstDay([CRISIS_TEXT]);
+    await advanceSession(user, SKIP_FIRST_PROMPT);
+
+    await sendMessage(user, 'Maybe a walk', SESSION_ID);
+
+    expect(await readConversation(user, SESSION_ID)).toMatchObject({ stage: 'exercise' });
+  });
+
+  it('gives the model the suggested steps', async () => {
+    const user = await startFirstDay(['Mornings', 'Tea']);
+    await advanceSession(user, FINISH_EXERCISE);
+
+    await sendMessages(user, ['A bit slower', 'Which step is the easiest?'], SESSION_ID);
+
+    expect(getLastPrompt(user, 'reply')).toContain('Take a short walk');
   });
 
   it('skips one prompt on a double tap', async () => {

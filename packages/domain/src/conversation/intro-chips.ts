@@ -31,13 +31,20 @@ export function formatChipAnswer(selectedLabels: readonly string[], typedText: s
   return [selectedLabels.join(', '), typedText.trim()].filter(Boolean).join('\n');
 }
 
-/** The inverse of `formatChipAnswer`: each selected label, then the typed text as one item. */
-export function parseChipAnswer(stage: IntroStage, text: string): string[] {
-  const [firstLine = '', ...otherLines] = text.trim().split('\n');
+/** The labels that make up the first line of `text`. Empty when that line holds anything else. */
+export function findSelectedLabels(stage: IntroStage, text: string): string[] {
+  const [firstLine = ''] = text.trim().split('\n');
   const items = firstLine.split(',').map(normalizeText);
-  const selectedLabels = items.flatMap((item) =>
+  const labels = items.flatMap((item) =>
     INTRO_CHIPS[stage].labels.filter((label) => normalizeText(label) === item),
   );
-  if (selectedLabels.length < items.length) return [collapseWhitespace(text)];
-  return [...selectedLabels, collapseWhitespace(otherLines.join(' '))].filter(Boolean);
+  return labels.length === items.length ? labels : [];
+}
+
+/** The inverse of `formatChipAnswer`: each selected label, then the typed text as one item. */
+export function parseChipAnswer(stage: IntroStage, text: string): string[] {
+  const selectedLabels = findSelectedLabels(stage, text);
+  const lines = text.trim().split('\n');
+  const typedLines = selectedLabels.length > 0 ? lines.slice(1) : lines;
+  return [...selectedLabels, collapseWhitespace(typedLines.join(' '))].filter(Boolean);
 }

@@ -1,14 +1,10 @@
-import type { Conversation, ConversationKind, Message, Preferences } from '../records';
-import { normalizeText } from '../text';
+import { INTRO_STAGES, type Conversation, type Message, type Preferences } from '../records';
+import { findSelectedLabels } from './intro-chips';
 import { buildCheckInScript, buildIntroScript } from './intro-script';
 import { isNameDeclined, parseName } from './parse-name';
 import { parseReplyLength, parseTone } from './parse-preferences';
 import { getRemainingSteps, type Script, type ScriptStep } from './script';
 import { buildSessionScript, type SessionContent } from './session-script';
-
-/** How an answer to a question such as "Are you safe right now?" reads. */
-const SAFETY_ANSWER =
-  /^(?:yes|yeah|yep|no|nope|not|maybe|i (?:think|guess) so|i(?:'?m| am) (?:ok|okay|fine|not))\b|\bsafe\b/;
 
 type IntroPreferences = Partial<Pick<Preferences, 'displayName' | 'tone' | 'replyLength'>>;
 
@@ -40,20 +36,28 @@ function parsePreferences({ conversation, message }: TransitionInput): IntroPref
   return replyLength ? { replyLength } : {};
 }
 
-function buildScript(
-  kind: ConversationKind,
-  displayName: string,
-  day: SessionContent | null,
-): Script | null {
-  if (kind === 'intro') return buildIntroScript(displayName);
-  if (kind === 'checkIn') return buildCheckInScript(displayName);
+function buildScript({ conversation, profile, day }: TransitionInput): Script | null {
+  if (conversation.kind === 'intro') return buildIntroScript(profile.displayName);
+  if (conversation.kind === 'checkIn') return buildCheckInScript(profile.displayName);
   return day && buildSessionScript(day);
 }
 
-function isAnswerToOtherQuestion({ conversation, message }: TransitionInput): boolean {
-  const { stageStartedAt, isAfterCrisis = false } = conversation;
-  if (stageStartedAt && message.createdAt < stageStartedAt) return true;
-  return isAfterCrisis && SAFETY_ANSWER.test(normalizeText(message.text));
+/** The step that the conversation waits at, then those after it. Empty for free chat. */
+export function getOpenSteps(input: TransitionInput): ScriptStep[] {
+  const script = buildScript(input);
+  return script ? getRemainingSteps(script, input.conversation) : [];
+}
+
+function isChipAnswer({ conversation, message }: TransitionInput): boolean {
+  const introStage = INTRO_STAGES.find((stage) => stage === conversation.stage);
+  return introStage !== undefined && findSelectedLabels(introStage, message.text).length > 0;
+}
+
+function isAnswerToOtherQuestion(input: TransitionInput): boolean {
+  const { stageStartedAt, isAfterCrisis = false } = input.conversation;
+  if (stageStartedAt && input.message.createdAt < stageStartedAt) return true;
+  // A crisis reply asks about safety, and any typed text can be the answer to that.
+  return isAfterCrisis && !isChipAnswer(input);
 }
 
 /**
@@ -61,18 +65,12 @@ function isAnswerToOtherQuestion({ conversation, message }: TransitionInput): bo
  * exercise and small-step stages have none.
  */
 export function getScriptTransition(input: TransitionInput): ScriptTransition | null {
-  const { conversation, profile, day, message } = input;
+  const { conversation, message } = input;
   if (conversation.stage === 'exercise' || isAnswerToOtherQuestion(input)) return null;
 
   const preferences = parsePreferences(input);
-  const script = buildScript(
-    conversation.kind,
-    preferences.displayName ?? profile.displayName,
-    day,
-  );
-  if (!script) return null;
-
-  const [answeredStep, ...laterSteps] = getRemainingSteps(script, conversation);
+  const profile = { ...input.profile, ...preferences };
+  const [answeredStep, ...laterSteps] = getOpenSteps({ ...input, profile });
   const needsName = preferences.displayName === undefined && !isNameDeclined(message.text);
   const nextStep = laterSteps.find((step) => step.stage !== 'name' || needsName);
   return answeredStep && nextStep ? { answeredStep, nextStep, preferences } : null;

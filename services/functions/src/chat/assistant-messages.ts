@@ -5,7 +5,9 @@ import { FieldValue, type Transaction, type WithFieldValue } from 'firebase-admi
 import type { UserContext } from '../dependencies';
 import { getMessagesCollection } from '../lib/user-refs';
 
-type StageFields = Pick<Conversation, 'stage' | 'promptIndex'> & { stageStartedAt: FieldValue };
+type StageFields = Pick<Conversation, 'stage' | 'promptIndex' | 'isAfterCrisis'> & {
+  stageStartedAt: FieldValue;
+};
 
 export function buildAssistantMessage(
   id: string,
@@ -27,5 +29,5 @@ export function openStep(
     getMessagesCollection(context, conversationId).doc(messageId),
     buildAssistantMessage(messageId, text, FieldValue.serverTimestamp()),
   );
-  return { stage, promptIndex, stageStartedAt: FieldValue.serverTimestamp() };
+  return { stage, promptIndex, isAfterCrisis: false, stageStartedAt: FieldValue.serverTimestamp() };
 }

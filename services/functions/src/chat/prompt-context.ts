@@ -4,13 +4,9 @@ import {
   MAX_PINNED_MEMORIES,
 } from '@tendril/domain/limits';
 import type { Message, Profile } from '@tendril/domain/records';
-import { truncateText } from '@tendril/domain/text';
 
 import type { UserContext } from '../dependencies';
 import { getMessagesCollection, getUserCollection } from '../lib/user-refs';
-
-// About 6,000 tokens. Only a history of unusually long messages reaches it.
-const MAX_HISTORY_LENGTH = 24_000;
 
 /** Stored records before filtering. Both lists are ordered from the oldest to the newest. */
 export interface ContextRecords {
@@ -34,8 +30,11 @@ async function loadFacts(context: UserContext): Promise<string[]> {
     memories.where('isPinned', '==', true).limit(MAX_PINNED_MEMORIES).get(),
     memories.orderBy('createdAt', 'desc').limit(CONTEXT_MEMORY_COUNT).get(),
   ]);
-  const snapshots = [...pinned.docs, ...newest.docs.toReversed()];
-  return [...new Set(snapshots.map((snapshot) => snapshot.data().fact))];
+  const facts = [...pinned.docs, ...newest.docs]
+    .map((snapshot) => snapshot.data())
+    .sort((first, second) => first.createdAt.getTime() - second.createdAt.getTime())
+    .map(({ fact }) => fact);
+  return [...new Set(facts)];
 }
 
 export async function loadRecentMessages(
@@ -73,16 +72,6 @@ function isUsableInPrompt({ role, status, crisisFlag }: Message): boolean {
   return role === 'user' ? crisisFlag !== undefined : role === 'assistant' && status === 'sent';
 }
 
-function limitHistoryLength(messages: Message[]): Message[] {
-  const totalLength = messages.reduce((sum, { text }) => sum + text.length, 0);
-  if (totalLength <= MAX_HISTORY_LENGTH) return messages;
-  const maxTextLength = Math.floor(MAX_HISTORY_LENGTH / messages.length);
-  return messages.map((message) => ({
-    ...message,
-    text: truncateText(message.text, maxTextLength),
-  }));
-}
-
 /** The one filter between stored records and the prompts that quote a conversation. */
 export function buildPromptContext(
   profile: Pick<Profile, 'contextStartAt'>,
@@ -93,7 +82,7 @@ export function buildPromptContext(
   );
   return {
     facts,
-    history: limitHistoryLength(allowedMessages.filter(isUsableInPrompt)),
+    history: allowedMessages.filter(isUsableInPrompt),
     screeningHistory: allowedMessages,
   };
 }

@@ -7,6 +7,7 @@ import type {
   Tone,
 } from '@tendril/domain/records';
 
+import { isAfterContextStart } from '../chat/prompt-context';
 import type { UserContext } from '../dependencies';
 import { getDaysCollection, getUserCollection } from '../lib/user-refs';
 import type { PlanClaim } from './claim-plan';
@@ -22,7 +23,7 @@ export interface PlanInput {
 }
 
 function selectAnswers(profile: Profile, answers: IntroAnswers): PlanInput['answers'] {
-  if (profile.contextStartAt && answers.startedAt < profile.contextStartAt) return null;
+  if (!isAfterContextStart(profile, answers.startedAt)) return null;
   const { feelings, stressors, goals, freeText } = answers;
   return { feelings, stressors, goals, freeText };
 }

@@ -1,7 +1,10 @@
 import { describeLocalTime } from '@tendril/domain/conversation/local-time';
-import type { ScriptTransition } from '@tendril/domain/conversation/script-transition';
+import {
+  getOpenSteps,
+  type ScriptTransition,
+} from '@tendril/domain/conversation/script-transition';
 import { EXERCISES } from '@tendril/domain/exercises/catalog';
-import type { Message } from '@tendril/domain/records';
+import type { Message, PlanDay } from '@tendril/domain/records';
 
 import type { PromptMessage } from '../../ai/ai-client';
 import { formatPromptData } from '../../ai/format-prompt-data';
@@ -9,24 +12,24 @@ import { getSafetyInstruction } from '../../safety/safety-instruction';
 import type { PromptContext } from '../prompt-context';
 import type { Turn } from '../turn/turn';
 import { COMPANION_INSTRUCTIONS } from './companion-instructions';
+import { limitHistoryLength } from './limit-history-length';
 import { getStageInstructions } from './stage-instructions';
 import { getStyleInstructions } from './style-instructions';
 
-function formatConversation(
-  { conversation, day }: Turn,
-  transition: ScriptTransition | null,
-): string {
+function describeDay({ dayNumber, topic, title, exercise, stepSuggestions }: PlanDay): object {
+  const { title: exerciseTitle, summary: exerciseSummary } = EXERCISES[exercise.exerciseId];
+  return { dayNumber, topic, title, exerciseTitle, exerciseSummary, stepSuggestions };
+}
+
+function formatConversation(turn: Turn, transition: ScriptTransition | null): string {
+  const { conversation, day } = turn;
+  const [openStep] = getOpenSteps(turn);
   return formatPromptData('conversation', {
     kind: conversation.kind,
     stage: conversation.stage,
-    question: transition?.answeredStep.text ?? null,
+    question: openStep?.text ?? null,
     isScriptContinuing: transition !== null,
-    day: day && {
-      dayNumber: day.dayNumber,
-      topic: day.topic,
-      title: day.title,
-      exercise: EXERCISES[day.exercise.exerciseId].title,
-    },
+    day: day && describeDay(day),
   });
 }
 
@@ -60,8 +63,9 @@ export function buildReplyPrompt(
   const instructions = [
     COMPANION_INSTRUCTIONS,
     getStyleInstructions(profile),
-    getStageInstructions(turn.conversation, transition),
     getSafetyInstruction(profile, now),
+    // Last, because it forbids a question where the safety instruction would allow one.
+    getStageInstructions(turn.conversation, transition),
   ];
   const data = [
     formatPromptData('user', { name: displayName, tone, replyLength }),
@@ -72,6 +76,6 @@ export function buildReplyPrompt(
   return mergeAdjacentRoles([
     { role: 'system', content: instructions.filter(Boolean).join('\n\n') },
     { role: 'user', content: data.join('\n') },
-    ...[...history, turn.message].map(formatMessage),
+    ...[...limitHistoryLength(history), turn.message].map(formatMessage),
   ]);
 }

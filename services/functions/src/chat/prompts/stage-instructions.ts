@@ -8,7 +8,7 @@ const KIND_INSTRUCTIONS: Record<ConversationKind, string> = {
   checkIn:
     'They have finished a ten-day plan, and this short check-in shapes the next one. Do not assume that they feel better. Give no advice and no exercise yet.',
   session:
-    'This is today’s guided session, described by "day": a few questions, an exercise, a reflection and one small step. Keep near its topic unless they need something else.',
+    'This is today’s guided session, described by "day": a few questions, an exercise, a reflection and one small step. Keep near its topic unless they need something else. The app brings up the exercise and the steps, so do not get ahead of it.',
 };
 
 /** How to respond to an answer to the stage's question. */
@@ -31,14 +31,14 @@ const WAITING_INSTRUCTIONS: Partial<Record<ConversationStage, string>> = {
   exercise:
     'The exercise is on their screen, and the app guides it, so do not give its steps. Respond to what they wrote, and let them know that they can start it or skip it.',
   smallStep:
-    'They are choosing a small step from three on their screen, or writing their own. Respond to what they wrote. If they are unsure, help them make a step smaller.',
+    'They are choosing a small step from the "stepSuggestions" on their screen, or writing their own. Respond to what they wrote. If they are unsure, help them make a step smaller.',
 };
 
 const SCRIPT_CONTINUES_INSTRUCTION =
-  'Their message responds to "question". The app sends the next step right after your reply, so ask no question, do not announce what comes next, and keep to two sentences, or three if they like a little more. If they asked you something, answer it briefly. If they would rather not answer, accept that.';
+  'Their message responds to "question". The app sends the next step right after your reply, so ask no question, do not announce what comes next, and keep to two sentences, or three if they like a little more. If they asked you something, answer it briefly. If they would rather not answer, accept that. A question about safety would get no answer either: if you are worried, point to "Get help" instead.';
 
 const QUESTION_PENDING_INSTRUCTION =
-  'The app’s last set question is still open, and their message is not an answer to it. Respond to what they wrote, and let them know that they can come back to that question whenever they are ready.';
+  'The app’s "question" is still open, and it will take their next message as the answer. So respond to what they wrote without a question of your own. Then say in your own words what "question" asks, and that it can wait until they are ready.';
 
 export function getStageInstructions(
   { kind, stage }: Pick<Conversation, 'kind' | 'stage'>,

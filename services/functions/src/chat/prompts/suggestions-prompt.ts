@@ -16,7 +16,7 @@ followUps: up to ${MAX_FOLLOW_UP_COUNT} things that this user might want to say 
 - Write in the user's voice and language, in the first person, in two to six plain words, with no emoji and no final period.
 - If Pip asked a question, make one or two of them likely answers. Let each lead somewhere different: going deeper, asking for something practical, or easing off.
 - Never put words in their mouth that they might regret: no new facts about their life, no self-criticism, no hopelessness, no diagnosis or medication, no praise for Pip.
-- If they are saying goodbye, give none.
+- Give none if they are saying goodbye, or if Pip asked about their safety: that answer must be their own.
 
 exerciseId: one id from the list below when that exercise would help with what they feel right now, or when they or Pip just brought it up. Otherwise null, which is the usual answer. Always null when they want only to be heard, have turned an exercise down, or are talking about abuse, danger or fresh grief.
 ${EXERCISE_LIST}

@@ -49,6 +49,8 @@ export async function saveAnswer(
   transition: ScriptTransition | null,
 ): Promise<void> {
   const { conversation, day, message } = turn;
+  // An answer about safety belongs to the crisis, so it stays out of the plan prompt too.
+  if (conversation.isAfterCrisis && !transition) return;
   if (conversation.kind === 'intro' || conversation.kind === 'checkIn') {
     await saveIntroAnswer(context, transaction, turn, transition);
   } else if (day && transition?.answeredStep.stage === 'reflection') {
