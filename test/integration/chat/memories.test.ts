@@ -6,7 +6,13 @@ import { suggestFollowUps } from '../../../services/functions/src/chat/suggest-f
 import { getProfileRef, getUserCollection } from '../../../services/functions/src/lib/user-refs';
 import { deleteMemory } from '../../../services/functions/src/memory/delete-memory';
 import { extractMemories } from '../../../services/functions/src/memory/extract-memories';
-import { createTestUser, seedMemories, seedPlan, type TestUser } from '../../support/integration';
+import {
+  createTestUser,
+  seedMemories,
+  seedMessages,
+  seedPlan,
+  type TestUser,
+} from '../../support/integration';
 import {
   CRISIS_TEXT,
   deferAnswer,
@@ -31,6 +37,12 @@ async function readFacts(user: TestUser) {
   return (await readMemories(user)).map(({ fact }) => fact).sort();
 }
 
+async function startSession(user: TestUser) {
+  const { plan } = await seedPlan(user);
+  const session = await startConversation(user, { kind: 'session', planId: plan.id, dayNumber: 1 });
+  return session.conversationId;
+}
+
 async function createUserWithMessage() {
   const user = await createTestUser();
   user.aiClient.queueAnswers('reply', 'Biscuit sounds like good company.');
@@ -53,13 +65,7 @@ describe('extractMemories', () => {
   it('names the day of a fact from a session', async () => {
     const user = await createTestUser();
     user.aiClient.setAnswer('memories', buildAnswer(FACT));
-    const { plan } = await seedPlan(user);
-    const session = await startConversation(user, {
-      kind: 'session',
-      planId: plan.id,
-      dayNumber: 1,
-    });
-    await sendMessage(user, 'Before I walk Biscuit', session.conversationId);
+    await sendMessage(user, 'Before I walk Biscuit', await startSession(user));
 
     await extractMemories(user);
 
@@ -84,6 +90,15 @@ describe('extractMemories', () => {
     await extractMemories(user);
 
     expect(await readFacts(user)).toEqual(['A', 'B', 'C', FACT]);
+  });
+
+  it('keeps no dose', async () => {
+    const { user } = await createUserWithMessage();
+    user.aiClient.setAnswer('memories', buildAnswer('Takes 50 mg of sertraline.', FACT));
+
+    await extractMemories(user);
+
+    expect(await readFacts(user)).toEqual([FACT]);
   });
 
   it('never shows the model a crisis message', async () => {
@@ -116,6 +131,29 @@ describe('extractMemories', () => {
     await extractMemories(user);
 
     expect(await readFacts(user)).toEqual([FACT]);
+  });
+
+  it('reads the other conversations when one keeps failing', async () => {
+    const { user } = await createUserWithMessage();
+    await sendMessage(user, 'Before I walk Biscuit', await startSession(user));
+    user.aiClient.queueFailures('memories', 'truncated');
+
+    await expect(extractMemories(user)).rejects.toMatchObject({ code: 'truncated' });
+
+    expect(await readMemories(user)).toMatchObject([{ source: 'session' }]);
+  });
+
+  it('reads the whole of a long message in a long thread', async () => {
+    const user = await createTestUser();
+    await seedMessages(
+      user,
+      Array.from({ length: 20 }, () => 'old '.repeat(400)),
+    );
+    await sendMessage(user, `${'A long day. '.repeat(200)}Then I walked Biscuit.`);
+
+    await extractMemories(user);
+
+    expect(getLastPrompt(user, 'memories')).toContain('Then I walked Biscuit.');
   });
 
   it('gives up on messages that the model refuses to read', async () => {

@@ -2,6 +2,7 @@ import { CONTEXT_MESSAGE_COUNT } from '@tendril/domain/limits';
 import type { Conversation, Message } from '@tendril/domain/records';
 
 import { buildPromptContext, loadContextRecords } from '../chat/prompt-context';
+import { findSentenceEnds } from '../chat/streaming/sentences';
 import type { UserContext } from '../dependencies';
 import { getUserCollection } from '../lib/user-refs';
 import { claimAiCall } from '../usage/claim-ai-call';
@@ -32,11 +33,17 @@ async function listDueConversations(context: UserContext): Promise<Conversation[
   return conversations.filter(({ kind }) => !(kind === 'intro' && isIntroUnfinished));
 }
 
+/** An assistant message asks its question in one of its last two sentences. */
+function getClosingSentences(text: string): string {
+  return text.slice(findSentenceEnds(text).at(-2)).trim();
+}
+
 function selectSourceMessages(history: Message[], queuedIds: string[]): SourceMessage[] {
   return history.flatMap(({ id, text, createdAt, crisisFlag }, index) => {
     if (!queuedIds.includes(id) || crisisFlag) return [];
     const previous = history[index - 1];
-    const question = previous?.role === 'assistant' && !previous.crisisFlag ? previous.text : null;
+    const hasQuestion = previous?.role === 'assistant' && !previous.crisisFlag;
+    const question = hasQuestion ? getClosingSentences(previous.text) : null;
     return { id, text, createdAt, question };
   });
 }
@@ -57,11 +64,13 @@ async function extractConversation(
   await commitExtraction(context, profile, conversation, facts);
 }
 
-/** A failure leaves the messages queued for the next call. */
+/** A conversation that fails stays queued for the next call, and does not block the others. */
 export async function extractMemories(context: UserContext): Promise<null> {
+  const errors: unknown[] = [];
   // In sequence, so that each prompt lists the facts that the previous one added.
   for (const conversation of await listDueConversations(context)) {
-    await extractConversation(context, conversation);
+    await extractConversation(context, conversation).catch((error: unknown) => errors.push(error));
   }
+  if (errors.length > 0) throw errors[0];
   return null;
 }

@@ -4,6 +4,7 @@ import type { Message } from '@tendril/domain/records';
 
 import type { PromptMessage } from '../ai/ai-client';
 import { formatPromptData, PROMPT_DATA_RULE } from '../ai/format-prompt-data';
+import { limitHistoryLength } from '../chat/prompts/limit-history-length';
 
 /** A user message that facts may come from. */
 export interface SourceMessage extends Pick<Message, 'id' | 'text' | 'createdAt'> {
@@ -34,10 +35,12 @@ export function buildMemoryPrompt(
   knownFacts: string[],
   timeZone: string,
 ): PromptMessage[] {
-  const messages = sourceMessages.map(({ createdAt, question, text }, index) => {
-    const { weekday, date } = describeLocalTime(createdAt, timeZone);
-    return { index, date: `${weekday} ${date}`, question, text };
-  });
+  const messages = limitHistoryLength(sourceMessages).map(
+    ({ createdAt, question, text }, index) => {
+      const { weekday, date } = describeLocalTime(createdAt, timeZone);
+      return { index, date: `${weekday} ${date}`, question, text };
+    },
+  );
   const data = [formatPromptData('knownFacts', knownFacts), formatPromptData('messages', messages)];
   return [
     { role: 'system', content: MEMORY_INSTRUCTIONS },

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { MAX_MEMORIES_PER_EXTRACTION, MAX_MEMORY_LENGTH } from '@tendril/domain/limits';
 import type { Memory } from '@tendril/domain/records';
 import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
+import { containsMedicalAdvice } from '@tendril/domain/safety/output-check';
 import { collapseWhitespace, normalizeText } from '@tendril/domain/text';
 import { z } from 'zod';
 
@@ -23,7 +24,8 @@ function getMemoryId(fact: string): string {
 }
 
 function isStorableFact(fact: string): boolean {
-  return fact !== '' && fact.length <= MAX_MEMORY_LENGTH && detectCrisis(fact) === null;
+  const hasValidLength = fact !== '' && fact.length <= MAX_MEMORY_LENGTH;
+  return hasValidLength && detectCrisis(fact) === null && !containsMedicalAdvice(fact);
 }
 
 /** Asks the model for new facts. An unusable fact is dropped and spares the others. */
