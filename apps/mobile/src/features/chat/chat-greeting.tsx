@@ -25,7 +25,10 @@ export function ChatGreeting({ composer }: { composer: ComposerControls }): Reac
         big, small or messy is all fine
       </AppText>
       {composer.canSend && (
-        <ChipRow layout="center" style={styles.chips}>
+        <ChipRow
+          layout={isCompact ? 'scroll' : 'center'}
+          style={[styles.chips, !isCompact && styles.wide]}
+        >
           {getPromptChips('home').map(({ id, label }) => (
             <Chip
               key={id}
@@ -43,5 +46,6 @@ export function ChatGreeting({ composer }: { composer: ComposerControls }): Reac
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  chips: { alignSelf: 'stretch', marginTop: SPACING.xs, marginHorizontal: -SPACING.sm },
+  chips: { alignSelf: 'stretch', marginTop: SPACING.xs },
+  wide: { marginHorizontal: -SPACING.sm },
 });

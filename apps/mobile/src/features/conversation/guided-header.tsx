@@ -36,5 +36,5 @@ export function GuidedHeader({
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  progress: { paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
 });

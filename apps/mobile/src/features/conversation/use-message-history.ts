@@ -13,7 +13,7 @@ export interface MessageHistory {
   loadOlderPage: () => void;
 }
 
-/** Extends the listener's page with older pages. Each is read once, so history costs nothing. */
+/** Extends the listener's page with older pages. Each is read once and has no listener. */
 export function useMessageHistory(conversationId: string, latestPage: Message[]): MessageHistory {
   const { fetchPageBefore } = useMessageAccess(conversationId);
   const [mergedPage, setMergedPage] = useState(latestPage);

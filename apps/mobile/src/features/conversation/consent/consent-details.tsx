@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import type { IconName } from '@/components/icon';
 import { IconBadge } from '@/components/icon-badge';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsCompactLayout } from '@/constants/theme';
 
 // Raise `AI_CONSENT_VERSION` when the substance of these statements changes.
 const STATEMENTS: { icon: IconName; title: string; body: string }[] = [
@@ -26,11 +26,12 @@ const STATEMENTS: { icon: IconName; title: string; body: string }[] = [
 ];
 
 export function ConsentDetails(): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.list}>
       {STATEMENTS.map(({ icon, title, body }) => (
         <View key={title} style={styles.row}>
-          <IconBadge icon={icon} size="small" />
+          {!isCompact && <IconBadge icon={icon} size="small" />}
           <View style={styles.texts}>
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText color="textMuted">{body}</AppText>

@@ -1,12 +1,8 @@
 import { REPORT_REASONS, type Message, type ReportReason } from '@tendril/domain/records';
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import type { SheetAction } from '@/components/action-sheet';
-import { Button } from '@/components/button';
-import { ListRow } from '@/components/list-row';
-import { Overlay } from '@/components/overlay';
+import { ActionSheet, type SheetAction } from '@/components/action-sheet';
 import { showToast } from '@/components/toast';
 import { speakText } from '@/lib/speech';
 
@@ -25,7 +21,7 @@ interface ReplyMenuProps {
   onClose: () => void;
 }
 
-/** Both steps share one overlay, because iOS cannot present a modal while it dismisses another. */
+/** Both steps share one sheet, because iOS cannot present a modal while it dismisses another. */
 export function ReplyMenu({ conversationId, reply, onClose }: ReplyMenuProps): ReactElement {
   const [isReporting, setIsReporting] = useState(false);
 
@@ -59,13 +55,11 @@ export function ReplyMenu({ conversationId, reply, onClose }: ReplyMenuProps): R
   }));
 
   return (
-    <Overlay visible title={isReporting ? 'What was wrong?' : 'Pip’s reply'} onClose={onClose}>
-      <View>
-        {(isReporting ? reasonActions : replyActions).map((action) => (
-          <ListRow key={action.label} {...action} trailing={isReporting ? undefined : null} />
-        ))}
-      </View>
-      <Button label="Cancel" variant="tinted" onPress={onClose} />
-    </Overlay>
+    <ActionSheet
+      visible
+      title={isReporting ? 'What was wrong?' : 'Pip’s reply'}
+      actions={isReporting ? reasonActions : replyActions}
+      onClose={onClose}
+    />
   );
 }
