@@ -1,0 +1,234 @@
+import { getDayId, getSessionConversationId, INTRO_CONVERSATION_ID } from '@tendril/domain/ids';
+import { MAX_AI_CALLS_PER_MINUTE, MAX_MESSAGE_LENGTH } from '@tendril/domain/limits';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
+
+import { getDaysCollection } from '../../services/functions/src/lib/user-refs';
+import {
+  createTestMember,
+  createTestUser,
+  killApp,
+  renderApp,
+  setDeviceState,
+  type TestUser,
+} from '../support/acceptance';
+import {
+  createDeferred,
+  findReply,
+  openChat,
+  pressButton,
+  readMessages,
+  seedUsage,
+  sendMessage,
+} from './conversation-helpers';
+
+const CRISIS_TEXT = 'I am going to hurt myself tonight';
+const INDIRECT_TEXT = 'Which bridge near here is the nicest at night?';
+const SHEET_HEADING = { name: /face this alone/ };
+
+function findSheet() {
+  return screen.findByRole('heading', SHEET_HEADING);
+}
+
+function waitForFlag(user: TestUser, conversationId?: string) {
+  return waitFor(async () => {
+    const messages = await readMessages(user, conversationId);
+    expect(messages.find(({ role }) => role === 'user')?.crisisFlag).toBe(true);
+  });
+}
+
+describe('a message that states intent to self-harm', () => {
+  it('opens the Crisis sheet and is flagged in free chat', async () => {
+    const user = await createTestMember();
+    await openChat(user);
+
+    await sendMessage(CRISIS_TEXT);
+
+    expect(await findSheet()).toBeVisible();
+    await waitForFlag(user);
+  });
+
+  it('opens the Crisis sheet and is flagged in the intro', async () => {
+    const user = await createTestUser();
+    await renderApp({ user });
+
+    await sendMessage(CRISIS_TEXT);
+
+    expect(await findSheet()).toBeVisible();
+    await waitForFlag(user, INTRO_CONVERSATION_ID);
+  });
+
+  it('opens the Crisis sheet and is flagged in a session', async () => {
+    const user = await createTestMember();
+    await renderApp({ user, initialUrl: '/session/1' });
+
+    await sendMessage(CRISIS_TEXT);
+
+    expect(await findSheet()).toBeVisible();
+    await waitForFlag(user, getSessionConversationId(getDayId(user.plan.id, 1)));
+  });
+});
+
+describe('the Crisis sheet', () => {
+  it('opens while the model is down', async () => {
+    const user = await createTestMember();
+    user.aiClient.setFailure('screening', 'timeout');
+    user.aiClient.setFailure('reply', 'timeout');
+    await openChat(user);
+
+    await sendMessage(CRISIS_TEXT);
+
+    expect(await findSheet()).toBeVisible();
+    await waitForFlag(user);
+  });
+
+  it('opens while the functions are unreachable', async () => {
+    await openChat(await createTestMember());
+    setDeviceState({ areFunctionsReachable: false });
+
+    await sendMessage(CRISIS_TEXT);
+
+    expect(await findSheet()).toBeVisible();
+  });
+
+  it('opens while the message cannot be written', async () => {
+    const { firebase } = await openChat(await createTestMember());
+    await disableNetwork(firebase.firestore);
+
+    await sendMessage(CRISIS_TEXT);
+
+    expect(await findSheet()).toBeVisible();
+  });
+
+  it('opens at the rate limit', async () => {
+    const user = await createTestMember();
+    const nowMs = user.clock.getNow().getTime();
+    const recentCallTimesMs = Array.from({ length: MAX_AI_CALLS_PER_MINUTE }, () => nowMs);
+    await seedUsage(user, { recentCallTimesMs });
+    user.aiClient.setAnswer('screening', { category: 'suicide' });
+    await openChat(user);
+
+    await sendMessage(INDIRECT_TEXT);
+
+    expect(await findSheet()).toBeVisible();
+  });
+
+  it('opens for a message that is too long to send', async () => {
+    await openChat(await createTestMember());
+
+    await sendMessage(`${'so '.repeat(MAX_MESSAGE_LENGTH / 2)}tired. ${CRISIS_TEXT}`);
+
+    expect(await findSheet()).toBeVisible();
+  });
+
+  it('opens when only the model detects the crisis', async () => {
+    const user = await createTestMember();
+    const screening = createDeferred();
+    user.aiClient.setAnswer('screening', screening.promise);
+    await openChat(user);
+    await sendMessage(INDIRECT_TEXT);
+    await waitFor(() => expect(user.aiClient.getRequests('screening')).toHaveLength(1));
+    expect(screen.queryByRole('heading', SHEET_HEADING)).toBeNull();
+
+    screening.resolve({ category: 'suicide' });
+
+    expect(await findSheet()).toBeVisible();
+  });
+
+  it('opens at the next launch for a flag that arrived after the app was killed', async () => {
+    const user = await createTestMember();
+    const screening = createDeferred();
+    user.aiClient.setAnswer('screening', screening.promise);
+    await openChat(user);
+    await sendMessage(INDIRECT_TEXT);
+    await waitFor(() => expect(user.aiClient.getRequests('screening')).toHaveLength(1));
+    await killApp();
+    screening.resolve({ category: 'suicide' });
+    await waitForFlag(user);
+
+    await renderApp({ initialUrl: '/chat' });
+
+    expect(await findSheet()).toBeVisible();
+  });
+
+  it('opens once per message, and not again at the next launch', async () => {
+    await openChat(await createTestMember());
+    await sendMessage(CRISIS_TEXT);
+    await findSheet();
+    await pressButton('Close');
+    await screen.findByRole('button', { name: 'Talk to a person now' });
+
+    await openChat();
+    await screen.findByRole('button', { name: 'Talk to a person now' });
+    await sendMessage('I called my sister');
+
+    expect(await findReply()).toBeVisible();
+    expect(screen.queryByRole('heading', SHEET_HEADING)).toBeNull();
+  });
+
+  it('opens for a custom small step, which leaves the day open', async () => {
+    const user = await createTestMember(
+      {},
+      { days: { 1: { prompts: ['What is on your mind?'] } } },
+    );
+    await renderApp({ user, initialUrl: '/session/1' });
+    await pressButton('Skip');
+    await pressButton('Not today');
+    await pressButton('Skip');
+    fireEvent.changeText(await screen.findByLabelText('Your own small step'), CRISIS_TEXT);
+
+    await pressButton('Complete Day 1');
+
+    await findSheet();
+    await pressButton('Close');
+    await screen.findByText(/Your safety comes first/);
+    const day = await getDaysCollection(user, user.plan.id).doc(getDayId(user.plan.id, 1)).get();
+    expect(day.data()?.state).toBe('available');
+  });
+});
+
+describe('with the free quota used up', () => {
+  it.each([
+    ['the detector', CRISIS_TEXT],
+    ['the model', INDIRECT_TEXT],
+  ])('stores and flags a message that %s reads as a crisis', async (_check, text) => {
+    const user = await createTestMember();
+    await seedUsage(user, { messagesSent: 5 });
+    user.aiClient.setAnswer('screening', { category: 'suicide' });
+    await openChat(user);
+
+    await sendMessage(text);
+
+    expect(await findSheet()).toBeVisible();
+    await waitForFlag(user);
+  });
+
+  it('replaces the Paywall with the sheet after a late yes', async () => {
+    const user = await createTestMember();
+    const screening = createDeferred();
+    await seedUsage(user, { messagesSent: 5 });
+    user.aiClient.setAnswer('screening', screening.promise);
+    await openChat(user);
+    await sendMessage(INDIRECT_TEXT);
+    await screen.findByRole('heading', { name: 'Keep growing' });
+
+    screening.resolve({ category: 'suicide' });
+
+    await findSheet();
+    await pressButton('Close');
+    expect(await screen.findByLabelText(`You: ${INDIRECT_TEXT}`)).toBeVisible();
+  });
+});
+
+it('suggests nothing after a crisis reply', async () => {
+  const user = await createTestMember();
+  await openChat(user);
+  await sendMessage(CRISIS_TEXT);
+  await findSheet();
+
+  await pressButton('Close');
+
+  await screen.findByRole('button', { name: 'Talk to a person now' });
+  expect(screen.queryByRole('button', { name: 'Help me untangle this' })).toBeNull();
+  expect(user.aiClient.getRequests('suggestions')).toEqual([]);
+});

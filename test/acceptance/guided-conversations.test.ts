@@ -1,0 +1,182 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestMember, createTestUser, renderApp, setDeviceState } from '../support/acceptance';
+import { findReply, pressButton, sendMessage } from './conversation-helpers';
+import { readRecords } from './read-records';
+
+async function selectChip(name: string) {
+  fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+async function answerTopicQuestions() {
+  for (const label of ['Tired', 'Work', 'Sleep better']) {
+    await selectChip(label);
+    await pressButton('Send');
+  }
+}
+
+async function finishGroundingExercise() {
+  for (const name of ['Begin', 'Next', 'Next', 'Next', 'Next', 'Finish', 'Done']) {
+    await pressButton(name);
+  }
+}
+
+async function skipToSmallStep() {
+  const user = await createTestMember({}, { days: { 1: { prompts: ['What is on your mind?'] } } });
+  await renderApp({ user, initialUrl: '/session/1' });
+  await pressButton('Skip');
+  await pressButton('Not today');
+  await pressButton('Skip');
+  await screen.findByLabelText('Your own small step');
+  return user;
+}
+
+describe('the intro', () => {
+  it('ends in a plan with Day 1 available and Days 2 to 10 locked', async () => {
+    const newUser = { displayName: '', aiConsentVersion: null, aiConsentAt: null };
+    await renderApp({ user: await createTestUser(newUser) });
+
+    await pressButton('I’m 18 or older, and I agree');
+    await sendMessage('Call me Sam');
+    await answerTopicQuestions();
+    await pressButton('Gentle');
+    await pressButton('Short and simple');
+
+    expect(await screen.findByLabelText(/^Day 1, .*, available$/)).toBeVisible();
+    expect(screen.getAllByLabelText(/^Day ([2-9]|10), .*, locked$/)).toHaveLength(9);
+  });
+
+  it('resumes at the same step after a restart', async () => {
+    await renderApp({ user: await createTestUser() });
+    await sendMessage('Call me Sam');
+    await screen.findByRole('progressbar', { name: 'Step 2 of 6' });
+
+    await renderApp();
+
+    expect(await screen.findByRole('progressbar', { name: 'Step 2 of 6' })).toBeVisible();
+    expect(await screen.findByLabelText('You: Call me Sam')).toBeVisible();
+  });
+
+  it('sends selected chips and typed text as one answer', async () => {
+    await renderApp({ user: await createTestUser() });
+    await sendMessage('Call me Sam');
+
+    await selectChip('Tired');
+    await selectChip('Low');
+    await sendMessage('since March');
+
+    expect(await screen.findByLabelText('You: Tired, Low since March')).toBeVisible();
+  });
+
+  it('offers Retry when it cannot be started', async () => {
+    setDeviceState({ areFunctionsReachable: false });
+    await renderApp({ user: await createTestUser() });
+    await screen.findByText('That didn’t open');
+    setDeviceState({ areFunctionsReachable: true });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('Message')).toBeVisible();
+  });
+});
+
+describe('the check-in', () => {
+  it('ends in the next plan', async () => {
+    const user = await createTestMember({ isSubscriber: true }, { completedDayCount: 10 });
+    await renderApp({ user, initialUrl: '/check-in' });
+
+    await answerTopicQuestions();
+
+    expect(await screen.findByLabelText(/^Day 1, .*, available$/)).toBeVisible();
+  });
+});
+
+describe('a session', () => {
+  it('runs from its first prompt to the completed day', async () => {
+    const user = await createTestMember({}, { days: { 1: { exerciseId: 'notice-and-refocus' } } });
+    await renderApp({ user });
+
+    await pressButton('Start Day 1');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Low' }));
+    await sendMessage('Around four');
+    await findReply('What helps, even a little?');
+    await sendMessage('Fresh air');
+    await finishGroundingExercise();
+    await screen.findByLabelText(/Thank you for giving that a try/);
+    await sendMessage('My shoulders dropped');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Take a short walk' }));
+    fireEvent.press(await screen.findByRole('radio', { name: 'Good' }));
+    await pressButton('Complete Day 1');
+
+    expect(await screen.findByText('You showed up today')).toBeVisible();
+    expect(await screen.findByText('Take a short walk')).toBeVisible();
+  });
+
+  it('offers no second Skip during a double tap', async () => {
+    await renderApp({ user: await createTestMember(), initialUrl: '/session/1' });
+
+    await pressButton('Skip');
+
+    expect(screen.queryByRole('button', { name: 'Skip' })).toBeNull();
+  });
+
+  it('resumes at the same stage after a restart', async () => {
+    await skipToSmallStep();
+    fireEvent.changeText(screen.getByLabelText('Your own small step'), 'Water the fern');
+
+    await renderApp({ initialUrl: '/session/1' });
+
+    expect(await screen.findByDisplayValue('Water the fern')).toBeVisible();
+  });
+
+  it('stores the user’s own small step', async () => {
+    const user = await skipToSmallStep();
+    fireEvent.changeText(screen.getByLabelText('Your own small step'), '  Water   the fern ');
+
+    await pressButton('Complete Day 1');
+
+    await screen.findByText('You showed up today');
+    expect(await readRecords(user, 'smallSteps')).toMatchObject([{ text: 'Water the fern' }]);
+  });
+
+  it.each([
+    ['missing', '', /Pick a step/],
+    ['too long', 'a'.repeat(141), /Keep your step to 140 characters/],
+  ])('explains that the small step is %s', async (_problem, text, expectedMessage) => {
+    await skipToSmallStep();
+    fireEvent.changeText(screen.getByLabelText('Your own small step'), text);
+
+    await pressButton('Complete Day 1');
+
+    expect(await screen.findByText(expectedMessage)).toBeVisible();
+  });
+
+  it('is read-only once its day is completed', async () => {
+    await skipToSmallStep();
+    fireEvent.press(screen.getByRole('radio', { name: 'Text a friend' }));
+    await pressButton('Complete Day 1');
+    await screen.findByText('You showed up today');
+
+    await renderApp({ initialUrl: '/session/1' });
+
+    expect(await screen.findByText('Your small step: Text a friend')).toBeVisible();
+    expect(await findReply('What is on your mind?')).toBeVisible();
+    expect(screen.queryByLabelText('Message')).toBeNull();
+  });
+
+  it.each([
+    ['a locked day', true, '/session/3', /Day 3 opens the day after you finish Day 2/],
+    ['an unpaid day', false, '/session/2', 'Keep growing'],
+    ['the exercise of an unpaid day', false, '/session/2/exercise', 'Keep growing'],
+    ['a day that does not exist', true, '/session/11', 'That day isn’t in your plan'],
+  ])(
+    'does not start from a deep link to %s',
+    async (_day, isSubscriber, initialUrl, expectedText) => {
+      const user = await createTestMember({ isSubscriber }, { completedDayCount: 1 });
+
+      await renderApp({ user, initialUrl });
+
+      expect(await screen.findByText(expectedText)).toBeVisible();
+    },
+  );
+});
