@@ -39,12 +39,34 @@ describe('parseName', () => {
     'Hi, I’m Sam and therapy never works',
     'Samantha, but Sam is fine',
     'Nice to meet you, Sam here',
+    'hey there im sam nice to meet u',
+    'I’m Sam from Leeds',
+    'sam 34',
+    'Sam xx',
+    'Sam’s fine',
+    'Sam works for me',
+    'Sam would be great',
+    'call me sam for now',
+    'I go by Sam now',
+    'I’m panicking. I’m Sam',
+    'je suis Sam',
+    'eu sou o Sam',
   ])('finds Sam in %j', (text) => {
     expect(parseName(text)).toBe('Sam');
   });
 
   it.each([
     ['mary jane', 'Mary Jane'],
+    ['Mary jane', 'Mary Jane'],
+    ['i’m ahmed', 'Ahmed'],
+    ['im jared', 'Jared'],
+    ['i’m ming', 'Ming'],
+    ['I’m Blessing', 'Blessing'],
+    ['precious', 'Precious'],
+    ['Can', 'Can'],
+    ['Long', 'Long'],
+    ['Doris Day', 'Doris Day'],
+    ['我叫小明', '小明'],
     ['jean-luc', 'Jean-Luc'],
     ['o’brien', "O'Brien"],
     ['McKay', 'McKay'],
@@ -78,6 +100,25 @@ describe('parseName', () => {
     'I’m drowning in deadlines',
     'call me whatever you like',
     'cant sleep again',
+    'I’m worthless',
+    'Hopeless',
+    'I’m miserable',
+    'I’m spiralling',
+    'I’M FREAKING OUT',
+    'its complicated',
+    'I’m furious',
+    'im heartbroken',
+    'my boss calls me useless',
+    'Call me crazy but I can’t sleep',
+    'Can we talk',
+    'Had a rough day',
+    'panic attacks',
+    'fuck off',
+    'estoy muy cansada',
+    'ich bin müde',
+    'no preference',
+    'no one',
+    'nah',
     'I’d rather not say',
     'a'.repeat(MAX_NAME_LENGTH + 1),
   ])('finds no name in %j', (text) => {
@@ -93,7 +134,7 @@ describe('parseName', () => {
 });
 
 describe('isNameDeclined', () => {
-  it.each([...INTRO_CHIPS.name.labels, 'SKIP', 'no.', 'it doesn’t matter'])(
+  it.each([...INTRO_CHIPS.name.labels, 'SKIP', 'no.', 'nah', 'no preference', 'it doesn’t matter'])(
     'accepts %j',
     (text) => {
       expect(isNameDeclined(text)).toBe(true);
