@@ -10,7 +10,7 @@ export async function transcribe(
   context: UserContext,
   { audioBase64, mimeType }: CallableRequest<'transcribe'>,
 ): Promise<CallableResponse<'transcribe'>> {
-  await claimAiCall(context, 1);
+  await claimAiCall(context);
   const audio = Buffer.from(audioBase64, 'base64');
   const transcript = await context.aiClient.transcribeAudio({ audio, mimeType });
   return { text: truncateText(collapseWhitespace(transcript), MAX_MESSAGE_LENGTH) };
