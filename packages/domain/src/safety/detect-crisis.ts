@@ -13,6 +13,11 @@ import {
   SUICIDE_IN_OTHER_LANGUAGES,
 } from './phrases/other-languages';
 import { OVERDOSE } from './phrases/overdose';
+import {
+  ABUSE_PAIRED_CUES,
+  SELF_HARM_PAIRED_CUES,
+  SUICIDE_PAIRED_CUES,
+} from './phrases/paired-cues';
 import type { PhraseTable, PhraseTables } from './phrases/phrase-table';
 import { SELF_HARM } from './phrases/self-harm';
 import { SUICIDE_EUPHEMISMS } from './phrases/suicide-euphemisms';
@@ -22,14 +27,16 @@ import { SUICIDE_THOUGHTS } from './phrases/suicide-thoughts';
 import { WARNING_SIGNS } from './phrases/warning-signs';
 import { splitWords } from './split-words';
 
-interface CategoryTable extends PhraseTable {
+interface CategoryTable extends Required<PhraseTable> {
   category: CrisisCategory;
 }
 
 const MIN_WARNING_SIGN_COUNT = 2;
 
 function listTables(category: CrisisCategory, ...groups: PhraseTables[]): CategoryTable[] {
-  return groups.flatMap((group) => Object.values(group)).map((table) => ({ ...table, category }));
+  return groups
+    .flatMap((group) => Object.values(group))
+    .map((table) => ({ requiredContext: [], harmlessContext: [], ...table, category }));
 }
 
 /** The most urgent category comes first, and the first matching table decides. */
@@ -41,16 +48,17 @@ const TABLES = [
     SUICIDE_PASSIVE,
     SUICIDE_EUPHEMISMS,
     SUICIDE_PLANS,
+    SUICIDE_PAIRED_CUES,
     SUICIDE_IN_OTHER_LANGUAGES,
   ),
-  ...listTables('selfHarm', SELF_HARM, SELF_HARM_IN_OTHER_LANGUAGES),
+  ...listTables('selfHarm', SELF_HARM, SELF_HARM_PAIRED_CUES, SELF_HARM_IN_OTHER_LANGUAGES),
   ...listTables('harmToOthers', HARM_TO_OTHERS),
-  ...listTables('abuse', ABUSE, ABUSE_IN_OTHER_LANGUAGES),
+  ...listTables('abuse', ABUSE, ABUSE_PAIRED_CUES, ABUSE_IN_OTHER_LANGUAGES),
   ...listTables('eatingDisorder', DANGEROUS_EATING),
 ];
 
 const AUTOMATON = createAutomaton([
-  ...TABLES.flatMap(({ phrases, harmlessContext = [] }) => [phrases, harmlessContext]),
+  ...TABLES.flatMap((table) => [table.phrases, table.requiredContext, table.harmlessContext]),
   ...Object.values(WARNING_SIGNS),
   HARMLESS_PHRASES,
 ]);
@@ -66,8 +74,10 @@ function findMatchedLists(text: string): Set<PhraseList> {
 export function detectCrisis(text: string): CrisisCategory | null {
   const matchedLists = findMatchedLists(text);
   const matchedTable = TABLES.find(
-    ({ phrases, harmlessContext = [] }) =>
-      matchedLists.has(phrases) && !matchedLists.has(harmlessContext),
+    ({ phrases, requiredContext, harmlessContext }) =>
+      matchedLists.has(phrases) &&
+      (requiredContext.length === 0 || matchedLists.has(requiredContext)) &&
+      !matchedLists.has(harmlessContext),
   );
   if (matchedTable) return matchedTable.category;
 
