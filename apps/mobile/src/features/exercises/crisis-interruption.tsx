@@ -27,11 +27,7 @@ export function CrisisInterruption({
         title="Let’s set the exercise aside"
         message="What you wrote sounds really heavy. You deserve to have a real person with you in this. Your words are kept."
       >
-        <Button
-          label="See who I can talk to"
-          icon="phone"
-          onPress={() => openCrisisSheet(category)}
-        />
+        <Button label="Talk to someone" icon="phone" onPress={() => openCrisisSheet(category)} />
         {children}
       </StateView>
     </Screen>

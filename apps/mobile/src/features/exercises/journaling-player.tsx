@@ -11,7 +11,6 @@ import { ScreenHeader } from '@/components/screen-header';
 import { SPACING, useIsCompactLayout } from '@/constants/theme';
 
 import { AnswerField } from './answer-field';
-import { AnswerScrollView } from './answer-scroll-view';
 import { describeExercise } from './exercise-labels';
 import type { AnswerDrafts } from './use-answer-drafts';
 
@@ -33,7 +32,7 @@ export function JournalingPlayer({
 
   return (
     <Screen
-      scroll={false}
+      contentStyle={styles.content}
       header={
         <ScreenHeader
           leading="close"
@@ -44,31 +43,30 @@ export function JournalingPlayer({
       }
       footer={<Button label="Save to journal" disabled={!drafts.isValid} onPress={onSave} />}
     >
-      <AnswerScrollView>
-        <Card variant="tinted" direction="row">
-          {!isCompact && <CompanionAvatar />}
-          <View style={styles.introduction}>
-            <AppText variant="labelSmall">{exercise.summary}</AppText>
-            <AppText variant="caption">{exercise.caution}</AppText>
+      <Card variant="tinted" direction="row">
+        {!isCompact && <CompanionAvatar />}
+        <View style={styles.introduction}>
+          <AppText variant="labelSmall">{exercise.summary}</AppText>
+          <AppText variant="caption">{exercise.caution}</AppText>
+        </View>
+      </Card>
+      {exercise.steps.map((step, stepIndex) => (
+        <View key={step.question} style={styles.step}>
+          <View>
+            <AppText role="heading" variant="quote">
+              {step.question}
+            </AppText>
+            <AppText variant="caption">{step.guidance}</AppText>
           </View>
-        </Card>
-        {exercise.steps.map((step, stepIndex) => (
-          <View key={step.question} style={styles.step}>
-            <View>
-              <AppText role="heading" variant="quote">
-                {step.question}
-              </AppText>
-              <AppText variant="caption">{step.guidance}</AppText>
-            </View>
-            <AnswerField step={step} draftKey={drafts.getDraftKey(stepIndex)} />
-          </View>
-        ))}
-      </AnswerScrollView>
+          <AnswerField step={step} draftKey={drafts.getDraftKey(stepIndex)} />
+        </View>
+      ))}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { gap: SPACING.lg },
   introduction: { flex: 1, gap: SPACING.xs },
   step: { gap: SPACING.sm, marginTop: SPACING.xs },
 });

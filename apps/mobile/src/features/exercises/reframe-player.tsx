@@ -14,7 +14,6 @@ import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import { useAnnouncement } from '@/lib/use-announcement';
 
 import { AnswerField } from './answer-field';
-import { AnswerScrollView } from './answer-scroll-view';
 import { ExerciseCaution } from './exercise-caution';
 import { StepControls } from './step-controls';
 import { ThoughtCard } from './thought-card';
@@ -54,7 +53,7 @@ export function ReframePlayer({
 
   return (
     <Screen
-      scroll={false}
+      contentStyle={styles.content}
       header={
         <ScreenHeader
           leading="close"
@@ -78,30 +77,29 @@ export function ReframePlayer({
         </StepControls>
       }
     >
-      <AnswerScrollView>
-        <StepProgress stepNumber={stepIndex + 1} stepCount={stepCount} />
-        {stepIndex > 0 && <ThoughtCard kind="original" text={drafts.answers[0]} />}
-        <View style={styles.prompt}>
-          {!isCompact && <CompanionAvatar />}
-          <View style={styles.question}>
-            <Heading variant="title">{step.question}</Heading>
-            <AppText color="textMuted">{step.guidance}</AppText>
-          </View>
+      <StepProgress stepNumber={stepIndex + 1} stepCount={stepCount} />
+      {stepIndex > 0 && <ThoughtCard kind="original" text={drafts.answers[0]} />}
+      <View style={styles.prompt}>
+        {!isCompact && <CompanionAvatar />}
+        <View style={styles.question}>
+          <Heading variant="title">{step.question}</Heading>
+          <AppText color="textMuted">{step.guidance}</AppText>
         </View>
-        <AnswerField
-          key={stepIndex}
-          step={step}
-          draftKey={drafts.getDraftKey(stepIndex)}
-          // In a compact layout the keyboard would hide the unread question.
-          autoFocus={!isCompact}
-        />
-        <ExerciseCaution exercise={exercise} />
-      </AnswerScrollView>
+      </View>
+      <AnswerField
+        key={stepIndex}
+        step={step}
+        draftKey={drafts.getDraftKey(stepIndex)}
+        // In a compact layout the keyboard would hide the unread question.
+        autoFocus={!isCompact}
+      />
+      <ExerciseCaution exercise={exercise} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { gap: SPACING.lg },
   prompt: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.sm },
   question: { flex: 1, gap: SPACING.xs },
 });

@@ -88,7 +88,7 @@ describe('a journaling exercise', () => {
 
     await pressButton('Save to journal');
 
-    expect(screen.getByRole('button', { name: 'See who I can talk to' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Talk to someone' })).toBeOnTheScreen();
     expect(screen.queryByText('Nicely done')).not.toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '@/constants/theme';
@@ -9,6 +10,9 @@ import { JournalRow } from './journal-row';
 
 // FlashList would otherwise keep the scroll offset on the old first row, and hide a new entry.
 const SCROLL_ANCHORING = { disabled: true };
+
+// A covered screen can measure each row as 0 high, and FlashList then mounts every row it has.
+const PAGE_SIZE = 30;
 
 interface JournalListProps {
   items: JournalItem[];
@@ -24,9 +28,18 @@ function renderItem({ item }: { item: JournalItem }): ReactElement {
 }
 
 export function JournalList({ items, header }: JournalListProps): ReactElement {
+  const isFocused = useIsFocused();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+
+  function addPage(): void {
+    if (isFocused && rowCount < items.length) setRowCount(rowCount + PAGE_SIZE);
+  }
+
   return (
     <FlashList
-      data={items}
+      data={items.slice(0, rowCount)}
+      onEndReached={addPage}
+      onEndReachedThreshold={2}
       renderItem={renderItem}
       keyExtractor={(item) => `${item.kind}:${item.id}`}
       getItemType={(item) => item.kind}

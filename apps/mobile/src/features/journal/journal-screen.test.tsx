@@ -6,7 +6,7 @@ import type { QueryStatus } from '@/lib/mirror/mirrored-query';
 import { useJournalRecords } from './journal-data';
 import { JournalScreen } from './journal-screen';
 
-jest.mock('expo-router', () => ({}));
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock('@/features/account/profile-data', () => ({ useProfile: () => ({ data: null }) }));
 jest.mock('./journal-data', () => ({
   useJournalRecords: jest.fn(),

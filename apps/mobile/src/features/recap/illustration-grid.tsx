@@ -54,7 +54,7 @@ export function IllustrationGrid({ dayItems, caption }: IllustrationGridProps): 
           ))}
         </View>
       ))}
-      <AppText variant="handwriting" align="center">
+      <AppText variant="caption" align="center">
         {caption}
       </AppText>
     </Card>
