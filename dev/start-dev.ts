@@ -3,10 +3,9 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
 import { runScript } from '../scripts/run-script';
-import { getTestLoginEmail, TEST_LOGINS } from './dev-commands';
 import { readDevAiConfig } from './functions/dev-ai-config';
 import { runWithBackend } from './stack/run-with-backend';
-import { sendDevCommand } from './stack/send-dev-command';
+import { seedTestLogins } from './stack/seed-test-logins';
 import { DEV_STACK } from './stack/stacks';
 
 function describeModel(): string {
@@ -14,14 +13,6 @@ function describeModel(): string {
   return config
     ? `${config.chat.model} at ${config.chat.baseUrl}`
     : 'scripted stand-in, not an AI. Set AI_BASE_URL and AI_MODEL for a real one.';
-}
-
-async function seedTestLogins(): Promise<void> {
-  const timezone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-  for (const { id } of TEST_LOGINS) {
-    const email = getTestLoginEmail(id);
-    await sendDevCommand(DEV_STACK, { name: 'signIn', loginId: id, email, timezone });
-  }
 }
 
 function printInstructions(isLan: boolean, modelDescription: string, logPath: string): void {
@@ -61,7 +52,7 @@ runScript(async () => {
   const modelDescription = describeModel();
   const host = isLan ? '0.0.0.0' : '127.0.0.1';
   await runWithBackend({ stack: DEV_STACK, host, shouldWatchFunctions: true }, async (backend) => {
-    await seedTestLogins();
+    await seedTestLogins(DEV_STACK);
     printInstructions(isLan, modelDescription, backend.logPath);
     await runExpo(isLan, backend.stopSignal);
   });
