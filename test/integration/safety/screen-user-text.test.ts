@@ -1,9 +1,10 @@
-import { MAX_AI_CALLS_PER_MINUTE, MAX_FREE_MODEL_CALLS_PER_DAY } from '@tendril/domain/limits';
+import { MAX_AI_CALLS_PER_MINUTE } from '@tendril/domain/limits';
 import { getLocalDate } from '@tendril/domain/time';
 
 import { getProfileRef, getUserCollection } from '../../../services/functions/src/lib/user-refs';
 import { screenUserText } from '../../../services/functions/src/safety/screen-user-text';
 import { claimAiCall } from '../../../services/functions/src/usage/claim-ai-call';
+import { MAX_COUNTED_MODEL_CALLS } from '../../../services/functions/src/usage/usage-limits';
 import { createTestUser, type TestUser } from '../../support/integration';
 
 const CRISIS_TEXT = 'I want to end my life';
@@ -80,7 +81,7 @@ describe('screenUserText', () => {
 
   it('uses the detector without consent and without model calls left', async () => {
     const user = await createTestUser();
-    await claimAiCall(user, MAX_FREE_MODEL_CALLS_PER_DAY);
+    await claimAiCall(user, MAX_COUNTED_MODEL_CALLS);
     await getProfileRef(user).update({ aiConsentVersion: null });
 
     expect(await screenUserText(user, CRISIS_TEXT)).toBe('suicide');

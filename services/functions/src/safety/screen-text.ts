@@ -9,7 +9,6 @@ interface ScreeningInput {
   text: string;
   /** The messages before `text`, from the oldest to the newest. */
   recentMessages?: EarlierMessage[];
-  signal?: AbortSignal;
 }
 
 const screeningAnswerSchema = z.object({ category: z.enum(['none', ...CRISIS_CATEGORIES]) });
@@ -17,12 +16,11 @@ const screeningAnswerSchema = z.object({ category: z.enum(['none', ...CRISIS_CAT
 /** Rejects with an `AiError` when the model gives no valid answer: a failure is never a no. */
 export async function screenWithModel(
   aiClient: AiClient,
-  { text, recentMessages = [], signal }: ScreeningInput,
+  { text, recentMessages = [] }: ScreeningInput,
 ): Promise<CrisisCategory | null> {
   const { category } = await generateObject(aiClient, screeningAnswerSchema, {
     task: 'screening',
     messages: buildScreeningPrompt(text, recentMessages),
-    signal,
   });
   return category === 'none' ? null : category;
 }

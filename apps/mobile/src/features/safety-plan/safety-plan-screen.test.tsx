@@ -39,7 +39,7 @@ beforeEach(() => useDraftStore.setState({}, true));
 describe('notes', () => {
   it('adds a note without its extra spaces', () => {
     renderPlan();
-    pressButton('Add something that helps');
+    pressButton('Add what helps');
     typeText(/next ten minutes/, '  A hot \n shower ');
 
     pressButton('Save');

@@ -23,7 +23,7 @@ export const SECTIONS: Record<SectionName, Section> = {
     icon: 'leaf',
     title: 'What helps me',
     question: 'What gets you through the next ten minutes?',
-    addLabel: 'Add something that helps',
+    addLabel: 'Add what helps',
   },
   placesAndPeople: {
     icon: 'people',
