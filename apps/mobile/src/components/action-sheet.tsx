@@ -18,8 +18,8 @@ export interface SheetAction {
 interface ActionSheetProps {
   visible: boolean;
   title: string;
+  /** An action closes the sheet itself, or replaces the list with a next step. */
   actions: SheetAction[];
-  /** Also called before the chosen action runs. */
   onClose: () => void;
 }
 
@@ -28,15 +28,7 @@ export function ActionSheet({ visible, title, actions, onClose }: ActionSheetPro
     <Overlay visible={visible} title={title} onClose={onClose}>
       <View>
         {actions.map((action) => (
-          <ListRow
-            key={action.label}
-            {...action}
-            trailing={null}
-            onPress={() => {
-              onClose();
-              return action.onPress();
-            }}
-          />
+          <ListRow key={action.label} {...action} trailing={null} />
         ))}
       </View>
       <Button label="Cancel" variant="tinted" onPress={onClose} />

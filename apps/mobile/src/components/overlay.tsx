@@ -74,7 +74,7 @@ export function Overlay({
 const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center' },
+  center: { justifyContent: 'center', paddingHorizontal: SPACING.md },
   panel: {
     flexShrink: 1,
     marginHorizontal: GUTTER,

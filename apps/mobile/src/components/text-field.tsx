@@ -1,7 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BORDER_WIDTHS, createThemedStyles, RADII, SIZES, SPACING } from '@/constants/theme';
+import {
+  BORDER_WIDTHS,
+  createThemedStyles,
+  getOffsetShadow,
+  RADII,
+  SIZES,
+  SPACING,
+} from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { AppTextInput, type AppTextInputProps } from './app-text-input';
@@ -72,10 +79,10 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.md,
     borderWidth: BORDER_WIDTHS.thick,
-    borderColor: colors.outline,
+    borderColor: colors.control,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.primary },
+  focused: { borderColor: colors.primary, boxShadow: getOffsetShadow(colors.highlight) },
   invalid: { borderColor: colors.danger },
   input: { flex: 1, minWidth: 0, minHeight: SIZES.touchTarget, paddingVertical: SPACING.md },
   multiline: { minHeight: MULTILINE_MIN_HEIGHT, textAlignVertical: 'top' },

@@ -34,14 +34,10 @@ export const ICONS = {
   home: { ios: 'house', android: 'home' },
   info: { ios: 'info.circle', android: 'info' },
   leaf: { ios: 'leaf', android: 'eco' },
-  lightbulb: { ios: 'lightbulb', android: 'lightbulb' },
-  location: { ios: 'mappin.and.ellipse', android: 'location_on' },
   lock: { ios: 'lock', android: 'lock' },
-  mail: { ios: 'envelope', android: 'mail' },
   memory: { ios: 'brain.head.profile', android: 'psychology' },
   microphone: { ios: 'mic', android: 'mic' },
   moon: { ios: 'moon', android: 'bedtime' },
-  more: { ios: 'ellipsis', android: 'more_horiz' },
   offline: { ios: 'wifi.slash', android: 'wifi_off' },
   pause: { ios: 'pause', android: 'pause' },
   people: { ios: 'person.2', android: 'group' },
@@ -68,7 +64,6 @@ export const ICONS = {
   trash: { ios: 'trash', android: 'delete' },
   vibration: { ios: 'iphone.radiowaves.left.and.right', android: 'vibration' },
   vibrationOff: { ios: 'iphone.slash', android: 'mobile_off' },
-  warning: { ios: 'exclamationmark.triangle', android: 'warning' },
   wind: { ios: 'wind', android: 'air' },
 } satisfies Record<string, { ios: SFSymbol; android: AndroidSymbol }>;
 

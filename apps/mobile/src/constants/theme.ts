@@ -19,7 +19,7 @@ export const DURATIONS_MS = { fast: 150, standard: 250, slow: 500 };
 const SERIF_FONT = 'YoungSerif_400Regular';
 export const HANDWRITING_FONT = 'Caveat_600SemiBold';
 
-export const TYPOGRAPHY = {
+const TYPOGRAPHY = {
   display: { fontFamily: SERIF_FONT, fontSize: 30, lineHeight: 38 },
   headline: { fontFamily: SERIF_FONT, fontSize: 26, lineHeight: 34 },
   title: { fontFamily: SERIF_FONT, fontSize: 22, lineHeight: 28 },

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export interface DisplayPreferences {
+interface DisplayPreferences {
   appearance: 'system' | 'light' | 'dark';
   textSize: 'standard' | 'large' | 'largest';
   isHighContrast: boolean;
@@ -21,3 +21,7 @@ export const useDisplayPreferences = create<DisplayPreferences>()(
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
+
+export function updateDisplayPreferences(changes: Partial<DisplayPreferences>): void {
+  useDisplayPreferences.setState(changes);
+}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { ILLUSTRATION_COLORS } from '@/constants/theme';
 
@@ -54,7 +54,7 @@ export function Landscape({ scene }: { scene: keyof typeof SCENES }): ReactEleme
 
   return (
     <>
-      <Rect x={24} y={24} width={152} height={152} fill={skyColor} />
+      <Path d="M24 24H176V176H24Z" fill={skyColor} />
       {details}
       <Path d="M24 160Q100 120 176 160V176H24Z" fill={hillColor} />
     </>

@@ -26,8 +26,7 @@ export function EmptyStampFrame({ dayNumber }: { dayNumber: number }): ReactElem
     <>
       <Path d={FRAME_PATH} fill={colors.background} stroke={colors.control} strokeOpacity={0.55} />
       <Text
-        x={96}
-        y={124}
+        transform="translate(96 124)"
         textAnchor="middle"
         fontFamily={HANDWRITING_FONT}
         fontSize={84}

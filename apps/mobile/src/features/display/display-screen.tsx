@@ -12,7 +12,11 @@ import { ListGroup } from '@/components/list-group';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { SwitchRow } from '@/components/switch-row';
-import { DEFAULT_DISPLAY_PREFERENCES, useDisplayPreferences } from '@/lib/display-preferences';
+import {
+  DEFAULT_DISPLAY_PREFERENCES,
+  updateDisplayPreferences,
+  useDisplayPreferences,
+} from '@/lib/display-preferences';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'Automatic' },
@@ -25,8 +29,6 @@ const TEXT_SIZE_OPTIONS = [
   { value: 'large', label: 'Large' },
   { value: 'largest', label: 'Largest' },
 ] as const;
-
-const setPreferences = useDisplayPreferences.setState;
 
 export function DisplayScreen(): ReactElement {
   const preferences = useDisplayPreferences();
@@ -47,7 +49,7 @@ export function DisplayScreen(): ReactElement {
           icon="moon"
           options={APPEARANCE_OPTIONS}
           value={preferences.appearance}
-          onChange={(appearance) => setPreferences({ appearance })}
+          onChange={(appearance) => updateDisplayPreferences({ appearance })}
         />
         <ChoiceRow
           label="Text size"
@@ -55,21 +57,21 @@ export function DisplayScreen(): ReactElement {
           icon="textSize"
           options={TEXT_SIZE_OPTIONS}
           value={preferences.textSize}
-          onChange={(textSize) => setPreferences({ textSize })}
+          onChange={(textSize) => updateDisplayPreferences({ textSize })}
         />
         <SwitchRow
           label="High contrast"
           description="Stronger text and outlines"
           icon="contrast"
           value={preferences.isHighContrast}
-          onValueChange={(isHighContrast) => setPreferences({ isHighContrast })}
+          onValueChange={(isHighContrast) => updateDisplayPreferences({ isHighContrast })}
         />
       </ListGroup>
       <Button
         label="Reset to defaults"
         variant="tinted"
         disabled={shallow(preferences, DEFAULT_DISPLAY_PREFERENCES)}
-        onPress={() => setPreferences(DEFAULT_DISPLAY_PREFERENCES)}
+        onPress={() => updateDisplayPreferences(DEFAULT_DISPLAY_PREFERENCES)}
       />
     </Screen>
   );

@@ -12,3 +12,7 @@ it.each([
 it('omits an empty name', () => {
   expect(getGreeting(new Date(2027, 2, 1, 9), '')).toBe('Good morning');
 });
+
+it('is short in a compact layout', () => {
+  expect(getGreeting(new Date(2027, 2, 1, 15), 'Sam', true)).toBe('Hi, Sam');
+});

@@ -4,7 +4,7 @@ function getSalutation(hour: number): string {
   return hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-export function getGreeting(now: Date, displayName: string | undefined): string {
-  const salutation = getSalutation(now.getHours());
+export function getGreeting(now: Date, displayName: string | undefined, isCompact = false): string {
+  const salutation = isCompact ? 'Hi' : getSalutation(now.getHours());
   return displayName ? `${salutation}, ${displayName}` : salutation;
 }

@@ -38,7 +38,7 @@ export function HomeScreen(): ReactElement {
         <ScreenHeader
           leading="avatar"
           avatarPose={isOnline ? 'idle' : 'sleeping'}
-          title={getGreeting(now, displayName)}
+          title={getGreeting(now, displayName, isCompact)}
           subtitle={currentDay && `Day ${currentDay.dayNumber} of ${PLAN_DAY_COUNT}`}
         />
       }
@@ -52,7 +52,7 @@ export function HomeScreen(): ReactElement {
           <Notice
             kind="offline"
             title="You’re offline"
-            message="Your plan, exercises, journal and Get help still work."
+            message="Exercises, your journal and Get help still work."
           />
         )
       }

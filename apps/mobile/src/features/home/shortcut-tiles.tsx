@@ -38,7 +38,8 @@ const styles = StyleSheet.create({
     minWidth: '30%',
     alignItems: 'center',
     gap: SPACING.xxs,
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
     borderRadius: RADII.md,
   },
 });

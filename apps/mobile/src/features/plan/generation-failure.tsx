@@ -21,7 +21,7 @@ const REMEDIES: Partial<Record<RefusalReason, { label: string; href: Href }>> = 
 interface GenerationFailureProps {
   error: unknown;
   isFirstPlan: boolean;
-  onRetry: () => Promise<void>;
+  onRetry: () => void;
 }
 
 export function GenerationFailure({

@@ -3,55 +3,53 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useServerNow } from '@/features/account/server-clock';
 import { useCallable } from '@/lib/callable';
 import { useIsOnline } from '@/lib/connectivity';
+import { useReconnect } from '@/lib/use-reconnect';
 
-import { hasGenerationFailed } from './has-generation-failed';
+import {
+  getGenerationStatus,
+  type GenerationRequest,
+  type GenerationStatus,
+} from './get-generation-status';
 import { useCurrentPlan } from './plan-data';
 
 interface PlanGeneration {
-  status: 'generating' | 'failed' | 'offline' | 'active';
-  /** The rejection of the latest `generatePlan` call, or null. */
+  status: GenerationStatus;
   error: unknown;
   isFirstPlan: boolean;
-  requestPlan: () => Promise<void>;
+  requestPlan: () => void;
 }
 
-/**
- * Calls `generatePlan` at mount and at reconnect, unless the plan has failed: that waits for
- * Retry. The stored plan decides the status, because an attempt outlives its call.
- */
+/** Calls `generatePlan` at mount and at reconnect. A failed plan waits for `requestPlan`. */
 export function usePlanGeneration(): PlanGeneration {
   const generatePlan = useCallable('generatePlan');
   const plan = useCurrentPlan().data;
   const isOnline = useIsOnline();
   const now = useServerNow();
-  const [request, setRequest] = useState<{ isPending: boolean; error: unknown }>({
-    isPending: false,
+  const isPlanAwaited = plan?.status !== 'active' && plan?.status !== 'failed';
+  const [request, setRequest] = useState<GenerationRequest>({
+    isPending: isPlanAwaited,
     error: null,
   });
 
-  async function requestPlan(): Promise<void> {
+  function requestPlan(): void {
     setRequest({ isPending: true, error: null });
-    await generatePlan({}).then(
+  }
+
+  const sendRequest = useEffectEvent(() => {
+    generatePlan({}).then(
       () => setRequest({ isPending: false, error: null }),
       (error: unknown) => setRequest({ isPending: false, error }),
     );
-  }
-
-  const requestMissingPlan = useEffectEvent(() => {
-    if (plan?.status !== 'active' && plan?.status !== 'failed') void requestPlan();
   });
   useEffect(() => {
-    if (isOnline) requestMissingPlan();
-  }, [isOnline]);
+    if (request.isPending && isOnline) sendRequest();
+  }, [request.isPending, isOnline]);
 
-  function getStatus(): PlanGeneration['status'] {
-    if (plan?.status === 'active') return 'active';
-    if (!isOnline) return 'offline';
-    if (request.isPending) return 'generating';
-    if (plan && hasGenerationFailed(plan, now)) return 'failed';
-    return request.error !== null && plan?.status !== 'generating' ? 'failed' : 'generating';
-  }
+  useReconnect(() => {
+    if (isPlanAwaited) requestPlan();
+  });
 
+  const status = getGenerationStatus(plan, request, isOnline, now);
   const isFirstPlan = !plan || (plan.planNumber === 1 && plan.status !== 'finished');
-  return { status: getStatus(), error: request.error, isFirstPlan, requestPlan };
+  return { status, error: request.error, isFirstPlan, requestPlan };
 }
