@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
@@ -10,8 +10,10 @@ import { useCurrentPlan } from '@/features/plan/plan-data';
 import { useIsOnline } from '@/lib/connectivity';
 import { useHasDrafts } from '@/lib/drafts';
 
-import { useHasSyncFailed, useSyncAccount } from './account-sync-data';
+import { useHasSyncFailed, useRestartNetwork, useSyncAccount } from './account-sync-data';
 import { useSignOut } from './use-sign-out';
+
+const LOADING_TIMEOUT_MS = 20_000;
 
 /** Shown to a signed-in user whose profile and plan are not on this phone yet. */
 export function AccountLoadingScreen(): ReactElement {
@@ -21,7 +23,22 @@ export function AccountLoadingScreen(): ReactElement {
   const hasDrafts = useHasDrafts();
   const syncAccount = useSyncAccount();
   const signOut = useSignOut();
-  const hasFailed = !isOnline || hasSyncFailed || status === 'error' || status === 'offline';
+  const restartNetwork = useRestartNetwork();
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  const hasQueryFailed = status === 'error' || status === 'offline';
+  const hasFailed = !isOnline || hasSyncFailed || hasQueryFailed || hasTimedOut;
+
+  useEffect(() => {
+    if (hasTimedOut) return;
+    const timer = setTimeout(() => setHasTimedOut(true), LOADING_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [hasTimedOut]);
+
+  function retryLoading(): Promise<void> {
+    setHasTimedOut(false);
+    restartNetwork();
+    return syncAccount();
+  }
 
   return (
     <Screen header={<ScreenHeader leading="avatar" title="Tendril" />}>
@@ -30,7 +47,7 @@ export function AccountLoadingScreen(): ReactElement {
           kind={isOnline ? 'error' : 'offline'}
           title={isOnline ? 'We couldn’t open your account' : 'You’re offline'}
           message="Check your connection and we’ll pick up from here. “Get help” works without one."
-          onRetry={isOnline ? syncAccount : undefined}
+          onRetry={isOnline ? retryLoading : undefined}
         >
           {!hasDrafts && <Button label="Sign out" variant="plain" onPress={signOut} />}
         </StateView>

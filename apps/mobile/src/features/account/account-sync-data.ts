@@ -1,8 +1,10 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { create } from 'zustand';
 
 import { getRefusalReason, useCallable } from '@/lib/callable';
 import { getDeviceCountry, getDeviceTimeZone } from '@/lib/device-region';
 import { restartFailedQueries } from '@/lib/mirror/query-registry';
+import { useServices } from '@/lib/services';
 
 import { setServerTime } from './server-clock';
 import { useSignOut } from './use-sign-out';
@@ -29,5 +31,15 @@ export function useSyncAccount(): () => Promise<void> {
       if (getRefusalReason(error) === 'accountDeleted') await signOut();
       else useSyncState.setState({ hasFailed: true });
     }
+  };
+}
+
+/** The returned function drops Firestore's connection and opens a new one. */
+export function useRestartNetwork(): () => void {
+  const { firestore } = useServices().firebase;
+  return () => {
+    // The SDK queues the two calls in order.
+    void disableNetwork(firestore);
+    void enableNetwork(firestore);
   };
 }

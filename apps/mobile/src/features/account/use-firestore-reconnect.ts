@@ -1,19 +1,11 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
-
-import { useServices } from '@/lib/services';
 import { useAppStateChange } from '@/lib/use-app-state-change';
 import { useReconnect } from '@/lib/use-reconnect';
 
+import { useRestartNetwork } from './account-sync-data';
+
 /** On a phone the SDK gets no online event, and would back off for up to a minute. */
 export function useFirestoreReconnect(): void {
-  const { firestore } = useServices().firebase;
-
-  function restartNetwork(): void {
-    // The SDK queues the two calls in order.
-    void disableNetwork(firestore);
-    void enableNetwork(firestore);
-  }
-
+  const restartNetwork = useRestartNetwork();
   useReconnect(restartNetwork);
   useAppStateChange('active', restartNetwork);
 }
