@@ -1,5 +1,6 @@
 import { transcribe } from '../../services/functions/src/voice/transcribe';
-import { createTestUser } from '../support/integration';
+import { createVoiceFunctions } from '../../services/functions/src/voice/voice-functions';
+import { createTestDependencies, createTestUser } from '../support/integration';
 
 const REQUEST = {
   audioBase64: Buffer.from('audio').toString('base64'),
@@ -29,4 +30,10 @@ it('sends no audio without AI consent', async () => {
   await expect(transcribe(user, REQUEST)).rejects.toMatchObject({ reason: 'consentRequired' });
 
   expect(user.aiClient.transcriptionRequests).toEqual([]);
+});
+
+it('is deployed with a concurrency at which the largest recordings fit in memory', () => {
+  const { __endpoint: endpoint } = createVoiceFunctions(createTestDependencies).transcribe;
+
+  expect(endpoint).toMatchObject({ concurrency: 16, availableMemoryMb: 1024 });
 });

@@ -38,6 +38,12 @@ export const RUNTIME_OPTIONS = {
   maxInstances: 100,
 } as const;
 
+// A recording of the maximum size takes about 16 MB during its call. At the default concurrency of
+// 80, an instance would run out of memory.
+const CONCURRENCY_LIMITS: Partial<Record<CallableName, { concurrency: number }>> = {
+  transcribe: { concurrency: 16 },
+};
+
 function parseRequest<T>(schema: z.ZodType<T>, data: unknown): T {
   const result = schema.safeParse(data);
   if (result.success) return result.data;
@@ -60,7 +66,11 @@ export function definePublicCallable<Name extends CallableName>(
   schema: z.ZodType<CallableRequest<Name>>,
   handler: Handler<Name, Dependencies>,
 ): Callable<Name> {
-  const options = { ...RUNTIME_OPTIONS, timeoutSeconds: CALLABLE_TIMEOUT_SECONDS[name] };
+  const options = {
+    ...RUNTIME_OPTIONS,
+    ...CONCURRENCY_LIMITS[name],
+    timeoutSeconds: CALLABLE_TIMEOUT_SECONDS[name],
+  };
   return onCall(options, async (call: Call<unknown>) => {
     try {
       return await handler(getDependencies(), parseRequest(schema, call.data), call);
