@@ -14,8 +14,7 @@ export type IntroStage = (typeof INTRO_STAGES)[number];
 
 export const CHECK_IN_STAGES = ['feelings', 'stressors', 'goals'] as const;
 
-export const SESSION_STAGES = ['prompt', 'exercise', 'reflection', 'smallStep'] as const;
-export type SessionStage = (typeof SESSION_STAGES)[number];
+export type SessionStage = 'prompt' | 'exercise' | 'reflection' | 'smallStep';
 
 /** What the conversation waits for. Free chat is always `open`. */
 export type ConversationStage = IntroStage | SessionStage | 'open' | 'done';
@@ -69,7 +68,7 @@ export type InputMode = 'text' | 'voice';
  * Only the server writes `sent`, when the reply is complete, and it is final. For an assistant
  * message, `sending` means that its text is still growing.
  */
-export type MessageStatus = 'sending' | 'sent' | 'failed';
+type MessageStatus = 'sending' | 'sent' | 'failed';
 
 export interface ReplySuggestions {
   followUps: string[];

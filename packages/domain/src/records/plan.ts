@@ -35,7 +35,7 @@ export interface Plan {
   leaseExpiresAt: Date | null;
 }
 
-export interface PlanExercise {
+interface PlanExercise {
   exerciseId: ExerciseId;
   type: ExerciseType;
   /** The model's personal lead-in. Steps, timing and cautions come from the catalog. */
@@ -43,7 +43,7 @@ export interface PlanExercise {
   durationSec: number;
 }
 
-export type DayState = 'locked' | 'available' | 'completed';
+type DayState = 'locked' | 'available' | 'completed';
 
 export interface PlanDay {
   /** See `getDayId`. */
