@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
+import { ListCell } from '@/components/list-cell';
 import { ListRow } from '@/components/list-row';
 import { TextField } from '@/components/text-field';
 import { BORDER_WIDTHS, createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
@@ -60,6 +61,7 @@ export function CountryPicker({ onSelect }: CountryPickerProps): ReactElement {
         />
       </View>
       <FlashList
+        CellRendererComponent={ListCell}
         role="radiogroup"
         aria-label="Countries"
         data={countries}

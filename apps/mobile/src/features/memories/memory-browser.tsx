@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/confirm-dialog';
+import { ListCell } from '@/components/list-cell';
 import { Notice } from '@/components/notice';
 import { StateView } from '@/components/state-view';
 import { TextField } from '@/components/text-field';
@@ -75,6 +76,7 @@ export function MemoryBrowser({ memories }: { memories: Memory[] }): ReactElemen
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         data={selectMemories(memories, searchText)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -9,6 +9,8 @@ import { DaySeparator } from './day-separator';
 import { MessageList } from './message-list';
 import { UserBubble } from './user-bubble';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 // These still render. The mock functions only count the calls.
 jest.mock('./assistant-bubble', () => ({
   AssistantBubble: jest.fn(jest.requireActual('./assistant-bubble').AssistantBubble),

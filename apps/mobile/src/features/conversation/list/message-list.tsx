@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Message } from '@tendril/domain/records';
+import { useIsFocused } from 'expo-router';
 import {
   useEffect,
   useEffectEvent,
@@ -10,6 +11,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from '@/components/list-cell';
 import { GUTTER, SPACING } from '@/constants/theme';
 
 import type { ThreadRow } from '../thread-rows';
@@ -44,6 +46,7 @@ export interface MessageListProps {
 
 export function MessageList({ thread, leading, trailing }: MessageListProps): ReactElement {
   const { conversationId, rows, history } = thread;
+  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const [selectedReply, setSelectedReply] = useState<Message | null>(null);
   const { isFollowing, handleScroll, handleResize, resumeFollowing } = useScrollFollowing(() => {
@@ -59,6 +62,7 @@ export function MessageList({ thread, leading, trailing }: MessageListProps): Re
   return (
     <View style={styles.container}>
       <FlashList<ListItem>
+        CellRendererComponent={ListCell}
         ref={listRef}
         data={trailing ? [...rows, { kind: 'trailing', content: trailing }] : rows}
         keyExtractor={getItemKey}
@@ -84,7 +88,8 @@ export function MessageList({ thread, leading, trailing }: MessageListProps): Re
           )
         }
         maintainVisibleContentPosition={START_AT_BOTTOM}
-        onStartReached={history.loadOlderPage}
+        // A covered list can measure as empty, which would load every page.
+        onStartReached={isFocused ? history.loadOlderPage : undefined}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
         onContentSizeChange={handleResize}
