@@ -15,6 +15,7 @@ import {
   type TestUser,
   type UserOptions,
 } from '../support/integration';
+import { readCounter } from './chat/chat-helpers';
 
 async function createUserAfterIntro(options?: UserOptions) {
   const user = await createTestUser(options);
@@ -68,6 +69,15 @@ describe('the first plan', () => {
     const user = await createUserAfterIntro({ aiConsentVersion: null });
 
     await expect(generatePlan(user)).rejects.toMatchObject({ reason: 'consentRequired' });
+  });
+
+  it('counts no model call for a plan that is already active', async () => {
+    const user = await createUserAfterIntro();
+    await generatePlan(user);
+
+    await generatePlan(user);
+
+    expect(await readCounter(user)).toMatchObject({ modelCallCount: 11 });
   });
 
   it('is built from the answers without the name', async () => {

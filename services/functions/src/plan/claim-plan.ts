@@ -9,11 +9,20 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../dependencies';
 import { Refusal } from '../lib/refusal';
-import { requireProfile } from '../lib/require-profile';
 import { getProfileRef, getUserCollection } from '../lib/user-refs';
+import { runOptimisticTransaction } from '../usage/run-optimistic-transaction';
+import { chargeUsage, readUsage } from '../usage/usage-counter';
+import type { UsageCost } from '../usage/usage-limits';
+import { PLAN_MODEL_CALL_COUNT } from './request-plan-content';
 
 // Bounds the list of earlier days in the prompt.
 const RECENT_PLAN_COUNT = 4;
+
+const PLAN_COST: UsageCost = {
+  modelCallCount: PLAN_MODEL_CALL_COUNT,
+  messageCount: 0,
+  countsTowardRate: true,
+};
 
 export interface PlanClaim {
   isClaimed: true;
@@ -49,12 +58,15 @@ async function readAnswers(
   return answers;
 }
 
-/** Takes the lease on a new, failed or dead plan. An active or generating plan is left as it is. */
+/**
+ * Takes the lease on a new, failed or dead plan and counts its model calls. An active or generating
+ * plan is left as it is, at no cost.
+ */
 export function claimPlan(context: UserContext): Promise<PlanClaim | ExistingPlan> {
   const plans = getUserCollection(context, 'plans');
-  return context.firestore.runTransaction(async (transaction) => {
-    const now = context.clock.getNow();
-    const profile = requireProfile(await transaction.get(getProfileRef(context)));
+  return runOptimisticTransaction(context.firestore, async (transaction) => {
+    const usage = await readUsage(context, transaction);
+    const { profile, now } = usage;
     const snapshot = await transaction.get(
       plans.orderBy('planNumber', 'desc').limit(RECENT_PLAN_COUNT),
     );
@@ -70,6 +82,7 @@ export function claimPlan(context: UserContext): Promise<PlanClaim | ExistingPla
       throw new Refusal('subscriptionRequired', 'A plan after the first requires a subscription');
     }
     const answers = await readAnswers(context, transaction, previousPlan);
+    chargeUsage(context, transaction, usage, PLAN_COST);
 
     const plan: Plan = {
       id: unfinishedPlan?.id ?? randomUUID(),

@@ -4,11 +4,10 @@ import type { Plan, PlanDay } from '@tendril/domain/records';
 import type { UserContext } from '../dependencies';
 import { requireProfile } from '../lib/require-profile';
 import { getDaysCollection, getProfileRef, getUserCollection } from '../lib/user-refs';
-import { claimAiCall } from '../usage/claim-ai-call';
 import { buildPlanDays } from './build-plan-days';
 import { claimPlan } from './claim-plan';
 import { loadPlanInput } from './load-plan-input';
-import { PLAN_MODEL_CALL_COUNT, requestPlanContent } from './request-plan-content';
+import { requestPlanContent } from './request-plan-content';
 
 /** Stores an attempt's result, unless a later attempt has taken over its lease. */
 function commitAttempt(
@@ -36,7 +35,6 @@ function commitAttempt(
 export async function generatePlan(
   context: UserContext,
 ): Promise<CallableResponse<'generatePlan'>> {
-  await claimAiCall(context, PLAN_MODEL_CALL_COUNT);
   const claim = await claimPlan(context);
   const planId = claim.plan.id;
   if (!claim.isClaimed) return { planId, status: claim.plan.status };

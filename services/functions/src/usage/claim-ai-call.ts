@@ -2,15 +2,13 @@ import type { Profile } from '@tendril/domain/records';
 
 import type { UserContext } from '../dependencies';
 import { runOptimisticTransaction } from './run-optimistic-transaction';
-import { readUsage, recordUsage } from './usage-counter';
-import { findUsageRefusal, SCREENING_COST, type UsageCost } from './usage-limits';
+import { chargeUsage, readUsage } from './usage-counter';
+import { SCREENING_COST, type UsageCost } from './usage-limits';
 
 function claimUsage(context: UserContext, cost: UsageCost): Promise<Profile> {
   return runOptimisticTransaction(context.firestore, async (transaction) => {
     const usage = await readUsage(context, transaction);
-    const refusal = findUsageRefusal(usage, cost);
-    if (refusal) throw refusal;
-    recordUsage(context, transaction, usage, cost);
+    chargeUsage(context, transaction, usage, cost);
     return usage.profile;
   });
 }

@@ -5,7 +5,13 @@ import { FieldPath, type Timestamp, type Transaction } from 'firebase-admin/fire
 import type { UserContext } from '../dependencies';
 import { requireProfile } from '../lib/require-profile';
 import { getProfileRef, getUserCollection } from '../lib/user-refs';
-import { addUsage, createEmptyCounter, type Usage, type UsageCost } from './usage-limits';
+import {
+  addUsage,
+  createEmptyCounter,
+  findUsageRefusal,
+  type Usage,
+  type UsageCost,
+} from './usage-limits';
 
 // UTC-12 and UTC+14: the sign of an `Etc` zone is inverted.
 const WESTERNMOST_TIME_ZONE = 'Etc/GMT+12';
@@ -53,4 +59,16 @@ export function recordUsage(
   const lastUpdateTime = usage.counterUpdateTime;
   if (lastUpdateTime) transaction.update(counterRef, fields, { lastUpdateTime });
   else transaction.create(counterRef, { id, ...fields });
+}
+
+/** Like `recordUsage`, but throws a `Refusal` when a limit does not allow `cost`. */
+export function chargeUsage(
+  context: UserContext,
+  transaction: Transaction,
+  usage: StoredUsage,
+  cost: UsageCost,
+): void {
+  const refusal = findUsageRefusal(usage, cost);
+  if (refusal) throw refusal;
+  recordUsage(context, transaction, usage, cost);
 }

@@ -43,8 +43,8 @@ describe('decideTurn', () => {
   });
 
   it.each([
-    [399, 1],
-    [400, undefined],
+    [384, 1],
+    [385, undefined],
   ])(
     'after %i model calls spends %s on screening a refused message',
     (usedCount, expectedCount) => {
