@@ -10,7 +10,7 @@ import {
   INTRO_CONVERSATION_ID,
 } from '@tendril/domain/ids';
 import type { Conversation, PlanDay, Profile } from '@tendril/domain/records';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../dependencies';

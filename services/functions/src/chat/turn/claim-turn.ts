@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { CallableRequest } from '@tendril/domain/callables';
 import { REPLY_TIMEOUT_MS } from '@tendril/domain/limits';
 import type { Message } from '@tendril/domain/records';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 
 import type { UserContext } from '../../dependencies';
 import { Refusal } from '../../lib/refusal';

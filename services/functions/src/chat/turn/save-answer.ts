@@ -1,7 +1,7 @@
 import { addIntroAnswer } from '@tendril/domain/conversation/intro-answers';
 import type { ScriptTransition } from '@tendril/domain/conversation/script-transition';
 import type { IntroAnswers } from '@tendril/domain/records';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../../dependencies';

@@ -6,7 +6,7 @@ import type {
   PlanDay,
   Profile,
 } from '@tendril/domain/records';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import {
   FieldValue,
   type DocumentReference,
