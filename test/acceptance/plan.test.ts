@@ -1,5 +1,6 @@
 import { getCheckInConversationId, getDayId, getSessionConversationId } from '@tendril/domain/ids';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { callFunction } from '@/lib/callable';
 
@@ -12,6 +13,7 @@ import {
   renderApp,
   seedConversation,
   seedIntro,
+  seedPlan,
   setDeviceState,
   type TestUser,
 } from '../support/acceptance';
@@ -69,13 +71,29 @@ describe('Creating your plan', () => {
     expect(await findDayCard(1, 'available')).toBeOnTheScreen();
   });
 
-  it('opens the overview with Home beneath it', async () => {
+  it('opens the overview with only Home beneath it', async () => {
     await renderApp({ user: await createUserAfterIntro() });
     await findDayCard(1, 'available');
 
     await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: 'Start Day 1' })).toBeOnTheScreen();
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  it('returns to the same Home after a next plan is retried from there', async () => {
+    const user = await createTestMember({ isSubscriber: true }, { completedDayCount: 10 });
+    await seedIntro(user, { id: getCheckInConversationId(user.plan.id) });
+    await seedPlan(user, { planNumber: 2, status: 'failed' });
+    await renderApp({ user });
+    await pressButton('Finish my plan');
+    await pressButton('Retry');
+    await findDayCard(1, 'available');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Start Day 1' })).toBeOnTheScreen();
+    expect(router.canGoBack()).toBe(false);
   });
 
   it('makes one plan when the app is killed during generation', async () => {
@@ -90,6 +108,19 @@ describe('Creating your plan', () => {
 
     expect(await findDayCard(1, 'available')).toBeOnTheScreen();
     expect(await readPlanStatuses(user)).toEqual(['active']);
+  });
+
+  it('requests the plan again when the connection returns', async () => {
+    const user = await createUserAfterIntro();
+    setDeviceState({ areFunctionsReachable: false });
+    await renderApp({ user });
+    await screen.findByText('Your plan didn’t come through');
+    setDeviceState({ isConnected: false });
+    await screen.findByText('You’re offline');
+
+    setDeviceState({ isConnected: true, areFunctionsReachable: true });
+
+    expect(await findDayCard(1, 'available')).toBeOnTheScreen();
   });
 
   it('takes over an attempt whose lease has expired', async () => {

@@ -21,9 +21,7 @@ export function CreatingPlanScreen(): ReactElement {
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (status !== 'active' || !isFocused) return;
-    navigateHome();
-    router.push('/plan');
+    if (status === 'active' && isFocused) router.dismissTo('/plan', { withAnchor: true });
   }, [status, isFocused]);
 
   return (
