@@ -1,3 +1,6 @@
+// `killApp` unmounts synchronously. The library's own cleanup lets a snapshot arrive in between.
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 import { configure } from '@testing-library/react-native';
 
 import { killApp } from '../app/render-app';
