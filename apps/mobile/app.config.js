@@ -92,7 +92,8 @@ module.exports = ({ assetDirectory = './assets' }) => ({
     // An app built with the iOS 27 SDK is terminated at launch unless it adopts scenes.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-apple-authentication',
-    'expo-localization',
+    // The interface is in English only, so it is never mirrored.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       {
