@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getDayId } from '@tendril/domain/ids';
 import { MAX_JOURNAL_ENTRY_LENGTH } from '@tendril/domain/limits';
 import type { JournalEntry } from '@tendril/domain/records';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -155,7 +156,7 @@ describe('days', () => {
       {},
       { completedDayCount: 1, days: { 1: { reflection: REFLECTION } } },
     );
-    const dayId = user.days[0].id;
+    const dayId = getDayId(user.plan.id, 1);
     const createdAt = new Date();
     await seedRecords(user, 'journalEntries', [
       { ...buildEntry('Gardening'), exerciseId: 'values', dayId },
@@ -213,15 +214,15 @@ describe('the recap', () => {
   });
 
   it.each([
-    [true, '/check-in'],
-    [false, '/paywall'],
-  ])('with isSubscriber %s, continues to %s', async (isSubscriber, expectedPathname) => {
+    [true, 'Checking in'],
+    [false, 'Keep growing'],
+  ])('with isSubscriber %s, continues to "%s"', async (isSubscriber, expectedHeading) => {
     await renderApp({ user: await createTestMember({ isSubscriber }, finishedPlan) });
     await pressButton('See your recap');
 
     await pressButton('Plan my next ten days');
 
-    await waitFor(() => expect(screen).toHavePathname(expectedPathname));
+    expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
 
   it('waits for Day 10', async () => {
