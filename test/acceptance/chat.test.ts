@@ -1,5 +1,10 @@
 import { MAX_MESSAGE_LENGTH } from '@tendril/domain/limits';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import * as Speech from 'expo-speech';
 import { AccessibilityInfo } from 'react-native';
@@ -125,7 +130,8 @@ describe('sending', () => {
 
     await pressButton('Load earlier messages');
 
-    await waitFor(() => expect(screen.queryByLabelText(/earlier messages/)).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByLabelText('Loading earlier messages'));
+    expect(screen.queryByLabelText('Load earlier messages')).toBeNull();
   });
 
   it('shows previous messages and “You’re offline” after a start without a network', async () => {
@@ -223,6 +229,22 @@ describe('voice', () => {
 
     expect(await findReply()).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Record a voice message' })).toBeNull();
+  });
+
+  it('does not speak a reply that was pending when the app went to the background', async () => {
+    const user = await createTestMember({ voiceEnabled: true });
+    const reply = createDeferred<string>();
+    user.aiClient.setAnswer('reply', reply.promise);
+    await openChat(user);
+    await recordMessage();
+    await waitFor(() => expect(user.aiClient.getRequests('reply')).toHaveLength(1));
+
+    setDeviceState({ appState: 'background' });
+    setDeviceState({ appState: 'active' });
+    reply.resolve(DEFAULT_REPLY);
+
+    await screen.findByRole('button', { name: 'Help me untangle this' });
+    expect(Speech.speak).not.toHaveBeenCalled();
   });
 
   it.each([

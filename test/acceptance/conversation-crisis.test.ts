@@ -16,6 +16,7 @@ import {
   createDeferred,
   findReply,
   openChat,
+  openSmallStepStage,
   pressButton,
   readMessages,
   seedUsage,
@@ -167,14 +168,7 @@ describe('the Crisis sheet', () => {
   });
 
   it('opens for a custom small step, which leaves the day open', async () => {
-    const user = await createTestMember(
-      {},
-      { days: { 1: { prompts: ['What is on your mind?'] } } },
-    );
-    await renderApp({ user, initialUrl: '/session/1' });
-    await pressButton('Skip');
-    await pressButton('Not today');
-    await pressButton('Skip');
+    const user = await openSmallStepStage();
     fireEvent.changeText(await screen.findByLabelText('Your own small step'), CRISIS_TEXT);
 
     await pressButton('Complete Day 1');

@@ -1,4 +1,4 @@
-import { FREE_CONVERSATION_ID } from '@tendril/domain/ids';
+import { FREE_CONVERSATION_ID, getDayId, getSessionConversationId } from '@tendril/domain/ids';
 import type { UsageCounter } from '@tendril/domain/records';
 import { getLocalDate } from '@tendril/domain/time';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -8,7 +8,14 @@ import {
   getUserCollection,
 } from '../../services/functions/src/lib/user-refs';
 import { DEFAULT_REPLY } from '../fakes/fake-ai-client';
-import { renderApp, seedRecords, type TestUser } from '../support/acceptance';
+import {
+  createTestMember,
+  renderApp,
+  seedConversation,
+  seedMessages,
+  seedRecords,
+  type TestUser,
+} from '../support/acceptance';
 
 export async function openChat(user?: TestUser) {
   const app = await renderApp({ user, initialUrl: '/chat' });
@@ -18,6 +25,24 @@ export async function openChat(user?: TestUser) {
 
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+/** Opens Day 1 of a new member at its last stage. */
+export async function openSmallStepStage() {
+  const user = await createTestMember();
+  const dayId = getDayId(user.plan.id, 1);
+  const id = getSessionConversationId(dayId);
+  await seedConversation(user, {
+    id,
+    kind: 'session',
+    planId: user.plan.id,
+    dayId,
+    stage: 'smallStep',
+  });
+  await seedMessages(user, [{ role: 'assistant', text: 'Pick one small step.' }], id);
+  await renderApp({ user, initialUrl: '/session/1' });
+  await screen.findByLabelText('Your own small step');
+  return user;
 }
 
 export async function typeMessage(text: string) {

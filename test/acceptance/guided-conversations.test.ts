@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestMember, createTestUser, renderApp, setDeviceState } from '../support/acceptance';
-import { findReply, pressButton, sendMessage } from './conversation-helpers';
+import { findReply, openSmallStepStage, pressButton, sendMessage } from './conversation-helpers';
 import { readRecords } from './read-records';
 
 async function selectChip(name: string) {
@@ -19,16 +19,6 @@ async function finishGroundingExercise() {
   for (const name of ['Begin', 'Next', 'Next', 'Next', 'Next', 'Finish', 'Done']) {
     await pressButton(name);
   }
-}
-
-async function skipToSmallStep() {
-  const user = await createTestMember({}, { days: { 1: { prompts: ['What is on your mind?'] } } });
-  await renderApp({ user, initialUrl: '/session/1' });
-  await pressButton('Skip');
-  await pressButton('Not today');
-  await pressButton('Skip');
-  await screen.findByLabelText('Your own small step');
-  return user;
 }
 
 describe('the intro', () => {
@@ -112,6 +102,18 @@ describe('a session', () => {
     expect(await screen.findByText('Take a short walk')).toBeVisible();
   });
 
+  it('lets the user skip a prompt, the exercise and the reflection', async () => {
+    const user = await createTestMember(
+      {},
+      { days: { 1: { prompts: ['What is on your mind?'] } } },
+    );
+    await renderApp({ user, initialUrl: '/session/1' });
+
+    for (const name of ['Skip', 'Not today', 'Skip']) await pressButton(name);
+
+    expect(await screen.findByLabelText('Your own small step')).toBeVisible();
+  });
+
   it('offers no second Skip during a double tap', async () => {
     await renderApp({ user: await createTestMember(), initialUrl: '/session/1' });
 
@@ -121,7 +123,7 @@ describe('a session', () => {
   });
 
   it('resumes at the same stage after a restart', async () => {
-    await skipToSmallStep();
+    await openSmallStepStage();
     fireEvent.changeText(screen.getByLabelText('Your own small step'), 'Water the fern');
 
     await renderApp({ initialUrl: '/session/1' });
@@ -130,7 +132,7 @@ describe('a session', () => {
   });
 
   it('stores the user’s own small step', async () => {
-    const user = await skipToSmallStep();
+    const user = await openSmallStepStage();
     fireEvent.changeText(screen.getByLabelText('Your own small step'), '  Water   the fern ');
 
     await pressButton('Complete Day 1');
@@ -143,7 +145,7 @@ describe('a session', () => {
     ['missing', '', /Pick a step/],
     ['too long', 'a'.repeat(141), /Keep your step to 140 characters/],
   ])('explains that the small step is %s', async (_problem, text, expectedMessage) => {
-    await skipToSmallStep();
+    await openSmallStepStage();
     fireEvent.changeText(screen.getByLabelText('Your own small step'), text);
 
     await pressButton('Complete Day 1');
@@ -152,7 +154,7 @@ describe('a session', () => {
   });
 
   it('is read-only once its day is completed', async () => {
-    await skipToSmallStep();
+    await openSmallStepStage();
     fireEvent.press(screen.getByRole('radio', { name: 'Text a friend' }));
     await pressButton('Complete Day 1');
     await screen.findByText('You showed up today');
@@ -160,7 +162,7 @@ describe('a session', () => {
     await renderApp({ initialUrl: '/session/1' });
 
     expect(await screen.findByText('Your small step: Text a friend')).toBeVisible();
-    expect(await findReply('What is on your mind?')).toBeVisible();
+    expect(await findReply('Pick one small step.')).toBeVisible();
     expect(screen.queryByLabelText('Message')).toBeNull();
   });
 

@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { StateView } from '@/components/state-view';
 import { useProfile } from '@/features/account/profile-data';
+import { navigateUnlessCrisisOpen } from '@/lib/crisis-route';
 
 function openPaywall(): void {
-  router.navigate('/paywall');
+  navigateUnlessCrisisOpen('/paywall');
 }
 
 /** Stands in for a paid conversation that a deep link reached, and opens the Paywall over it. */

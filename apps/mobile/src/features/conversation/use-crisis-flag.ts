@@ -1,16 +1,27 @@
 import type { Message } from '@tendril/domain/records';
 import { useEffect } from 'react';
 
+import { useIsAppLocked } from '@/features/app-lock/app-lock-store';
+import { readLocalCrisisAt } from '@/features/crisis/local-crisis';
 import { openCrisisSheetOnce } from '@/features/crisis/open-crisis-sheet';
+import { useUid } from '@/lib/signed-in-user';
 
 // A phone that has just signed in must not open the sheet for last week's message.
 const MAX_FLAG_AGE_MS = 60 * 60 * 1000;
 
+async function openSheetForFlag(uid: string, message: Message): Promise<void> {
+  if (Date.now() - message.createdAt.getTime() > MAX_FLAG_AGE_MS) return;
+  const shownAt = await readLocalCrisisAt(uid);
+  if (shownAt && shownAt >= message.createdAt) return;
+  await openCrisisSheetOnce(message.id, message.crisisCategory);
+}
+
 /** Opens the Crisis sheet for a flag that arrives without the answer of `chatReply`. */
 export function useCrisisFlag(latestPage: Message[]): void {
-  const message = latestPage.find(({ role }) => role === 'user');
+  const uid = useUid();
+  const isLocked = useIsAppLocked();
+  const message = latestPage.find(({ role, crisisFlag }) => role === 'user' && crisisFlag);
   useEffect(() => {
-    if (!message?.crisisFlag || Date.now() - message.createdAt.getTime() > MAX_FLAG_AGE_MS) return;
-    void openCrisisSheetOnce(message.id, message.crisisCategory);
-  }, [message]);
+    if (uid !== null && message && !isLocked) void openSheetForFlag(uid, message);
+  }, [uid, message, isLocked]);
 }

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { useProfile } from '@/features/account/profile-data';
+import { useIsAppLocked } from '@/features/app-lock/app-lock-store';
 import type { QueryResult } from '@/lib/mirror/use-mirrored-query';
 import { speakText, stopSpeaking } from '@/lib/speech';
 import { useAppStateChange } from '@/lib/use-app-state-change';
@@ -22,10 +23,12 @@ function isAnswerToRecording(reply: Message, messages: Message[]): boolean {
 export function useReplyNarration({ data: messages, isSynced }: QueryResult<Message[]>): void {
   const isVoiceEnabled = useProfile().data?.voiceEnabled;
   const isFocused = useIsFocused();
+  const isLocked = useIsAppLocked();
   const knownReplyIds = useRef<Set<string> | null>(null);
 
   const narrateReplies = useEffectEvent((replies: Message[]) => {
-    if (replies.length === 0 || !isFocused || AppState.currentState === 'background') return;
+    const isOnScreen = isFocused && !isLocked && AppState.currentState !== 'background';
+    if (replies.length === 0 || !isOnScreen) return;
     const text = replies.map((reply) => reply.text).join(' ');
     const isSpoken =
       isVoiceEnabled && replies.some((reply) => isAnswerToRecording(reply, messages));
@@ -37,10 +40,16 @@ export function useReplyNarration({ data: messages, isSynced }: QueryResult<Mess
     if (!isSynced) return;
     const replies = messages.filter(({ role, status }) => role !== 'user' && status === 'sent');
     const previousIds = knownReplyIds.current;
-    knownReplyIds.current = new Set(replies.map(({ id }) => id));
+    knownReplyIds.current = new Set([...(previousIds ?? []), ...replies.map(({ id }) => id)]);
     if (previousIds) narrateReplies(replies.filter(({ id }) => !previousIds.has(id)).toReversed());
   }, [messages, isSynced]);
 
   useBlur(() => void stopSpeaking());
-  useAppStateChange('background', () => void stopSpeaking());
+  useAppStateChange('background', () => {
+    // A pending reply would otherwise be spoken when the user returns, wherever they are by then.
+    for (const { id, status } of messages) {
+      if (status === 'sending') knownReplyIds.current?.add(getReplyId(id));
+    }
+    void stopSpeaking();
+  });
 }

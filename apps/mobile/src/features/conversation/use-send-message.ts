@@ -9,6 +9,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { openCrisisSheet, openCrisisSheetOnce } from '@/features/crisis/open-crisis-sheet';
 import { useCallable } from '@/lib/callable';
+import { navigateUnlessCrisisOpen } from '@/lib/crisis-route';
 
 import { useTurns } from './use-turns';
 
@@ -67,7 +68,7 @@ export function useSendMessage(conversationId: string, isQuotaUsedUp: boolean): 
     );
     setIsScreening(true);
     const timeout = { milliseconds: SCREENING_TIMEOUT_MS, fallback: (): null => null };
-    if ((await pTimeout(screening, timeout)) === null) router.navigate('/paywall');
+    if ((await pTimeout(screening, timeout)) === null) navigateUnlessCrisisOpen('/paywall');
     setIsScreening(false);
 
     const crisisCategory = await screening;

@@ -3,6 +3,7 @@ import { renderHook } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { openCrisisSheetOnce } from '@/features/crisis/open-crisis-sheet';
+import { registerCrisisRoute } from '@/lib/crisis-route';
 import { useDraftStore } from '@/lib/drafts';
 
 import { buildMessage } from '../../../../../test/support/build-message';
@@ -20,6 +21,9 @@ jest.mock('@/features/crisis/open-crisis-sheet');
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 
 const MESSAGE = buildMessage('a');
+const QUOTA_REFUSAL = Object.assign(new Error('refused'), {
+  details: { reason: 'messageQuotaExceeded' },
+});
 const PENDING_PROMISE = new Promise(() => undefined);
 
 async function startTurn(elapsedMs = 0) {
@@ -92,9 +96,18 @@ it('opens the Crisis sheet for a yes that arrives after the timeout', async () =
   expect(openCrisisSheetOnce).toHaveBeenCalledWith('a', 'abuse');
 });
 
+it('does not cover an open Crisis sheet with the Paywall', async () => {
+  mockChatReply.mockRejectedValue(QUOTA_REFUSAL);
+  const unregisterRoute = registerCrisisRoute();
+
+  await startTurn();
+  unregisterRoute();
+
+  expect(router.navigate).not.toHaveBeenCalled();
+});
+
 it('opens the Paywall when another device has used up the quota', async () => {
-  const details = { reason: 'messageQuotaExceeded' };
-  mockChatReply.mockRejectedValue(Object.assign(new Error('refused'), { details }));
+  mockChatReply.mockRejectedValue(QUOTA_REFUSAL);
 
   await startTurn();
 

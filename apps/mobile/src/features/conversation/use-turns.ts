@@ -1,11 +1,11 @@
 import type { ScreeningResult } from '@tendril/domain/callables';
 import { REPLY_TIMEOUT_MS } from '@tendril/domain/limits';
 import type { Message } from '@tendril/domain/records';
-import { router } from 'expo-router';
 import pTimeout from 'p-timeout';
 
 import { openCrisisSheetOnce } from '@/features/crisis/open-crisis-sheet';
 import { getRefusalReason, useCallable } from '@/lib/callable';
+import { navigateUnlessCrisisOpen } from '@/lib/crisis-route';
 import { getFailureMessage } from '@/lib/failure-messages';
 
 import { useMessageAccess } from './conversation-data';
@@ -46,7 +46,7 @@ export function useTurns(conversationId: string): Turns {
     const reason = getRefusalReason(error);
     const refusalMessage = reason ? getFailureMessage(error) : undefined;
     setTurn(messageId, { status: 'failed', refusalMessage });
-    if (reason === 'messageQuotaExceeded') router.navigate('/paywall');
+    if (reason === 'messageQuotaExceeded') navigateUnlessCrisisOpen('/paywall');
     // If this write is lost, the message stays `sending` and the next launch resumes it.
     void Promise.allSettled([updateStatus(messageId, 'failed')]);
   }

@@ -10,7 +10,7 @@ import { playHaptic } from '@/lib/haptics';
 import { useBubbleStyles } from './bubble-styles';
 import { useRevealedLength } from './use-revealed-length';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'Show options' }];
 
 /** The hidden part already takes its space, so the bubble is laid out once per chunk. */
 function GrowingText({ text }: { text: string }): ReactElement {
@@ -46,6 +46,7 @@ export function AssistantBubble({ message, onSelect }: AssistantBubbleProps): Re
         accessibilityHint="Opens Copy, Read aloud and Report"
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={selectMessage}
+        onAccessibilityTap={selectMessage}
         onLongPress={selectMessage}
         style={[styles.bubble, styles.assistant]}
       >
