@@ -16,7 +16,6 @@ export async function prepareFunctionsBundle(
   const bundleManifest = {
     private: true,
     main: 'index.js',
-    engines: { node: '22' },
     dependencies,
   };
   await mkdir(outputDirectory, { recursive: true });

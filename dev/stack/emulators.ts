@@ -2,6 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { openSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import productionConfig from '../../firebase.json';
 import type { Stack } from './stacks';
 
 export interface EmulatorOptions {
@@ -17,7 +18,7 @@ export interface EmulatorOptions {
 function buildFirebaseConfig({ stack: { ports }, host }: EmulatorOptions): object {
   return {
     firestore: { rules: path.resolve('firestore.rules') },
-    functions: { source: 'functions' },
+    functions: { source: 'functions', runtime: productionConfig.functions.runtime },
     emulators: {
       auth: { host, port: ports.auth },
       firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
