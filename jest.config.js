@@ -23,12 +23,12 @@ function createNodeProject(displayName, testMatch) {
     testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/mobile/'],
     modulePathIgnorePatterns,
     transform: { '\\.ts$': ['babel-jest', babelOptions] },
-    setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-console.ts`, `${SETUP_DIRECTORY}/setup-node.ts`],
+    setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-node.ts`],
     clearMocks: true,
   };
 }
 
-function createPhoneProject(displayName, platform, testMatch) {
+function createPhoneProject(platform, setupFileName) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const createTransformer = (supportsReactCompiler) => [
     'babel-jest',
@@ -40,8 +40,6 @@ function createPhoneProject(displayName, platform, testMatch) {
   ];
   return {
     ...preset,
-    displayName,
-    testMatch,
     modulePathIgnorePatterns,
     resolver: `${SETUP_DIRECTORY}/phone-resolver.js`,
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
@@ -55,21 +53,19 @@ function createPhoneProject(displayName, platform, testMatch) {
       pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
     ),
     setupFilesAfterEnv: [
-      `${SETUP_DIRECTORY}/setup-console.ts`,
       `${SETUP_DIRECTORY}/setup-phone.ts`,
+      `${SETUP_DIRECTORY}/${setupFileName}`,
     ],
     clearMocks: true,
   };
 }
 
 function createAcceptanceProject(platform) {
-  const project = createPhoneProject(`acceptance-${platform}`, platform, [
-    '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
-  ]);
   return {
-    ...project,
+    ...createPhoneProject(platform, 'setup-acceptance.ts'),
+    displayName: `acceptance-${platform}`,
+    testMatch: ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}'],
     testEnvironment: `${SETUP_DIRECTORY}/acceptance-environment.js`,
-    setupFilesAfterEnv: [...project.setupFilesAfterEnv, `${SETUP_DIRECTORY}/setup-acceptance.ts`],
   };
 }
 
@@ -78,7 +74,11 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     createNodeProject('unit', ['<rootDir>/{packages,services,dev,scripts,test/eval}/**/*.test.ts']),
-    createPhoneProject('app', 'ios', ['<rootDir>/{apps,dev}/mobile/**/*.test.{ts,tsx}']),
+    {
+      ...createPhoneProject('ios', 'setup-components.ts'),
+      displayName: 'app',
+      testMatch: ['<rootDir>/{apps,dev}/mobile/**/*.test.{ts,tsx}'],
+    },
     createNodeProject('rules', ['<rootDir>/test/rules/**/*.test.ts']),
     createNodeProject('integration', ['<rootDir>/test/integration/**/*.test.ts']),
     createAcceptanceProject('ios'),

@@ -4,6 +4,7 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 import { configure } from '@testing-library/react-native';
 
 import { killApp } from '../app/render-app';
+import { failOnConsoleOutput } from './fail-on-console-output';
 
 jest.mock('zustand', () => jest.requireActual('../app/zustand-mock'));
 
@@ -12,9 +13,12 @@ Object.assign(globalThis, networkGlobals);
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// Listeners and replies update the app at any time, as on a phone, and not only inside `act`.
+// An asynchronous `act` turns React's warning back on until it has settled.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+failOnConsoleOutput(['was not wrapped in act']);
+
 beforeEach(() => {
-  // Listeners and replies update the app at any time, as on a phone, and not only inside `act`.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   testBackend.resetDependencies();
 });
 

@@ -1,0 +1,3 @@
+import { failOnConsoleOutput } from './fail-on-console-output';
+
+failOnConsoleOutput();
