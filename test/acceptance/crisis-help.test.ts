@@ -9,10 +9,13 @@ import { useAppLockStore } from '@/features/app-lock/app-lock-store';
 import { openCrisisSheet } from '@/features/crisis/open-crisis-sheet';
 import { WelcomeScreen } from '@/features/welcome/welcome-screen';
 
+import { getProfileRef } from '../../services/functions/src/lib/user-refs';
 import {
   createTestMember,
+  createTestUser,
   killApp,
   renderApp,
+  seedIntro,
   seedRecords,
   setDeviceState,
 } from '../support/acceptance';
@@ -111,6 +114,49 @@ describe('Get help', () => {
 
     await findCallButton();
     expect(countSheets()).toBe(1);
+  });
+});
+
+it('keeps a screen beneath the sheet when the intro ends, and continues after Close', async () => {
+  const user = await createTestUser();
+  await renderApp({ user });
+  await screen.findByLabelText('Message');
+  await pressButton('Get help');
+  await findCallButton();
+
+  await seedIntro(user);
+  await waitForStoredText('done');
+
+  expect(
+    screen.getByText('Getting to know you', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+  await pressButton('Close');
+  expect(await screen.findByText('Sam’s ten days')).toBeVisible();
+});
+
+describe('a crisis that the server recorded while the app was closed', () => {
+  async function launchAfterCrisis() {
+    const user = await createTestMember();
+    await getProfileRef(user).update({ lastCrisisAt: user.clock.getNow() });
+    user.clock.advanceBy(60_000);
+    await renderApp({ user });
+  }
+
+  it('opens the sheet over Home', async () => {
+    await launchAfterCrisis();
+
+    expect(await findCallButton()).toBeVisible();
+  });
+
+  it('opens the sheet at one launch only', async () => {
+    await launchAfterCrisis();
+    await waitForStoredText('last-crisis-ms');
+
+    await renderApp({ initialUrl: '/chat' });
+
+    // The quota shows only after `syncAccount` has answered.
+    await screen.findByText(/free messages left/);
+    expect(countSheets()).toBe(0);
   });
 });
 

@@ -15,6 +15,11 @@ async function loadLocalCrisis(uid: string): Promise<void> {
   useLastCrisisByUid.setState((state) => ({ [uid]: new Date(storedMs), ...state }));
 }
 
+export async function readLocalCrisisAt(uid: string): Promise<Date | null> {
+  await loadLocalCrisis(uid);
+  return useLastCrisisByUid.getState()[uid] ?? null;
+}
+
 /** The server never learns of a crisis that is detected offline, so the phone records it too. */
 export async function recordLocalCrisis(): Promise<void> {
   const { uid } = useSignedInUser.getState();

@@ -1,16 +1,32 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+
+import { useIsCrisisRouteOpen } from '@/lib/crisis-route';
 
 import { RootScreenFrame } from './root-screen-frame';
-import { useAccountStage } from './use-account-stage';
+import { useAccountStage, type AccountStage } from './use-account-stage';
 import { useStackOptions } from './use-stack-options';
 
 const MODAL_OPTIONS = { presentation: 'modal' } as const;
 const STAGE_OPTIONS = { animation: 'fade' } as const;
 
+/**
+ * Holds the stage while the Crisis sheet is open. A new stage would remove every screen beneath the
+ * sheet, and iOS cannot turn a presented modal into the first screen of its stack.
+ */
+function useDeferredStage(stage: AccountStage): AccountStage {
+  const isCrisisOpen = useIsCrisisRouteOpen();
+  const [deferredStage, setDeferredStage] = useState(stage);
+  if (!isCrisisOpen && deferredStage !== stage) setDeferredStage(stage);
+  return deferredStage;
+}
+
 /** When a guard turns false, the router opens the first screen whose guard is true. */
 export function RootNavigator(): ReactElement {
-  const stage = useAccountStage();
+  const accountStage = useAccountStage();
+  const stage = useDeferredStage(accountStage);
+  const isAccountLoading =
+    stage === 'loading' || (stage !== 'signedOut' && accountStage === 'signedOut');
   const screenOptions = useStackOptions();
   // The routes stay open while the account loads, so a deep link is kept.
   const canBeReady = stage === 'ready' || stage === 'loading';
@@ -19,7 +35,7 @@ export function RootNavigator(): ReactElement {
     <Stack
       screenOptions={screenOptions}
       screenLayout={({ route, children }) => (
-        <RootScreenFrame routeName={route.name} isAccountLoading={stage === 'loading'}>
+        <RootScreenFrame routeName={route.name} isAccountLoading={isAccountLoading}>
           {children}
         </RootScreenFrame>
       )}

@@ -3,6 +3,7 @@ import { useFirestoreReconnect } from '@/features/account/use-firestore-reconnec
 import { useMissedExtraction } from '@/features/account/use-missed-extraction';
 import { useSignOutOnDeletion } from '@/features/account/use-sign-out-on-deletion';
 import { useAppLock } from '@/features/app-lock/use-app-lock';
+import { useMissedCrisis } from '@/features/crisis/use-missed-crisis';
 import { useEntitlementCheck } from '@/features/paywall/use-entitlement-check';
 import { useReminderSync } from '@/features/reminders/use-reminder-sync';
 import { useSafetyPlan } from '@/features/safety-plan/safety-plan-data';
@@ -18,6 +19,7 @@ export function SignedInEffects(): null {
   usePendingWriteSync();
   useReminderSync();
   useMissedExtraction();
+  useMissedCrisis();
   // Mirrors the safety plan before it is first opened, which may happen offline.
   useSafetyPlan();
   return null;

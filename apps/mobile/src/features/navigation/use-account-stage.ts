@@ -8,7 +8,7 @@ import { useCurrentPlan } from '@/features/plan/plan-data';
 import { useMirroredDocument } from '@/lib/mirror/use-mirrored-query';
 import { useUid } from '@/lib/signed-in-user';
 
-type AccountStage = 'signedOut' | 'loading' | 'intro' | 'creatingPlan' | 'ready';
+export type AccountStage = 'signedOut' | 'loading' | 'intro' | 'creatingPlan' | 'ready';
 
 function isPastFirstGeneration({ planNumber, status }: Plan): boolean {
   return planNumber > 1 || status === 'active' || status === 'finished';
@@ -28,10 +28,14 @@ export function useAccountStage(): AccountStage {
   // Between the profile naming the first plan and that plan's arrival, the stage must not change.
   const [uidWithFinishedIntro, setUidWithFinishedIntro] = useState<string | null>(null);
   if (intro.data?.stage === 'done' && uidWithFinishedIntro !== uid) setUidWithFinishedIntro(uid);
+  // The same holds for each later plan.
+  const [readyUid, setReadyUid] = useState<string | null>(null);
+  if (isReady && readyUid !== uid) setReadyUid(uid);
 
   if (uid === null) return 'signedOut';
   if (!profile) return 'loading';
-  if (isReady) return 'ready';
+  const isNextPlanLoading = readyUid === uid && profile.currentPlanId !== null && plan === null;
+  if (isReady || isNextPlanLoading) return 'ready';
   if (plan || uidWithFinishedIntro === uid) return 'creatingPlan';
   return profile.currentPlanId ? 'loading' : 'intro';
 }

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -31,11 +32,18 @@ export function ReminderTimeScreen(): ReactElement {
   const { reminderTime } = useReminder();
   const updatePreferences = useUpdatePreferences();
   const [editedTime, setEditedTime] = useState<string | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
+  const isFocused = useIsFocused();
   const selectedTime = editedTime ?? reminderTime;
   const { runAction, isRunning, errorMessage } = useAction(async () => {
     await updatePreferences({ reminderTime: selectedTime });
-    navigateBack();
+    setIsSaved(true);
   });
+
+  // After a slow save, going back at once would close whichever screen is then in front.
+  useEffect(() => {
+    if (isSaved && isFocused) navigateBack();
+  }, [isSaved, isFocused]);
 
   return (
     <Screen

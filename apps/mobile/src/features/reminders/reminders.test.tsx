@@ -22,6 +22,7 @@ jest.mock('@/features/account/profile-data', () => ({
     return Promise.resolve();
   },
 }));
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock('@/lib/navigate-back');
 jest.mock('@/lib/navigate-home');
 
