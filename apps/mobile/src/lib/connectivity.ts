@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 const useConnectivity = create(() => ({ isOnline: true }));
@@ -7,9 +8,17 @@ const useConnectivity = create(() => ({ isOnline: true }));
 export function watchConnectivity(): () => void {
   // By default NetInfo polls a Google address. The app needs only the device's own state.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  return NetInfo.addEventListener(({ isConnected }) => {
+  const removeListener = NetInfo.addEventListener(({ isConnected }) => {
     useConnectivity.setState({ isOnline: isConnected !== false });
   });
+  // iOS reports no change that happened in the background.
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
+  });
+  return () => {
+    removeListener();
+    appStateSubscription.remove();
+  };
 }
 
 export function useIsOnline(): boolean {

@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useCurrentPlan } from '@/features/plan/plan-data';
 import { useIsOnline } from '@/lib/connectivity';
-import { useAppStateChange } from '@/lib/use-app-state-change';
+import { useForeground } from '@/lib/use-foreground';
 
 import { useHasSyncFailed, useSyncAccount } from './account-sync-data';
 import { getNextSyncTimeMs } from './get-next-sync-time';
@@ -20,17 +20,22 @@ export function useAccountSyncSchedule(): void {
   const lastSync = useServerTime();
   const profile = useProfile().data;
   const plan = useCurrentPlan().data;
+  const pendingCallCount = useRef(0);
 
   const nextSyncTimeMs =
     lastSync && getNextSyncTimeMs(lastSync, [plan?.nextUnlockAt, profile?.subscriptionExpiresAt]);
 
   function startSync(): void {
     refreshServerNow();
-    if (isOnline) void syncAccount();
+    if (!isOnline) return;
+    pendingCallCount.current += 1;
+    void syncAccount().then(() => {
+      pendingCallCount.current -= 1;
+    });
   }
   const startScheduledSync = useEffectEvent(startSync);
 
-  useAppStateChange('active', startSync);
+  useForeground(startSync);
 
   useEffect(() => {
     startScheduledSync();
@@ -41,7 +46,8 @@ export function useAccountSyncSchedule(): void {
     const delayMs = hasFailed ? RETRY_DELAY_MS : dueDelayMs;
     if (delayMs === null) return;
     const timer = setTimeout(() => {
-      startScheduledSync();
+      // The outcome of a pending call schedules the next one.
+      if (hasFailed || pendingCallCount.current === 0) startScheduledSync();
     }, delayMs);
     return () => {
       clearTimeout(timer);

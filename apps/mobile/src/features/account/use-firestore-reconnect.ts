@@ -1,4 +1,4 @@
-import { useAppStateChange } from '@/lib/use-app-state-change';
+import { useForeground } from '@/lib/use-foreground';
 import { useReconnect } from '@/lib/use-reconnect';
 
 import { useRestartNetwork } from './account-sync-data';
@@ -7,5 +7,5 @@ import { useRestartNetwork } from './account-sync-data';
 export function useFirestoreReconnect(): void {
   const restartNetwork = useRestartNetwork();
   useReconnect(restartNetwork);
-  useAppStateChange('active', restartNetwork);
+  useForeground(restartNetwork);
 }

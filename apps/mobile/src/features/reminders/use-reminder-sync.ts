@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useProfile } from '@/features/account/profile-data';
 import { navigateHome } from '@/lib/navigate-home';
 import { useServices } from '@/lib/services';
-import { useAppStateChange } from '@/lib/use-app-state-change';
+import { useForeground } from '@/lib/use-foreground';
 
 import { refreshPermission, usePermissionStore } from './permission-store';
 
@@ -15,7 +15,7 @@ export function useReminderSync(): void {
 
   // In the background the permission can change, and Android's alarms ignore a new time zone.
   const [foregroundCount, setForegroundCount] = useState(0);
-  useAppStateChange('active', () => {
+  useForeground(() => {
     setForegroundCount((count) => count + 1);
   });
 
