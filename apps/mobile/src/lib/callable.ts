@@ -9,6 +9,7 @@ import {
 import { httpsCallable, type Functions } from 'firebase/functions';
 
 import { useServices } from './services';
+import { useSignedInUser } from './signed-in-user';
 
 /** Returns null when `error` is not a refusal, such as for a network failure. */
 export function getRefusalReason(error: unknown): RefusalReason | null {
@@ -17,6 +18,7 @@ export function getRefusalReason(error: unknown): RefusalReason | null {
   return REFUSAL_REASONS.find((reason) => reason === details.reason) ?? null;
 }
 
+/** Rejects when another account has signed in meanwhile, so the response cannot reach it. */
 export async function callFunction<Name extends CallableName>(
   functions: Functions,
   name: Name,
@@ -25,7 +27,13 @@ export async function callFunction<Name extends CallableName>(
   const callable = httpsCallable<CallableRequest<Name>, CallableResponse<Name>>(functions, name, {
     timeout: CALLABLE_TIMEOUT_SECONDS[name] * 1000,
   });
-  return (await callable(request)).data;
+  const callerUid = useSignedInUser.getState().uid;
+  const { data } = await callable(request);
+  const currentUid = useSignedInUser.getState().uid;
+  if (callerUid && currentUid && callerUid !== currentUid) {
+    throw new Error(`The signed-in user changed during ${name}`);
+  }
+  return data;
 }
 
 /** Returns a function that calls `name`. It reports model and unexpected failures, and rethrows. */
