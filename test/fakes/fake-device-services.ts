@@ -56,6 +56,7 @@ export function createFakeDeviceServices(): FakeDeviceServices {
       readRecording: mockResolved({ audioBase64: 'YXVkaW8=', mimeType: 'audio/mp4' }),
       deleteRecording: jest.fn<undefined, [string]>(),
       shareFile: mockResolved(undefined),
+      deleteTemporaryFiles: jest.fn<undefined, []>(),
     },
     deviceAuthenticator: {
       isAvailable: mockResolved(true),

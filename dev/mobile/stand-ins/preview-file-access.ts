@@ -20,5 +20,6 @@ export function createPreviewFileAccess(): FileAccess {
       URL.revokeObjectURL(link.href);
       return Promise.resolve();
     },
+    deleteTemporaryFiles: () => undefined,
   };
 }

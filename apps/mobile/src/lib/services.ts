@@ -69,8 +69,10 @@ export interface SharedFile {
 export interface FileAccess {
   readRecording(uri: string): Promise<Recording>;
   deleteRecording(uri: string): void;
-  /** Opens the share sheet, and deletes the temporary file afterwards. */
+  /** Writes a temporary file and opens the share sheet for it. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes shared files, and the recordings that a killed app left behind. */
+  deleteTemporaryFiles(): void;
 }
 
 export interface DeviceAuthenticator {

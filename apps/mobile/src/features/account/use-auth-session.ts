@@ -38,6 +38,11 @@ async function switchUser(services: Services, uid: string | null): Promise<void>
     services.crashReporter.reportError('switchUser', error);
   };
   if (previousUid || uid === null) await eraseUserData(services).catch(reportFailure);
+  try {
+    services.fileAccess.deleteTemporaryFiles();
+  } catch (error) {
+    reportFailure(error);
+  }
   if (uid) await openUserData(uid).catch(reportFailure);
 }
 

@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { createFileAccess } from './file-access';
 
@@ -7,6 +8,14 @@ const mockContentByUri = new Map<string, string>();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
+  Directory: jest.fn((...segments: string[]) => ({
+    exists: true,
+    delete: () => {
+      for (const uri of mockContentByUri.keys()) {
+        if (uri.startsWith(`${segments.join('/')}/`)) mockContentByUri.delete(uri);
+      }
+    },
+  })),
   File: jest.fn((...segments: string[]) => {
     const uri = segments.join('/');
     return {
@@ -59,7 +68,9 @@ it('opens the share sheet on a file that holds the content', async () => {
 
   await fileAccess.shareFile(JOURNAL_FILE);
 
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/journal.txt', { mimeType: 'text/plain' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/exports/journal.txt', {
+    mimeType: 'text/plain',
+  });
   expect(sharedContent).toBe('Day 1');
 });
 
@@ -74,4 +85,22 @@ it('deletes the file when sharing fails', async () => {
 
   await expect(fileAccess.shareFile(JOURNAL_FILE)).rejects.toThrow('Sharing failed');
   expect(mockContentByUri.size).toBe(0);
+});
+
+it('keeps the file for the receiving app on Android', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  await fileAccess.shareFile(JOURNAL_FILE).finally(() => platform.restore());
+
+  expect([...mockContentByUri.values()]).toEqual(['Day 1']);
+});
+
+it('deletes leftover exports and recordings, and nothing else in the cache', () => {
+  for (const path of ['exports/journal.txt', 'Audio/1.m4a', 'ExpoAudio/2.m4a', 'font.ttf']) {
+    mockContentByUri.set(`file:///cache/${path}`, 'content');
+  }
+
+  fileAccess.deleteTemporaryFiles();
+
+  expect([...mockContentByUri.keys()]).toEqual(['file:///cache/font.ttf']);
 });
