@@ -12,6 +12,7 @@ import {
   finishRecording,
   recorder,
   RECORDING_URI,
+  requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from '../support/device/audio-mock';
 
@@ -35,6 +36,12 @@ it('prepares the audio session and records for at most 60 seconds', async () => 
     playsInSilentMode: true,
   });
   expect(recorder.record.mock.calls).toEqual([[{ forDuration: 60 }]]);
+});
+
+it('does not request a permission that is already granted', async () => {
+  await startRecording();
+
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('puts the transcript in the composer when voice is off', async () => {

@@ -2,9 +2,9 @@ import { act, renderHook } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 
-import { speakText, stopSpeaking, useIsSpeaking } from './speech';
+import { setRecordingAllowed, speakText, stopSpeaking, useIsSpeaking } from './speech';
 
-beforeEach(() => jest.clearAllMocks());
+afterEach(() => setRecordingAllowed(false));
 
 it('lets speech play in silent mode', async () => {
   await speakText('Hello.');
@@ -36,4 +36,13 @@ it('keeps speaking when an earlier utterance reports that it stopped', async () 
   await act(() => jest.mocked(Speech.speak).mock.calls[0]?.[1]?.onStopped?.());
 
   expect(result.current).toBe(true);
+});
+
+it('neither speaks nor changes the audio mode during a recording', async () => {
+  await setRecordingAllowed(true);
+
+  await speakText('Hello.');
+
+  expect(Speech.speak).not.toHaveBeenCalled();
+  expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
 });

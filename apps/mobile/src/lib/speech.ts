@@ -8,8 +8,11 @@ const UTTERANCE_PATTERN = /[^]{1,1000}(?:\s|$)|[^]{1,1000}/gu;
 /** Identifies the current `speakText` call, so a callback of an earlier one changes nothing. */
 const useSpeech = create<{ speechId: symbol | null }>(() => ({ speechId: null }));
 
+const useAudioMode = create(() => ({ allowsRecording: false }));
+
 /** iOS resets omitted fields, and mutes speech in silent mode without `playsInSilentMode`. */
 export function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
+  useAudioMode.setState({ allowsRecording });
   return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 }
 
@@ -21,7 +24,8 @@ export async function stopSpeaking(): Promise<void> {
 /** Reads `text` aloud in place of whatever is being spoken. */
 export async function speakText(text: string): Promise<void> {
   const utterances = text.match(UTTERANCE_PATTERN);
-  if (!utterances) return;
+  // Speech would be recorded, and on iOS its audio mode would end the recording.
+  if (!utterances || useAudioMode.getState().allowsRecording) return;
   const speechId = Symbol();
   const isCurrent = (): boolean => useSpeech.getState().speechId === speechId;
   const endSpeech = (): void => {

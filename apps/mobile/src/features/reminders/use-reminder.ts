@@ -23,7 +23,8 @@ export function useReminder(): Reminder {
   const reminderTime = storedTime ?? DEFAULT_REMINDER_TIME;
 
   async function updateReminder(shouldEnable: boolean): Promise<void> {
-    if (shouldEnable && (await requestPermission(reminderScheduler)) !== 'granted') return;
+    const needsPermission = shouldEnable && permission !== 'granted';
+    if (needsPermission && (await requestPermission(reminderScheduler)) !== 'granted') return;
     await updatePreferences({ reminderTime: shouldEnable ? reminderTime : null });
   }
 

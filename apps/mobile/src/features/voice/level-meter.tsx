@@ -1,4 +1,5 @@
 import { MAX_RECORDING_SECONDS } from '@tendril/domain/limits';
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
@@ -22,6 +23,8 @@ export function LevelMeter({
 }: {
   progressStore: StoreApi<RecordingProgress>;
 }): ReactElement {
+  // The screen's auto-lock can be shorter than a recording, and would end it.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const styles = useStyles();
   const { durationMs, levels } = useStore(progressStore);
   const totalSeconds = Math.floor(durationMs / 1000);

@@ -20,6 +20,8 @@ function refreshPermission(): void {
 }
 
 export async function requestMicrophonePermission(): Promise<boolean> {
+  // On Android a request can pause the activity even when it is granted, which locks the app.
+  if ((await getRecordingPermissionsAsync()).granted) return true;
   const permission = await requestRecordingPermissionsAsync();
   storePermission(permission);
   return permission.granted;

@@ -55,6 +55,7 @@ export function useRecorder(
     return () => {
       subscription.remove();
       clearInterval(meteringTimer.current);
+      if (phase.current !== 'idle') void setRecordingAllowed(false);
     };
   }, [recorder]);
 

@@ -3,9 +3,11 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { StoreApi } from 'zustand';
 
 import { showToast } from '@/components/toast';
+import { useIsAppLocked } from '@/features/app-lock/app-lock-store';
 import { useCallable } from '@/lib/callable';
 import { getFailureMessage } from '@/lib/failure-messages';
 import { useServices } from '@/lib/services';
+import { setRecordingAllowed } from '@/lib/speech';
 import { useAppStateChange } from '@/lib/use-app-state-change';
 
 import { isSilentRecording, type RecordingProgress } from './recording-levels';
@@ -40,6 +42,7 @@ export function useVoiceInput(onTranscript: (text: string) => void): VoiceInput 
   const transcribe = useCallable('transcribe');
   const isAvailable = useIsMicrophoneAvailable();
   const isFocused = useIsFocused();
+  const isLocked = useIsAppLocked();
   const [status, setStatus] = useState<VoiceInput['status']>('idle');
   const [transcript, setTranscript] = useState<{ text: string } | null>(null);
   const currentAttempt = useRef<Attempt | null>(null);
@@ -96,6 +99,7 @@ export function useVoiceInput(onTranscript: (text: string) => void): VoiceInput 
     currentAttempt.current = { uri: null, isDiscarded: false };
     startAttempt(currentAttempt.current).catch((error: unknown) => {
       crashReporter.reportError('startRecording', error);
+      void setRecordingAllowed(false);
       endAttempt(RECORDER_FAILURE_MESSAGE);
     });
   }
@@ -115,12 +119,12 @@ export function useVoiceInput(onTranscript: (text: string) => void): VoiceInput 
     if (transcript) deliverTranscript(transcript.text);
   }, [transcript]);
 
-  // The microphone never stays on behind another screen or app.
+  // The microphone never stays on behind another screen, the app lock or another app.
   useAppStateChange('background', stopRecorder);
   const stopHiddenRecorder = useEffectEvent(stopRecorder);
   useEffect(() => {
-    if (!isFocused) stopHiddenRecorder();
-  }, [isFocused, status]);
+    if (!isFocused || isLocked) stopHiddenRecorder();
+  }, [isFocused, isLocked, status]);
 
   const endAttemptAtUnmount = useEffectEvent(endAttempt);
   useEffect(
