@@ -8,7 +8,7 @@ const SECTIONS: LegalSection[] = [
     title: 'What Tendril is',
     paragraphs: [
       'Tendril is a wellness tool for people aged 18 or older. It is not medical care, diagnosis or therapy, and it doesn’t replace a professional. Ask a doctor or pharmacist about any medication or treatment.',
-      'Pip is an AI. Its replies and plans can be wrong or may not fit you, so use your own judgement, and stop any exercise that doesn’t feel right.',
+      'Pip is an AI. Its replies and plans can be wrong or may not fit you, so use your own judgment, and stop any exercise that doesn’t feel right.',
     ],
   },
   {

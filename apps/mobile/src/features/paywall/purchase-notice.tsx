@@ -7,7 +7,7 @@ import type { PurchaseStatus } from './use-purchase';
 
 const NOTICES: Partial<Record<PurchaseStatus, ComponentProps<typeof Notice>>> = {
   pending: { message: 'Your purchase is waiting for approval. Everything opens once it clears.' },
-  cancelled: { message: 'Purchase cancelled. You haven’t been charged.' },
+  cancelled: { message: 'Purchase canceled. You haven’t been charged.' },
   nothingToRestore: { message: 'We didn’t find a subscription to restore.' },
   purchaseFailed: {
     kind: 'error',

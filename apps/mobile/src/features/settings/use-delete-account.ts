@@ -36,7 +36,7 @@ export function useDeleteAccount(): () => Promise<void> {
     const uid = auth.currentUser?.uid;
     const appleAuthorization = await requestAppleCode(services);
     if (appleAuthorization === 'cancelled') {
-      showToast('Cancelled. Your account is still here.');
+      showToast('Canceled. Your account is still here.');
       return;
     }
 
