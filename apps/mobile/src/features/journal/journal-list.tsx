@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from '@/components/list-cell';
 import { GUTTER, SPACING } from '@/constants/theme';
 
 import type { JournalItem } from './journal-items';
@@ -41,6 +42,7 @@ export function JournalList({ items, header }: JournalListProps): ReactElement {
       onEndReached={addPage}
       onEndReachedThreshold={2}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => `${item.kind}:${item.id}`}
       getItemType={(item) => item.kind}
       ListHeaderComponent={header}
