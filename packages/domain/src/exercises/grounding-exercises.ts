@@ -14,7 +14,7 @@ export const FIVE_SENSES: GroundingExercise = {
   steps: [
     {
       title: 'Five things you can see',
-      instruction: 'Look around slowly. Small things count: a shadow, a colour, the edge of a cup.',
+      instruction: 'Look around slowly. Small things count: a shadow, a color, the edge of a cup.',
       itemCount: 5,
     },
     {

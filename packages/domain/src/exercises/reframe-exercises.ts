@@ -14,7 +14,7 @@ export const THOUGHT_RECORD: WrittenExercise = {
   needs: ['racingThoughts', 'selfKindness'],
   caution: REFRAME_CAUTION,
   closing:
-    'You don’t have to believe a fairer version straight away. It’s enough to know there is one.',
+    'You don’t have to believe a fairer version right away. It’s enough to know there is one.',
   steps: [
     {
       question: 'What’s the thought that stings?',

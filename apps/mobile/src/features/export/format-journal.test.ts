@@ -26,7 +26,7 @@ it('writes a completed day with its mood, reflection and small step', () => {
 
   expect(journal).toContain(
     [
-      'Monday 4 January 2027\nDay 1: A slower evening',
+      'Monday, January 4, 2027\nDay 1: A slower evening',
       'Mood\n    low before, good after',
       'Reflection\n    I can stop.',
       'Small step (done)\n    Take a walk',

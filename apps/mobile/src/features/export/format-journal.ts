@@ -62,7 +62,7 @@ function formatPage({ date, title, sections }: JournalPage): string {
   const sectionTexts = sections
     .filter(([, text]) => text !== '')
     .map(([label, text]) => `${label}\n${text.replace(/^(?=.)/gm, '    ')}`);
-  const heading = [SEPARATOR, format(new Date(date), 'EEEE d MMMM yyyy'), title].join('\n');
+  const heading = [SEPARATOR, format(new Date(date), 'EEEE, MMMM d, yyyy'), title].join('\n');
   return [heading, ...sectionTexts].join('\n\n');
 }
 

@@ -62,7 +62,7 @@ export function EntryScreen(): ReactElement | null {
     >
       <View>
         <Heading>{getEntryTitle(entry)}</Heading>
-        <AppText color="textMuted">{format(entry.createdAt, 'EEEE d MMMM yyyy')}</AppText>
+        <AppText color="textMuted">{format(entry.createdAt, 'EEEE, MMMM d, yyyy')}</AppText>
       </View>
       <Card variant="tinted" style={styles.page}>
         <EntryText entry={entry} selectable />
@@ -82,7 +82,7 @@ export function EntryScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  page: { paddingVertical: SPACING.xl },
+  page: { flexGrow: 1, paddingVertical: SPACING.xl },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   editButton: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import type { DayItem } from './journal-items';
 const MAX_EXCERPT_LENGTH = 400;
 
 export function formatJournalDate(date: Date): string {
-  return format(date, isThisYear(date) ? 'EEE d MMM' : 'd MMM yyyy');
+  return format(date, isThisYear(date) ? 'EEE, MMM d' : 'MMM d, yyyy');
 }
 
 /** For a `noun` whose plural ends in "s". */

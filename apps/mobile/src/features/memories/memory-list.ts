@@ -14,7 +14,7 @@ export function selectMemories(memories: Memory[], searchText: string): Memory[]
   ];
 }
 
-/** Such as "From Day 4 · 7 Jan". The year shows when it is not the current one. */
+/** Such as "From Day 4 · Jan 7". The year shows when it is not the current one. */
 export function describeMemorySource(memory: Memory, now: Date): string {
   const sourceNames: Record<Memory['source'], string> = {
     intro: 'your intro',
@@ -23,6 +23,6 @@ export function describeMemorySource(memory: Memory, now: Date): string {
     free: 'a chat',
   };
   const isCurrentYear = memory.createdAt.getFullYear() === now.getFullYear();
-  const date = format(memory.createdAt, isCurrentYear ? 'd MMM' : 'd MMM yyyy');
+  const date = format(memory.createdAt, isCurrentYear ? 'MMM d' : 'MMM d, yyyy');
   return `From ${sourceNames[memory.source]} · ${date}`;
 }

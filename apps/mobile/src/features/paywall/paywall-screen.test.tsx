@@ -140,6 +140,6 @@ it('shows a subscriber the plan and its end date in place of the offer', () => {
   renderPaywall();
 
   expect(screen.getByText('Weekly')).toBeOnTheScreen();
-  expect(screen.getByText('8 Feb 2027')).toBeOnTheScreen();
+  expect(screen.getByText('Feb 8, 2027')).toBeOnTheScreen();
   expect(services.billing.getPlans).not.toHaveBeenCalled();
 });

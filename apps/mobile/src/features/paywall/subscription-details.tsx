@@ -52,7 +52,7 @@ export function SubscriptionDetails(): ReactElement {
           <ListRow
             icon="calendar"
             label="Active until"
-            value={format(subscription.subscriptionExpiresAt, 'd MMM yyyy')}
+            value={format(subscription.subscriptionExpiresAt, 'MMM d, yyyy')}
           />
         )}
         <ListRow

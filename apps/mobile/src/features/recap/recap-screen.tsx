@@ -22,7 +22,7 @@ import { RecapSteps } from './recap-steps';
 
 function formatDateRange(dayItems: DayItem[]): string {
   const boundaryItems = [...dayItems.slice(0, 1), ...dayItems.slice(-1)];
-  return boundaryItems.map((item) => format(item.date, 'd MMMM')).join(' to ');
+  return boundaryItems.map((item) => format(item.date, 'MMMM d')).join(' to ');
 }
 
 /** Shows the plan of the `planId` parameter, or else the newest finished plan. */

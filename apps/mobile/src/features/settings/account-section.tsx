@@ -12,7 +12,7 @@ import { SignOutRow } from './sign-out-row';
 
 function describeSubscription(isSubscribed: boolean, expiresAt: Date | null): string {
   if (isSubscribed) return 'Active';
-  return expiresAt ? `Ended ${format(expiresAt, 'd MMM')}` : 'Free';
+  return expiresAt ? `Ended ${format(expiresAt, 'MMM d')}` : 'Free';
 }
 
 export function AccountSection({ profile }: { profile: Profile }): ReactElement {

@@ -41,7 +41,7 @@ export function DeleteAccountScreen(): ReactElement {
     >
       <Heading>Delete your account</Heading>
       <AppText color="textMuted">
-        You’ll be signed out straight away, and all of this is erased for good.
+        You’ll be signed out right away, and all of this is erased for good.
       </AppText>
       <ListGroup>
         <ListRow icon="calendar" label="Your plans, stamps and small steps" />
