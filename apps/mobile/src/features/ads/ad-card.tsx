@@ -62,7 +62,7 @@ export function AdCard({ now }: { now: Date }): ReactElement | null {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { paddingVertical: SPACING.md, borderRadius: RADII.md },
+  card: { paddingVertical: SPACING.sm, borderRadius: RADII.md },
   badge: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xxs,

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { ListCell } from '@/components/list-cell';
 import { ListRow } from '@/components/list-row';
+import { StateView } from '@/components/state-view';
 import { TextField } from '@/components/text-field';
 import { BORDER_WIDTHS, createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
 
@@ -71,9 +71,7 @@ export function CountryPicker({ onSelect }: CountryPickerProps): ReactElement {
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
-          <AppText color="textMuted" align="center" style={styles.empty}>
-            No country matches that. Try its English name.
-          </AppText>
+          <StateView kind="empty" title="No country matches that" message="Try its English name." />
         }
       />
     </View>
@@ -88,5 +86,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: BORDER_WIDTHS.thin,
     borderColor: colors.border,
   },
-  empty: { padding: SPACING.xl },
 }));

@@ -12,12 +12,19 @@ import { ExerciseIllustration } from './exercise-illustration';
 import { describeExercise } from './exercise-labels';
 import { openExercise } from './open-exercise';
 
-export function ExerciseRow({ exerciseId }: { exerciseId: ExerciseId }): ReactElement {
+interface ExerciseRowProps {
+  exerciseId: ExerciseId;
+  /** A tinted card without the summary, for a conversation. */
+  isSuggestion?: boolean;
+}
+
+export function ExerciseRow({ exerciseId, isSuggestion = false }: ExerciseRowProps): ReactElement {
   const exercise = EXERCISES[exerciseId];
   const description = describeExercise(exercise);
 
   return (
     <Card
+      variant={isSuggestion ? 'tinted' : 'plain'}
       direction="row"
       aria-label={`${exercise.title}, ${description}`}
       accessibilityHint={exercise.summary}
@@ -27,7 +34,7 @@ export function ExerciseRow({ exerciseId }: { exerciseId: ExerciseId }): ReactEl
       <ExerciseIllustration exerciseId={exerciseId} />
       <View style={styles.labels}>
         <AppText variant="bodyStrong">{exercise.title}</AppText>
-        <AppText variant="caption">{exercise.summary}</AppText>
+        {!isSuggestion && <AppText variant="caption">{exercise.summary}</AppText>}
         <AppText variant="captionStrong" color="primary">
           {description}
         </AppText>

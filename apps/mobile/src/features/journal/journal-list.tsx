@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListCell } from '@/components/list-cell';
-import { GUTTER, SPACING } from '@/constants/theme';
+import { BORDER_WIDTHS, createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
 
 import type { JournalItem } from './journal-items';
 import { JournalRow } from './journal-row';
@@ -20,15 +20,8 @@ interface JournalListProps {
   header: ReactElement;
 }
 
-function renderItem({ item }: { item: JournalItem }): ReactElement {
-  return (
-    <View style={styles.row}>
-      <JournalRow item={item} />
-    </View>
-  );
-}
-
 export function JournalList({ items, header }: JournalListProps): ReactElement {
+  const styles = useStyles();
   const isFocused = useIsFocused();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
@@ -41,7 +34,11 @@ export function JournalList({ items, header }: JournalListProps): ReactElement {
       data={items.slice(0, rowCount)}
       onEndReached={addPage}
       onEndReachedThreshold={2}
-      renderItem={renderItem}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <JournalRow item={item} />
+        </View>
+      )}
       CellRendererComponent={ListCell}
       keyExtractor={(item) => `${item.kind}:${item.id}`}
       getItemType={(item) => item.kind}
@@ -49,12 +46,14 @@ export function JournalList({ items, header }: JournalListProps): ReactElement {
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      style={styles.list}
       contentContainerStyle={styles.content}
     />
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  list: { borderBottomWidth: BORDER_WIDTHS.thin, borderColor: colors.border },
   content: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
   row: { paddingBottom: SPACING.md },
-});
+}));

@@ -12,7 +12,7 @@ import { RadioCard } from '@/components/radio-card';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { SectionLabel } from '@/components/section-label';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import { useUpdatePreferences } from '@/features/account/profile-data';
 import { navigateBack } from '@/lib/navigate-back';
 import { useAction } from '@/lib/use-action';
@@ -34,6 +34,7 @@ export function ReminderTimeScreen(): ReactElement {
   const [editedTime, setEditedTime] = useState<string | null>(null);
   const [isSaved, setIsSaved] = useState(false);
   const isFocused = useIsFocused();
+  const isCompact = useIsCompactLayout();
   const selectedTime = editedTime ?? reminderTime;
   const { runAction, isRunning, errorMessage } = useAction(async () => {
     await updatePreferences({ reminderTime: selectedTime });
@@ -57,10 +58,10 @@ export function ReminderTimeScreen(): ReactElement {
     >
       <Heading highlight="suits you">What time suits you?</Heading>
       <Card variant="tinted" style={styles.clock}>
-        <CompanionAvatar size="large" pose="happy" />
+        {!isCompact && <CompanionAvatar size="large" pose="happy" />}
         <View accessible>
           <AppText color="textMuted" align="center">
-            One quiet reminder a day, at
+            One quiet reminder a day
           </AppText>
           <AppText variant="display" align="center">
             {formatReminderTime(selectedTime)}
