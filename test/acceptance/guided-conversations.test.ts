@@ -61,7 +61,7 @@ describe('the intro', () => {
   it('offers Retry when it cannot be started', async () => {
     setDeviceState({ areFunctionsReachable: false });
     await renderApp({ user: await createTestUser() });
-    await screen.findByText('That didn’t open');
+    await screen.findByText('We couldn’t reach Pip');
     setDeviceState({ areFunctionsReachable: true });
 
     await pressButton('Retry');

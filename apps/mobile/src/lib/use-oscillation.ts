@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import {
   cancelAnimation,
   Easing,
+  ReduceMotion,
   useReducedMotion,
   useSharedValue,
   withRepeat,
@@ -9,17 +10,24 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-/** A value that eases from 0 to 1 and back once per `periodMs`. It stays 0 under Reduce Motion. */
-export function useOscillation(periodMs: number): SharedValue<number> {
+/**
+ * A value that eases from 0 to 1 and back once per `periodMs`. Under Reduce Motion it stays 0,
+ * unless `effect` is a fade.
+ */
+export function useOscillation(
+  periodMs: number,
+  effect: 'motion' | 'fade' = 'motion',
+): SharedValue<number> {
   const phase = useSharedValue(0);
-  const isMotionReduced = useReducedMotion();
+  const isDisabled = useReducedMotion() && effect === 'motion';
 
   useEffect(() => {
-    if (isMotionReduced) return;
-    const timing = { duration: periodMs / 2, easing: Easing.inOut(Easing.sin) };
-    phase.set(withRepeat(withTiming(1, timing), -1, true));
+    if (isDisabled) return;
+    const reduceMotion = ReduceMotion.Never;
+    const timing = { duration: periodMs / 2, easing: Easing.inOut(Easing.sin), reduceMotion };
+    phase.set(withRepeat(withTiming(1, timing), -1, true, undefined, reduceMotion));
     return () => cancelAnimation(phase);
-  }, [isMotionReduced, periodMs, phase]);
+  }, [isDisabled, periodMs, phase]);
 
   return phase;
 }

@@ -8,6 +8,7 @@ import { CompanionAvatar } from '@/components/companion-avatar';
 import { Heading } from '@/components/heading';
 import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import { getPromptChips } from '@/data/prompt-chips';
+import { getShortName } from '@/features/account/get-short-name';
 import { useProfile } from '@/features/account/profile-data';
 import type { ComposerControls } from '@/features/conversation/composer/use-composer';
 
@@ -19,7 +20,7 @@ export function ChatGreeting({ composer }: { composer: ComposerControls }): Reac
     <View style={styles.container}>
       <CompanionAvatar size={isCompact ? 'medium' : 'xlarge'} pose="happy" />
       <Heading variant={isCompact ? 'title' : 'display'} align="center" highlight="mind">
-        {`${displayName ? `Hi ${displayName}` : 'Hi there'}.\nWhat’s on your mind?`}
+        {`${displayName ? `Hi ${getShortName(displayName)}` : 'Hi there'}.\nWhat’s on your mind?`}
       </Heading>
       <AppText variant="handwriting" align="center">
         big, small or messy is all fine

@@ -5,6 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { useIsCompactLayout } from '@/constants/theme';
 import { Composer } from '@/features/conversation/composer/composer';
 import { SuggestionRow } from '@/features/conversation/composer/suggestion-row';
 import { useComposer } from '@/features/conversation/composer/use-composer';
@@ -31,6 +32,7 @@ export function ChatScreen(): ReactElement {
   const composer = useComposer(FREE_CONVERSATION_ID, { isQuotaUsedUp: remainingCount === 0 });
   const suggestions = useSuggestions(thread);
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactLayout();
   const inputRef = useRef<TextInput>(null);
   useMemoryExtraction(FREE_CONVERSATION_ID);
 
@@ -43,7 +45,7 @@ export function ChatScreen(): ReactElement {
 
   const exerciseCard = suggestions?.exerciseId && (
     <View style={styles.exercise}>
-      <ExerciseRow exerciseId={suggestions.exerciseId} />
+      <ExerciseRow exerciseId={suggestions.exerciseId} isSuggestion />
     </View>
   );
 
@@ -56,7 +58,7 @@ export function ChatScreen(): ReactElement {
           leading="avatar"
           avatarPose={composer.canSend ? 'idle' : 'sleeping'}
           title="Pip"
-          subtitle="AI companion, not a person"
+          subtitle={isCompact ? 'AI companion' : 'AI companion, not a person'}
         />
       }
       footer={

@@ -6,9 +6,10 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { CompanionAvatar } from '@/components/companion-avatar';
 import { Icon } from '@/components/icon';
-import { SIZES, SPACING } from '@/constants/theme';
+import { SIZES, SPACING, useIsCompactLayout } from '@/constants/theme';
 
 export function OfflineCard(): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <Card
       variant="tinted"
@@ -18,7 +19,7 @@ export function OfflineCard(): ReactElement {
         router.navigate('/exercises');
       }}
     >
-      <CompanionAvatar size={SIZES.button} pose="sleeping" />
+      {!isCompact && <CompanionAvatar size={SIZES.button} pose="sleeping" />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">Your words are saved</AppText>
         <AppText variant="caption">

@@ -33,7 +33,12 @@ export function ConversationPlaceholder({
   }
   if (status === 'error') {
     return (
-      <StateView kind="error" title="That didn’t open" message={errorMessage} onRetry={onRetry} />
+      <StateView
+        kind="error"
+        title="We couldn’t reach Pip"
+        message={errorMessage}
+        onRetry={onRetry}
+      />
     );
   }
   return (

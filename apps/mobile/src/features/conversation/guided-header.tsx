@@ -5,9 +5,12 @@ import { ScreenHeader } from '@/components/screen-header';
 import { StepProgress } from '@/components/step-progress';
 import { GUTTER, SPACING, useIsCompactLayout } from '@/constants/theme';
 
+const AI_NOTE = 'Pip\u00A0is\u00A0an\u00A0AI';
+
 interface GuidedHeaderProps {
   leading: 'avatar' | 'close';
   title: string;
+  /** Replaces `title` in a compact layout. */
   subtitle: string;
   stepNumber: number;
   stepCount: number;
@@ -20,13 +23,13 @@ export function GuidedHeader({
   subtitle,
   ...progress
 }: GuidedHeaderProps): ReactElement {
-  const hasRoomForLeading = !useIsCompactLayout() || leading === 'close';
+  const isCompact = useIsCompactLayout();
   return (
     <>
       <ScreenHeader
-        leading={hasRoomForLeading ? leading : undefined}
-        title={title}
-        subtitle={`${subtitle} · Pip\u00A0is\u00A0an\u00A0AI`}
+        leading={leading}
+        title={isCompact ? subtitle : title}
+        subtitle={isCompact ? AI_NOTE : `${subtitle} · ${AI_NOTE}`}
       />
       <View style={styles.progress}>
         <StepProgress {...progress} />

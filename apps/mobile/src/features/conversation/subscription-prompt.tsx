@@ -19,7 +19,7 @@ export function SubscriptionPrompt({ title }: { title: string }): ReactElement {
 
   return (
     <StateView kind="empty" title={title} message="Everything you’ve done so far stays yours.">
-      <Button label="See plans" onPress={openPaywall} />
+      <Button label="See subscriptions" onPress={openPaywall} />
     </StateView>
   );
 }

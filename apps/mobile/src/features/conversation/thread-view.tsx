@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { GUTTER } from '@/constants/theme';
 
@@ -16,12 +16,10 @@ interface ThreadViewProps extends MessageListProps {
 /** The body of every conversation screen. */
 export function ThreadView({ emptyState, ...listProps }: ThreadViewProps): ReactElement {
   const { latestPage, rows } = listProps.thread;
-  const { width } = useWindowDimensions();
   useCrisisFlag(latestPage.data);
   useReplyNarration(latestPage);
 
-  // A new width, as on a foldable, changes every row's height, so the list restarts at its end.
-  if (rows.length > 0) return <MessageList key={width} {...listProps} />;
+  if (rows.length > 0) return <MessageList {...listProps} />;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {latestPage.status === 'ready' ? (

@@ -6,11 +6,17 @@ import { Card } from '@/components/card';
 import { CompanionAvatar } from '@/components/companion-avatar';
 import { SPACING } from '@/constants/theme';
 
+interface QuestionsOpeningProps {
+  caption: string;
+  /** Leaves room for several lines of chips. */
+  isShort: boolean;
+}
+
 /** Fills the space above the first question, and scrolls away as the thread grows. */
-export function QuestionsOpening({ caption }: { caption: string }): ReactElement {
+export function QuestionsOpening({ caption, isShort }: QuestionsOpeningProps): ReactElement {
   return (
-    <Card variant="ruled" style={styles.card}>
-      <CompanionAvatar size="xlarge" pose="happy" />
+    <Card variant="ruled" style={[styles.card, !isShort && styles.tall]}>
+      <CompanionAvatar size={isShort ? 'medium' : 'xlarge'} pose="happy" />
       <AppText variant="handwriting" align="center">
         {caption}
       </AppText>
@@ -18,4 +24,7 @@ export function QuestionsOpening({ caption }: { caption: string }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ card: { alignItems: 'center', paddingVertical: SPACING.xxl } });
+const styles = StyleSheet.create({
+  card: { alignItems: 'center' },
+  tall: { paddingVertical: SPACING.xxl },
+});

@@ -66,7 +66,7 @@ export function QuestionsScreen({ kind, conversationId }: QuestionsScreenProps):
     >
       <ThreadView
         thread={thread}
-        leading={!isCompact && <QuestionsOpening caption={caption} />}
+        leading={!isCompact && <QuestionsOpening caption={caption} isShort={kind === 'checkIn'} />}
         emptyState={<ConversationStarter request={{ kind }} />}
       />
     </Screen>

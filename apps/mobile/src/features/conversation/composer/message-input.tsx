@@ -9,6 +9,7 @@ import {
   BORDER_WIDTHS,
   createThemedStyles,
   RADII,
+  SIZES,
   SPACING,
   useTypography,
 } from '@/constants/theme';
@@ -83,5 +84,5 @@ const useStyles = createThemedStyles((colors) => ({
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
   text: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.md },
-  sizer: { opacity: 0 },
+  sizer: { minHeight: SIZES.touchTarget, opacity: 0 },
 }));

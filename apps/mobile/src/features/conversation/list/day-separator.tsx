@@ -18,7 +18,7 @@ function subscribeToClock(listener: () => void): () => void {
 function formatDay(date: Date): string {
   if (isToday(date)) return 'Today';
   if (isYesterday(date)) return 'Yesterday';
-  return format(date, isThisYear(date) ? 'EEEE d MMMM' : 'd MMMM yyyy');
+  return format(date, isThisYear(date) ? 'EEEE, MMMM d' : 'MMMM d, yyyy');
 }
 
 export function DaySeparator({ date }: { date: Date }): ReactElement {

@@ -9,10 +9,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ListCell } from '@/components/list-cell';
-import { GUTTER, SPACING } from '@/constants/theme';
+import { BORDER_WIDTHS, createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
 
 import type { ThreadRow } from '../thread-rows';
 import { getTurn } from '../turn-store';
@@ -47,6 +47,8 @@ export interface MessageListProps {
 export function MessageList({ thread, leading, trailing }: MessageListProps): ReactElement {
   const { conversationId, rows, history } = thread;
   const isFocused = useIsFocused();
+  const { width } = useWindowDimensions();
+  const styles = useStyles();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const [selectedReply, setSelectedReply] = useState<Message | null>(null);
   const { isFollowing, handleScroll, handleResize, resumeFollowing } = useScrollFollowing(() => {
@@ -63,6 +65,8 @@ export function MessageList({ thread, leading, trailing }: MessageListProps): Re
     <View style={styles.container}>
       <FlashList<ListItem>
         CellRendererComponent={ListCell}
+        // A new width, as on a foldable, changes each row's height. The list restarts at its end.
+        key={width}
         ref={listRef}
         data={trailing ? [...rows, { kind: 'trailing', content: trailing }] : rows}
         keyExtractor={getItemKey}
@@ -111,12 +115,12 @@ export function MessageList({ thread, leading, trailing }: MessageListProps): Re
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1, borderTopWidth: BORDER_WIDTHS.thin, borderColor: colors.border },
   item: {
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs + SPACING.xxs,
   },
   separatorItem: { paddingTop: SPACING.lg, paddingBottom: 0 },
-});
+}));

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { CompanionAvatar } from '@/components/companion-avatar';
 import { createThemedStyles, RADII, SPACING } from '@/constants/theme';
@@ -19,9 +23,10 @@ function Dot({
   peakPhase: number;
 }): ReactElement {
   const styles = useStyles();
+  const scaleRange = useReducedMotion() ? 0 : 0.25;
   const waveStyle = useAnimatedStyle(() => {
     const distance = Math.abs(phase.get() - peakPhase);
-    return { opacity: 1 - distance * 0.7, transform: [{ scale: 1 - distance * 0.25 }] };
+    return { opacity: 1 - distance * 0.7, transform: [{ scale: 1 - distance * scaleRange }] };
   });
   return <Animated.View style={[styles.dot, waveStyle]} />;
 }
@@ -29,7 +34,7 @@ function Dot({
 export function TypingIndicator(): ReactElement {
   const bubbleStyles = useBubbleStyles();
   const styles = useStyles();
-  const phase = useOscillation(WAVE_PERIOD_MS);
+  const phase = useOscillation(WAVE_PERIOD_MS, 'fade');
   return (
     <View style={bubbleStyles.assistantRow}>
       <CompanionAvatar size="tiny" />
