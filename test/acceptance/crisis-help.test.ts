@@ -117,6 +117,18 @@ describe('Get help', () => {
   });
 });
 
+it('closes an open dialog, which a phone would keep above the sheet', async () => {
+  await renderApp({ user: await createTestMember(), initialUrl: '/settings' });
+  await pressButton('Clear chat');
+  await screen.findByText('Clear your chat?');
+
+  act(() => openCrisisSheet('suicide'));
+  await pressButton('Close');
+
+  await screen.findByRole('button', { name: 'Clear chat' });
+  expect(screen.queryByText('Clear your chat?')).toBeNull();
+});
+
 it('keeps a screen beneath the sheet when the intro ends, and continues after Close', async () => {
   const user = await createTestUser();
   await renderApp({ user });

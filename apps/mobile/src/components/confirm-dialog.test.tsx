@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ConfirmDialog } from './confirm-dialog';
-import { OverlaysHiddenContext } from './overlay';
+import { OverlayVisibilityContext } from './overlay';
 
 const PROPS = {
   visible: true,
@@ -30,9 +30,9 @@ it('ignores Android Back while busy', () => {
 
 it('is hidden under the app lock', () => {
   render(
-    <OverlaysHiddenContext value>
+    <OverlayVisibilityContext value="hidden">
       <ConfirmDialog {...PROPS} />
-    </OverlaysHiddenContext>,
+    </OverlayVisibilityContext>,
   );
 
   expect(screen.queryByText(PROPS.message)).not.toBeOnTheScreen();

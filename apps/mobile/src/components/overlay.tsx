@@ -1,8 +1,15 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   BORDER_WIDTHS,
@@ -15,11 +22,13 @@ import {
 
 import { Heading } from './heading';
 
-/** True under the app lock, which cannot cover a native modal. */
-export const OverlaysHiddenContext = createContext(false);
+/** Set by the app lock, which cannot cover a native modal. `blank` leaves the modal presented. */
+export const OverlayVisibilityContext = createContext<'visible' | 'blank' | 'hidden'>('visible');
 
-interface OverlayProps {
-  visible: boolean;
+/** False while another root screen, such as the Crisis sheet, is above this one. */
+export const ScreenFocusContext = createContext(true);
+
+interface PanelProps {
   title: string;
   position?: 'bottom' | 'center';
   /** Called for a tap outside the panel, Android Back and the screen reader's escape gesture. */
@@ -27,52 +36,70 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** A modal panel over a scrim: the base of dialogs and bottom sheets. */
-export function Overlay({
-  visible,
-  title,
-  position = 'bottom',
-  onClose,
-  children,
-}: OverlayProps): ReactElement {
+function Panel({ title, position = 'bottom', onClose, children }: PanelProps): ReactElement {
   const styles = useStyles();
-  const isHidden = use(OverlaysHiddenContext);
+  const isBlank = use(OverlayVisibilityContext) !== 'visible';
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + GUTTER, marginBottom: insets.bottom + GUTTER };
 
   return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, styles[position], isBlank && styles.blank]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        entering={FadeInDown.duration(DURATIONS_MS.standard)}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, margins]}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Heading variant="title">{title}</Heading>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A modal panel over a scrim: the base of dialogs and bottom sheets. */
+export function Overlay({
+  visible,
+  ...panelProps
+}: PanelProps & { visible: boolean }): ReactElement {
+  const isHidden = use(OverlayVisibilityContext) === 'hidden';
+  const isScreenFocused = use(ScreenFocusContext);
+
+  // Android would draw the panel above the new screen, and iOS would dismiss it without an event.
+  const closePanel = useEffectEvent(panelProps.onClose);
+  useEffect(() => {
+    if (visible && !isScreenFocused) closePanel();
+  }, [visible, isScreenFocused]);
+
+  return (
     <Modal
-      visible={visible && !isHidden}
-      aria-label={title}
+      visible={visible && isScreenFocused && !isHidden}
+      aria-label={panelProps.title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={panelProps.onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, styles[position]]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View
-          entering={FadeInDown.duration(DURATIONS_MS.standard)}
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, margins]}
-        >
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <Heading variant="title">{title}</Heading>
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <SafeAreaProvider>
+        <Panel {...panelProps} />
+      </SafeAreaProvider>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  blank: { opacity: 0 },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center', paddingHorizontal: SPACING.md },
   panel: {

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { OverlaysHiddenContext } from '@/components/overlay';
+import { OverlayVisibilityContext } from '@/components/overlay';
 import { createThemedStyles } from '@/constants/theme';
 
 import { useAppLockStore, useIsAppLocked } from './app-lock-store';
@@ -12,6 +12,9 @@ export function AppLockGate({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const isLocked = useIsAppLocked();
   const isEnabled = useAppLockStore((state) => state.isEnabled);
+  // The native app switcher blur lies beneath a presented modal, such as the safety plan.
+  const isCovered = useAppLockStore((state) => state.isEnabled && state.isInactive) || isLocked;
+  const unlockedVisibility = isCovered ? 'blank' : 'visible';
 
   return (
     <View style={styles.container}>
@@ -19,11 +22,13 @@ export function AppLockGate({ children }: PropsWithChildren): ReactElement {
         aria-hidden={isLocked}
         // A flattened view would be recreated by the style change, and its children with it.
         collapsable={false}
-        style={[styles.content, isLocked && styles.hidden]}
+        style={[styles.content, isCovered && styles.hidden]}
       >
-        <OverlaysHiddenContext value={isLocked}>{children}</OverlaysHiddenContext>
+        <OverlayVisibilityContext value={isLocked ? 'hidden' : unlockedVisibility}>
+          {children}
+        </OverlayVisibilityContext>
       </View>
-      {isLocked && <View style={styles.cover}>{isEnabled && <LockScreen />}</View>}
+      {isCovered && <View style={styles.cover}>{isLocked && isEnabled && <LockScreen />}</View>}
     </View>
   );
 }

@@ -11,6 +11,8 @@ interface AppLockState {
   uid: string | null;
   isEnabled: boolean;
   isLocked: boolean;
+  /** True while iOS shows the app switcher or a system prompt over the running app. */
+  isInactive: boolean;
   isAuthenticating: boolean;
   /** Each locking prompts by itself once. After a cancellation the user must ask again. */
   autoPrompt: 'none' | 'awaitingForeground' | 'due';
@@ -20,6 +22,7 @@ const INITIAL_STATE: AppLockState = {
   uid: null,
   isEnabled: false,
   isLocked: false,
+  isInactive: false,
   isAuthenticating: false,
   autoPrompt: 'none',
 };
@@ -49,6 +52,10 @@ export function lockApp(): void {
   // Android's passcode prompt backgrounds the app, so prompting on return would never end.
   const autoPrompt = isAuthenticating ? 'none' : 'awaitingForeground';
   useAppLockStore.setState({ isLocked: true, autoPrompt });
+}
+
+export function setInactive(isInactive: boolean): void {
+  useAppLockStore.setState({ isInactive });
 }
 
 export function allowAutoPrompt(): void {

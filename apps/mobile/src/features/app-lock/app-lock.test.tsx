@@ -189,3 +189,14 @@ describe('the setting', () => {
     expect(showToast).toHaveBeenCalledWith(expect.stringContaining('Set a passcode'));
   });
 });
+
+it('hides the content in the iOS app switcher without locking', async () => {
+  await launchApp(true);
+  const note = await screen.findByLabelText('Note');
+
+  setDeviceState({ appState: 'inactive' });
+  expect(note).not.toBeVisible();
+
+  setDeviceState({ appState: 'active' });
+  expect(note).toBeVisible();
+});

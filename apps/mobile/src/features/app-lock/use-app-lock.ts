@@ -9,6 +9,7 @@ import {
   loadAppLock,
   lockApp,
   resetAppLock,
+  setInactive,
   useAppLockStore,
 } from './app-lock-store';
 
@@ -30,5 +31,9 @@ export function useAppLock(): void {
   }, [deviceAuthenticator, crashReporter, isEnabled]);
 
   useAppStateChange('background', lockApp);
-  useAppStateChange('active', allowAutoPrompt);
+  useAppStateChange('inactive', () => setInactive(true));
+  useAppStateChange('active', () => {
+    setInactive(false);
+    allowAutoPrompt();
+  });
 }

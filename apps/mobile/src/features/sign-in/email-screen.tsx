@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { TextField } from '@/components/text-field';
 import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/lib/connectivity';
+import { navigateUnlessCrisisOpen } from '@/lib/crisis-route';
 
 import { ProviderList } from './provider-list';
 import { useRequestCode } from './sign-in-data';
@@ -35,7 +36,7 @@ export function EmailScreen(): ReactElement {
     const normalizedEmail = normalizeEmail(email);
     void runRequest(async () => {
       await requestCode(normalizedEmail);
-      router.navigate({ pathname: '/sign-in/code', params: { email: normalizedEmail } });
+      navigateUnlessCrisisOpen({ pathname: '/sign-in/code', params: { email: normalizedEmail } });
     });
   }
 
