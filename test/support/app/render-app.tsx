@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { signInWithCustomToken } from 'firebase/auth';
 import type { PropsWithChildren } from 'react';
 
@@ -14,6 +14,8 @@ import {
 import type { TestUser } from '../test-dependencies';
 import { startAppProcess, type AppProcess } from './app-process';
 import { resetStores } from './zustand-mock';
+
+const ROUTES_DIRECTORY = 'apps/mobile/src/app';
 
 interface RenderOptions {
   /** Signs this user in first, which needs a connection. By default AsyncStorage decides. */
@@ -32,6 +34,11 @@ let appProcess: AppProcess | undefined;
 async function signIn(firebase: FirebaseClient, { auth, uid }: TestUser): Promise<void> {
   await signInWithCustomToken(firebase.auth, await auth.createCustomToken(uid));
   await AsyncStorage.setItem(SIGNED_IN_UID_KEY, uid);
+}
+
+export function loadRoutes(): void {
+  const requireRoute = getMockContext(ROUTES_DIRECTORY);
+  for (const routePath of requireRoute.keys()) requireRoute(routePath);
 }
 
 /** Ends the app as the system does: only AsyncStorage survives, and the server keeps working. */
@@ -57,6 +64,6 @@ export async function renderApp({
   function ServicesProvider({ children }: PropsWithChildren) {
     return <ServicesContext value={allServices}>{children}</ServicesContext>;
   }
-  renderRouter('apps/mobile/src/app', { initialUrl, wrapper: ServicesProvider });
+  renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: ServicesProvider });
   return { services, firebase };
 }

@@ -3,8 +3,11 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 
 import { configure } from '@testing-library/react-native';
 
-import { killApp } from '../app/render-app';
+import { killApp, loadRoutes } from '../app/render-app';
 import { failOnConsoleOutput } from './fail-on-console-output';
+
+// With an empty cache, compiling the app takes longer than a test may.
+const COMPILE_TIMEOUT_MS = 900_000;
 
 jest.mock('zustand', () => jest.requireActual('../app/zustand-mock'));
 
@@ -17,6 +20,8 @@ configure({ asyncUtilTimeout: 15_000 });
 // An asynchronous `act` turns React's warning back on until it has settled.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 failOnConsoleOutput(['was not wrapped in act']);
+
+beforeAll(loadRoutes, COMPILE_TIMEOUT_MS);
 
 beforeEach(() => {
   testBackend.resetDependencies();
