@@ -7,6 +7,8 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
+  /** Limits the app's and the system's text scales together. */
+  maxFontSizeMultiplier?: number;
 }
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
@@ -18,11 +20,12 @@ export function AppText({
   variant = 'body',
   color,
   align,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
-  const typography = useTypography(variant);
+  const typography = useTypography(variant, maxFontSizeMultiplier);
   const colorName = color ?? DEFAULT_COLORS[variant] ?? 'text';
 
   return (

@@ -4,10 +4,10 @@ import { PALETTES } from '@/constants/palettes';
 
 import { Heading } from './heading';
 
-it('highlights the phrase', () => {
+it('highlights the phrase and its punctuation', () => {
   render(<Heading highlight="slow down">Today, let’s slow down.</Heading>);
 
-  expect(screen.getByText('slow down')).toHaveStyle({
+  expect(screen.getByText('slow down.')).toHaveStyle({
     backgroundColor: PALETTES.light.standard.highlight,
   });
 });

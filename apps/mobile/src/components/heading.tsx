@@ -7,6 +7,10 @@ import { AppText, type AppTextProps } from './app-text';
 
 const COMPACT_VARIANTS = { display: 'headline', headline: 'title', title: 'title' } as const;
 
+// Nested text takes no padding, so narrow no-break spaces widen the highlight.
+const HIGHLIGHT_PADDING = '\u202F';
+const TRAILING_PUNCTUATION_PATTERN = /^[.,!?]+/;
+
 interface HeadingProps extends AppTextProps {
   children: string;
   variant?: 'display' | 'headline' | 'title';
@@ -18,16 +22,22 @@ export function Heading({
   children,
   highlight = '',
   variant = 'display',
+  style,
   ...textProps
 }: HeadingProps): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
   const highlightIndex = highlight ? children.lastIndexOf(highlight) : -1;
+  const remainder = children
+    .slice(highlightIndex + highlight.length)
+    .replace(TRAILING_PUNCTUATION_PATTERN, '');
+  const phrase = children.slice(highlightIndex, children.length - remainder.length);
 
   return (
     <AppText
       role="heading"
       variant={isCompact ? COMPACT_VARIANTS[variant] : variant}
+      style={[styles.heading, style]}
       {...textProps}
     >
       {highlightIndex === -1 ? (
@@ -35,8 +45,8 @@ export function Heading({
       ) : (
         <>
           {children.slice(0, highlightIndex)}
-          <Text style={styles.highlight}>{highlight}</Text>
-          {children.slice(highlightIndex + highlight.length)}
+          <Text style={styles.highlight}>{HIGHLIGHT_PADDING + phrase + HIGHLIGHT_PADDING}</Text>
+          {remainder}
         </>
       )}
     </AppText>
@@ -44,5 +54,6 @@ export function Heading({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  heading: { maxWidth: '100%' },
   highlight: { backgroundColor: colors.highlight, color: colors.onHighlight },
 }));

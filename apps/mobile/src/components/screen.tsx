@@ -7,10 +7,12 @@ import {
 } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
+import { BORDER_WIDTHS, createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
 
 // Keeps the error or counter under a focused field above the keyboard too.
 const FOCUSED_FIELD_MARGIN = 56;
+const CONTENT_END_PADDING = SPACING.lg;
+const SCROLL_THROTTLE_MS = 16;
 
 interface BodyProps {
   children: ReactNode;
@@ -19,17 +21,42 @@ interface BodyProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-function ScrollingBody({ children, footer, contentStyle }: BodyProps): ReactElement {
+interface ScrollingBodyProps extends BodyProps {
+  /** The content scrolls under the home indicator, and ends above it. */
+  reachesBottomEdge: boolean;
+}
+
+/** A hairline marks each edge at which the header or the footer cuts the content. */
+function ScrollingBody({
+  children,
+  footer,
+  contentStyle,
+  reachesBottomEdge,
+}: ScrollingBodyProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const hasOverflow = contentHeight > viewportHeight + CONTENT_END_PADDING;
 
   return (
     <>
+      {isScrolled && <View style={styles.hairline} />}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.scrollContent, contentStyle]}
+        tabIndex={hasOverflow ? 0 : undefined}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        contentContainerStyle={[
+          styles.scrollContent,
+          contentStyle,
+          reachesBottomEdge && { paddingBottom: CONTENT_END_PADDING + insets.bottom },
+        ]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -39,6 +66,7 @@ function ScrollingBody({ children, footer, contentStyle }: BodyProps): ReactElem
           setFooterHeight(nativeEvent.layout.height);
         }}
       >
+        {Boolean(footer) && hasOverflow && <View style={styles.hairline} />}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardStickyView>
     </>
@@ -71,11 +99,19 @@ export function Screen({
   ...bodyProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
+  const reachesBottomEdge = scroll && !isTab && !bodyProps.footer;
 
   return (
-    <SafeAreaView edges={isTab ? ['top'] : ['top', 'bottom']} style={styles.screen}>
+    <SafeAreaView
+      edges={isTab || reachesBottomEdge ? ['top'] : ['top', 'bottom']}
+      style={styles.screen}
+    >
       {header}
-      {scroll ? <ScrollingBody {...bodyProps} /> : <FixedBody {...bodyProps} />}
+      {scroll ? (
+        <ScrollingBody {...bodyProps} reachesBottomEdge={reachesBottomEdge} />
+      ) : (
+        <FixedBody {...bodyProps} />
+      )}
     </SafeAreaView>
   );
 }
@@ -88,7 +124,14 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.lg,
+    paddingBottom: CONTENT_END_PADDING,
+  },
+  // The negative margin keeps the layout still when a hairline appears.
+  hairline: {
+    zIndex: 1,
+    height: BORDER_WIDTHS.thin,
+    marginTop: -BORDER_WIDTHS.thin,
+    backgroundColor: colors.border,
   },
   footer: {
     gap: SPACING.sm,

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 import { useDisplayPreferences } from '@/lib/display-preferences';
 
@@ -43,8 +44,16 @@ const MAX_TEXT_SCALE = 2;
 export const MAX_BAR_FONT_SCALE = 1.2;
 const MIN_REGULAR_WIDTH = 340;
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function useColorSchemeName(): 'light' | 'dark' {
-  const systemScheme = useColorScheme();
+  // The browser's `useColorScheme` resubscribes on each render, and so misses changes.
+  const systemScheme = useSyncExternalStore(subscribeToAppearance, () =>
+    Appearance.getColorScheme(),
+  );
   const appearance = useDisplayPreferences((state) => state.appearance);
   const scheme = appearance === 'system' ? systemScheme : appearance;
   return scheme === 'dark' ? 'dark' : 'light';
@@ -74,13 +83,14 @@ interface TypographyProps {
   maxFontSizeMultiplier: number;
 }
 
-/** Props for a `Text` or `TextInput`. The app's and the system's scales multiply, up to 200%. */
-export function useTypography(variant: TextVariant): TypographyProps {
-  const scale = TEXT_SIZE_SCALES[useDisplayPreferences((state) => state.textSize)];
+/** Props for text or an input. The app's and the system's scales multiply, up to `maxScale`. */
+export function useTypography(variant: TextVariant, maxScale = MAX_TEXT_SCALE): TypographyProps {
+  const textSize = useDisplayPreferences((state) => state.textSize);
+  const scale = Math.min(TEXT_SIZE_SCALES[textSize], maxScale);
   const style = TYPOGRAPHY[variant];
   return {
     style: { ...style, fontSize: style.fontSize * scale, lineHeight: style.lineHeight * scale },
-    maxFontSizeMultiplier: MAX_TEXT_SCALE / scale,
+    maxFontSizeMultiplier: maxScale / scale,
   };
 }
 
