@@ -1,3 +1,5 @@
+import { getShortName } from '@/features/account/get-short-name';
+
 function getSalutation(hour: number): string {
   if (hour < 5) return 'Hello';
   if (hour < 12) return 'Good morning';
@@ -6,5 +8,5 @@ function getSalutation(hour: number): string {
 
 export function getGreeting(now: Date, displayName: string | undefined, isCompact = false): string {
   const salutation = isCompact ? 'Hi' : getSalutation(now.getHours());
-  return displayName ? `${salutation}, ${displayName}` : salutation;
+  return displayName ? `${salutation}, ${getShortName(displayName)}` : salutation;
 }

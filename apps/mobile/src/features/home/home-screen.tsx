@@ -7,7 +7,7 @@ import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { Skeleton } from '@/components/skeleton';
 import { SPACING, useIsCompactLayout } from '@/constants/theme';
-import { useProfile } from '@/features/account/profile-data';
+import { useIsSubscribed, useProfile } from '@/features/account/profile-data';
 import { useServerNow } from '@/features/account/server-clock';
 import { AdBanner } from '@/features/ads/ad-banner';
 import { PlanPlaceholder } from '@/features/plan/plan-placeholder';
@@ -25,6 +25,7 @@ const SKELETON_CARD_HEIGHT = 196;
 export function HomeScreen(): ReactElement {
   const displayName = useProfile().data?.displayName;
   const { data, status, retry } = usePlanWithDays();
+  const isSubscribed = useIsSubscribed();
   const isOnline = useIsOnline();
   const isCompact = useIsCompactLayout();
   const now = useServerNow();
@@ -33,7 +34,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       isTab
-      contentStyle={!isCompact && styles.regularContent}
+      contentStyle={!isCompact && (isSubscribed ? styles.regularContent : styles.contentWithAd)}
       header={
         <ScreenHeader
           leading="avatar"
@@ -43,17 +44,11 @@ export function HomeScreen(): ReactElement {
         />
       }
       footer={
-        isOnline ? (
+        isOnline && (
           <>
             {!isCompact && <PromptChips />}
             <AskBar />
           </>
-        ) : (
-          <Notice
-            kind="offline"
-            title="You’re offline"
-            message="Exercises, your journal and Get help still work."
-          />
         )
       }
     >
@@ -64,13 +59,24 @@ export function HomeScreen(): ReactElement {
           <Skeleton shape="heading" width="80%" />
           <Skeleton shape="heading" />
           <Skeleton height={SKELETON_CARD_HEIGHT} />
+          <Skeleton />
         </PlanPlaceholder>
       )}
       <ShortcutTiles />
+      {!isOnline && (
+        <Notice
+          kind="offline"
+          title="You’re offline"
+          message="Exercises, your journal and Get help still work."
+        />
+      )}
       {isOnline && isCompact && <PromptChips />}
       <AdBanner />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ regularContent: { gap: SPACING.lg } });
+const styles = StyleSheet.create({
+  regularContent: { gap: SPACING.lg },
+  contentWithAd: { gap: SPACING.sm + SPACING.xxs, paddingBottom: 0 },
+});

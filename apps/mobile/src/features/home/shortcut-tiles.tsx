@@ -38,8 +38,7 @@ const styles = StyleSheet.create({
     minWidth: '30%',
     alignItems: 'center',
     gap: SPACING.xxs,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.md,
+    padding: SPACING.sm,
     borderRadius: RADII.md,
   },
 });

@@ -34,7 +34,7 @@ export function GenerationFailure({
   const remedy = reason && !isFirstPlan ? REMEDIES[reason] : undefined;
   const message =
     reason === null || reason === 'modelUnavailable'
-      ? 'It’s nothing you did, and your answers are saved. Let’s give it another go.'
+      ? 'It’s nothing you did, and your answers are saved. Let’s try again.'
       : getFailureMessage(error);
   useAnnouncement(TITLE);
 

@@ -27,7 +27,7 @@ export function PlanPlaceholder({ status, onRetry, children }: PlanPlaceholderPr
       <StateView
         kind="error"
         title="Your plan didn’t load"
-        message="Nothing is lost. Let’s give it another go."
+        message="Nothing is lost. Let’s try again."
         onRetry={onRetry}
       />
     );

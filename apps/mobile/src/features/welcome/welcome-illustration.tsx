@@ -6,7 +6,7 @@ import { CompanionAvatar } from '@/components/companion-avatar';
 import { DayIllustration } from '@/components/day-illustration';
 import { SPACING } from '@/constants/theme';
 
-const MIN_HEIGHT = 96;
+const MIN_HEIGHT = 72;
 const MIN_HEIGHT_FOR_TWO_ROWS = 180;
 
 /** Takes the height that the text leaves free, and scales its drawings to fit. */
@@ -21,7 +21,7 @@ export function WelcomeIllustration(): ReactElement {
 
   return (
     <Card variant="ruled" onLayout={handleLayout} style={styles.card}>
-      <View style={[StyleSheet.absoluteFill, styles.stamps]}>
+      <View style={[StyleSheet.absoluteFill, styles.stamps, !hasTwoRows && styles.singleRow]}>
         <View style={styles.row}>
           <DayIllustration dayNumber={3} size={stampSize} rotation={-9} />
           <DayIllustration dayNumber={8} size={stampSize * 0.9} rotation={8} />
@@ -43,6 +43,7 @@ export function WelcomeIllustration(): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, minHeight: MIN_HEIGHT },
   stamps: { justifyContent: 'space-between', padding: SPACING.lg },
+  singleRow: { justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   companion: { alignItems: 'center', justifyContent: 'center' },
 });
