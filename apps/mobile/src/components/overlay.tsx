@@ -18,6 +18,7 @@ import {
   GUTTER,
   RADII,
   SPACING,
+  useIsCompactLayout,
 } from '@/constants/theme';
 
 import { Heading } from './heading';
@@ -39,6 +40,7 @@ interface PanelProps {
 function Panel({ title, position = 'bottom', onClose, children }: PanelProps): ReactElement {
   const styles = useStyles();
   const isBlank = use(OverlayVisibilityContext) !== 'visible';
+  const isCompact = useIsCompactLayout();
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + GUTTER, marginBottom: insets.bottom + GUTTER };
 
@@ -56,7 +58,7 @@ function Panel({ title, position = 'bottom', onClose, children }: PanelProps): R
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
         >
           <Heading variant="title">{title}</Heading>
           {children}
@@ -101,7 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   blank: { opacity: 0 },
   bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center', paddingHorizontal: SPACING.md },
+  center: { justifyContent: 'center' },
   panel: {
     flexShrink: 1,
     marginHorizontal: GUTTER,
@@ -112,4 +114,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: SPACING.md, padding: SPACING.xl },
+  compactContent: { padding: SPACING.lg },
 }));
