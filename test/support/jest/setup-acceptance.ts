@@ -10,6 +10,12 @@ import { failOnConsoleOutput } from './fail-on-console-output';
 const COMPILE_TIMEOUT_MS = 900_000;
 
 jest.mock('zustand', () => jest.requireActual('../app/zustand-mock'));
+// Its Android build requires the native module at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 
 // The presets replace these with mocks.
 Object.assign(globalThis, networkGlobals);
