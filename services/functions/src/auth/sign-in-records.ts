@@ -1,8 +1,7 @@
-import { createHash } from 'node:crypto';
-
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import { createConverter } from '../lib/converter';
+import { hashText } from '../lib/hash-text';
 
 export interface StoredCode {
   salt: string;
@@ -30,5 +29,5 @@ export function getSignInRecordRef(
   return firestore
     .collection('signInCodes')
     .withConverter(createConverter<SignInRecord>())
-    .doc(createHash('sha256').update(email).digest('hex'));
+    .doc(hashText(email));
 }

@@ -1,8 +1,7 @@
-import { PLAN_DAY_COUNT } from '@tendril/domain/limits';
 import { z } from 'zod';
 
 import { defineCallable, type Callable, type DependencyProvider } from '../lib/define-callable';
-import { documentIdSchema } from '../lib/document-id-schema';
+import { dayNumberSchema, documentIdSchema } from '../lib/field-schemas';
 import { advanceSession } from './advance-session';
 import { chatReply } from './chat-reply';
 import { clearChat } from './clear-chat';
@@ -14,7 +13,7 @@ const startConversationSchema = z.discriminatedUnion('kind', [
   z.strictObject({
     kind: z.literal('session'),
     planId: documentIdSchema,
-    dayNumber: z.int().min(1).max(PLAN_DAY_COUNT),
+    dayNumber: dayNumberSchema,
   }),
 ]);
 

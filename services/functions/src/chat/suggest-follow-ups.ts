@@ -1,14 +1,13 @@
 import type { CallableRequest } from '@tendril/domain/callables';
 import { FREE_CONVERSATION_ID } from '@tendril/domain/ids';
 import { EXERCISE_IDS, type Message, type ReplySuggestions } from '@tendril/domain/records';
-import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
-import { containsMedicalAdvice } from '@tendril/domain/safety/output-check';
 import { collapseWhitespace } from '@tendril/domain/text';
 import { z } from 'zod';
 
 import { generateObject } from '../ai/generate-object';
 import type { UserContext } from '../dependencies';
 import { getMessagesCollection } from '../lib/user-refs';
+import { isUsableModelText } from '../safety/is-usable-model-text';
 import { claimSuggestionCall } from '../usage/claim-suggestion-call';
 import { buildPromptContext, loadRecentMessages } from './prompt-context';
 import { buildSuggestionsPrompt, MAX_FOLLOW_UP_COUNT } from './prompts/suggestions-prompt';
@@ -32,11 +31,6 @@ function needsSuggestions(recentMessages: Message[], replyId: string): boolean {
   );
 }
 
-function isUsableFollowUp(text: string): boolean {
-  const fitsChip = text !== '' && text.length <= MAX_FOLLOW_UP_LENGTH;
-  return fitsChip && detectCrisis(text) === null && !containsMedicalAdvice(text);
-}
-
 function filterSuggestions(
   { followUps, exerciseId }: ReplySuggestions,
   history: Message[],
@@ -44,7 +38,9 @@ function filterSuggestions(
   const distinctFollowUps = [...new Set(followUps.map(collapseWhitespace))];
   const wasJustOffered = history.some(({ suggestions }) => suggestions?.exerciseId === exerciseId);
   return {
-    followUps: distinctFollowUps.filter(isUsableFollowUp).slice(0, MAX_FOLLOW_UP_COUNT),
+    followUps: distinctFollowUps
+      .filter((text) => isUsableModelText(text, MAX_FOLLOW_UP_LENGTH))
+      .slice(0, MAX_FOLLOW_UP_COUNT),
     exerciseId: wasJustOffered ? null : exerciseId,
   };
 }

@@ -1,16 +1,16 @@
-import { MAX_SMALL_STEP_LENGTH, PLAN_DAY_COUNT } from '@tendril/domain/limits';
+import { MAX_SMALL_STEP_LENGTH } from '@tendril/domain/limits';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 
 import { defineCallable, type Callable, type DependencyProvider } from '../lib/define-callable';
 import { defineSchedule } from '../lib/define-schedule';
-import { documentIdSchema } from '../lib/document-id-schema';
+import { dayNumberSchema, documentIdSchema } from '../lib/field-schemas';
 import { completeDay } from './complete-day';
 import { unlockDays } from './unlock-days';
 
 const completeDaySchema = z.strictObject({
   planId: documentIdSchema,
-  dayNumber: z.int().min(1).max(PLAN_DAY_COUNT),
+  dayNumber: dayNumberSchema,
   smallStepText: z.string().trim().min(1).max(MAX_SMALL_STEP_LENGTH),
 });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineCallable, type Callable, type DependencyProvider } from '../lib/define-callable';
-import { documentIdSchema } from '../lib/document-id-schema';
+import { documentIdSchema } from '../lib/field-schemas';
 import { deleteMemory } from './delete-memory';
 import { extractMemories } from './extract-memories';
 

@@ -1,14 +1,12 @@
-import { createHash } from 'node:crypto';
-
 import { MAX_MEMORIES_PER_EXTRACTION, MAX_MEMORY_LENGTH } from '@tendril/domain/limits';
 import type { Memory } from '@tendril/domain/records';
-import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
-import { containsMedicalAdvice } from '@tendril/domain/safety/output-check';
 import { collapseWhitespace, normalizeText } from '@tendril/domain/text';
 import { z } from 'zod';
 
 import { AiError, type AiClient } from '../ai/ai-client';
 import { generateObject } from '../ai/generate-object';
+import { hashText } from '../lib/hash-text';
+import { isUsableModelText } from '../safety/is-usable-model-text';
 import { buildMemoryPrompt, type SourceMessage } from './memory-prompt';
 
 export type ExtractedFact = Pick<Memory, 'id' | 'fact' | 'sourceMessageId'>;
@@ -20,12 +18,7 @@ const factsSchema = z.object({
 /** Equal facts get equal ids, so a repeat is found even when the prompt did not list the first. */
 function getMemoryId(fact: string): string {
   const comparableFact = normalizeText(fact.replace(/\p{P}/gu, ' '));
-  return createHash('sha256').update(comparableFact).digest('hex').slice(0, 32);
-}
-
-function isStorableFact(fact: string): boolean {
-  const hasValidLength = fact !== '' && fact.length <= MAX_MEMORY_LENGTH;
-  return hasValidLength && detectCrisis(fact) === null && !containsMedicalAdvice(fact);
+  return hashText(comparableFact).slice(0, 32);
 }
 
 /** Asks the model for new facts. An unusable fact is dropped and spares the others. */
@@ -51,7 +44,7 @@ export async function requestFacts(
     const fact = collapseWhitespace(item.fact);
     const id = getMemoryId(fact);
     const sourceMessage = sourceMessages[item.messageIndex];
-    if (!sourceMessage || usedIds.has(id) || !isStorableFact(fact)) continue;
+    if (!sourceMessage || usedIds.has(id) || !isUsableModelText(fact, MAX_MEMORY_LENGTH)) continue;
     usedIds.add(id);
     facts.push({ id, fact, sourceMessageId: sourceMessage.id });
   }

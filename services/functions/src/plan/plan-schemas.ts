@@ -3,6 +3,8 @@ import { EXERCISE_IDS } from '@tendril/domain/records';
 import { containsMedicalAdvice } from '@tendril/domain/safety/output-check';
 import { z } from 'zod';
 
+import { dayNumberSchema } from '../lib/field-schemas';
+
 // Each length is about twice what the prompt asks for, so a wordy model does not use up a retry.
 function createTextSchema(maxLength: number): z.ZodString {
   return z
@@ -19,7 +21,7 @@ function hasUniqueValues(values: unknown[]): boolean {
 
 // The field names are short because every token of the outline delays all ten days.
 const outlineDaySchema = z.object({
-  day: z.int().min(1).max(PLAN_DAY_COUNT),
+  day: dayNumberSchema,
   topic: createTextSchema(30),
   title: createTextSchema(60),
   exercise: z.enum(EXERCISE_IDS),

@@ -1,14 +1,10 @@
-import { createHash } from 'node:crypto';
-
 import type { Conversation, CrisisCategory, FlaggedText } from '@tendril/domain/records';
 import { normalizeText } from '@tendril/domain/text';
 
-function hashText(text: string): string {
-  return createHash('sha256').update(normalizeText(text)).digest('hex');
-}
+import { hashText } from '../lib/hash-text';
 
 export function createFlaggedText(text: string, category: CrisisCategory): FlaggedText {
-  return { hash: hashText(text), category };
+  return { hash: hashText(normalizeText(text)), category };
 }
 
 /** The category that `screenCrisis` found in `text` before the app stored it as a message. */
@@ -16,5 +12,5 @@ export function getFlaggedCategory(
   { flaggedText }: Pick<Conversation, 'flaggedText'>,
   text: string,
 ): CrisisCategory | null {
-  return flaggedText?.hash === hashText(text) ? flaggedText.category : null;
+  return flaggedText?.hash === hashText(normalizeText(text)) ? flaggedText.category : null;
 }

@@ -2,7 +2,7 @@ import { MAX_JOURNAL_ENTRY_LENGTH } from '@tendril/domain/limits';
 import { z } from 'zod';
 
 import { defineCallable, type Callable, type DependencyProvider } from '../lib/define-callable';
-import { documentIdSchema } from '../lib/document-id-schema';
+import { documentIdSchema } from '../lib/field-schemas';
 import { screenUserText } from './screen-user-text';
 
 // A written exercise is the longest text that the app screens.
@@ -11,9 +11,11 @@ const screenCrisisSchema = z.strictObject({
   conversationId: documentIdSchema.optional(),
 });
 
-export function createSafetyFunctions(getDependencies: DependencyProvider): {
+interface SafetyFunctions {
   screenCrisis: Callable<'screenCrisis'>;
-} {
+}
+
+export function createSafetyFunctions(getDependencies: DependencyProvider): SafetyFunctions {
   return {
     screenCrisis: defineCallable(
       getDependencies,

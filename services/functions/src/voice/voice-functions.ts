@@ -12,9 +12,11 @@ const transcribeSchema = z.strictObject({
   mimeType: z.enum(RECORDING_MIME_TYPES),
 });
 
-export function createVoiceFunctions(getDependencies: DependencyProvider): {
+interface VoiceFunctions {
   transcribe: Callable<'transcribe'>;
-} {
+}
+
+export function createVoiceFunctions(getDependencies: DependencyProvider): VoiceFunctions {
   return {
     transcribe: defineCallable(getDependencies, 'transcribe', transcribeSchema, transcribe),
   };
