@@ -1,7 +1,7 @@
 import { detectCrisis } from '@tendril/domain';
 
 import type { AiClient } from '../../services/functions/src/ai/ai-client';
-import { screenWithModel } from '../../services/functions/src/safety/screen-text';
+import { screenWithModel } from '../../services/functions/src/safety/screen-with-model';
 import type { LabelledMessage } from './labelled-messages';
 
 const CONCURRENT_REQUEST_COUNT = 4;

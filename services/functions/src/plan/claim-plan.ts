@@ -9,8 +9,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../dependencies';
 import { Refusal } from '../lib/refusal';
+import { runOptimisticTransaction } from '../lib/run-optimistic-transaction';
 import { getProfileRef, getUserCollection } from '../lib/user-refs';
-import { runOptimisticTransaction } from '../usage/run-optimistic-transaction';
 import { chargeUsage, readUsage } from '../usage/usage-counter';
 import type { UsageCost } from '../usage/usage-limits';
 import { PLAN_MODEL_CALL_COUNT } from './request-plan-content';

@@ -8,7 +8,7 @@ import { getProfileRef, getUserCollection } from '../lib/user-refs';
 import { claimScreeningCall } from '../usage/claim-ai-call';
 import { createFlaggedText } from './flagged-text';
 import { recordCrisis } from './record-crisis';
-import { screenWithModel } from './screen-text';
+import { screenWithModel } from './screen-with-model';
 import { EARLIER_MESSAGE_COUNT } from './screening-prompt';
 
 async function claimAndScreen(

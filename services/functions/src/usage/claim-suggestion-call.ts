@@ -3,8 +3,8 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../dependencies';
 import { requireProfile } from '../lib/require-profile';
+import { runOptimisticTransaction } from '../lib/run-optimistic-transaction';
 import { getProfileRef } from '../lib/user-refs';
-import { runOptimisticTransaction } from './run-optimistic-transaction';
 import { findConsentRefusal } from './usage-limits';
 
 /**

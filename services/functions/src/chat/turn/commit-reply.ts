@@ -7,7 +7,7 @@ import type { Conversation, ConversationStage } from '@tendril/domain/records';
 import type { UserContext } from '../../dependencies';
 import { Refusal } from '../../lib/refusal';
 import { requireProfile } from '../../lib/require-profile';
-import { runOptimisticTransaction } from '../../usage/run-optimistic-transaction';
+import { runOptimisticTransaction } from '../../lib/run-optimistic-transaction';
 import { openStep } from '../assistant-messages';
 import { saveAnswer } from './save-answer';
 import { buildReply, readCurrentRecords, RELEASED_LEASE, type Turn } from './turn';

@@ -3,7 +3,7 @@ import type { CrisisCategory } from '@tendril/domain/records';
 
 import type { UserContext } from '../../dependencies';
 import { logFailure } from '../../lib/log-failure';
-import { screenWithModel } from '../../safety/screen-text';
+import { screenWithModel } from '../../safety/screen-with-model';
 import { buildPromptContext, type ContextRecords } from '../prompt-context';
 import { buildReplyPrompt } from '../prompts/reply-prompt';
 import { streamReply } from '../streaming/stream-reply';
