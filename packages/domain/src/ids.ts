@@ -1,3 +1,5 @@
+import type { MoodPhase } from './records';
+
 // Derived ids make a repeated call address the same document, so a retry never duplicates one.
 
 export const INTRO_CONVERSATION_ID = 'intro';
@@ -18,4 +20,8 @@ export function getCheckInConversationId(finishedPlanId: string): string {
 
 export function getReplyId(userMessageId: string): string {
   return `${userMessageId}-reply`;
+}
+
+export function getMoodRatingId(dayId: string, phase: MoodPhase): string {
+  return `${dayId}-${phase}`;
 }

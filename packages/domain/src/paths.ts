@@ -22,10 +22,14 @@ export function getUserCollectionPath(uid: string, name: UserCollectionName): st
   return `${getProfilePath(uid)}/${name}`;
 }
 
+export function getUserDocumentPath(uid: string, name: UserCollectionName, id: string): string {
+  return `${getUserCollectionPath(uid, name)}/${id}`;
+}
+
 export function getDaysPath(uid: string, planId: string): string {
-  return `${getUserCollectionPath(uid, 'plans')}/${planId}/days`;
+  return `${getUserDocumentPath(uid, 'plans', planId)}/days`;
 }
 
 export function getMessagesPath(uid: string, conversationId: string): string {
-  return `${getUserCollectionPath(uid, 'conversations')}/${conversationId}/messages`;
+  return `${getUserDocumentPath(uid, 'conversations', conversationId)}/messages`;
 }

@@ -18,3 +18,8 @@ export function normalizeText(text: string): string {
       .toLowerCase(),
   );
 }
+
+/** The normalized words of `query`. A match contains all of them, in any order. */
+export function splitSearchTerms(query: string): string[] {
+  return normalizeText(query).split(' ').filter(Boolean);
+}

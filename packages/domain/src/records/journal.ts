@@ -17,7 +17,7 @@ export type MoodValue = 1 | 2 | 3 | 4 | 5;
 export type MoodPhase = 'before' | 'after';
 
 export interface MoodRating {
-  /** `${dayId}-${phase}`. */
+  /** See `getMoodRatingId`. */
   id: string;
   dayId: string;
   phase: MoodPhase;

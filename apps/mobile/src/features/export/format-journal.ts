@@ -1,5 +1,6 @@
 import type { ExportedDocument } from '@tendril/domain/callables';
-import { EXERCISES } from '@tendril/domain/exercises/catalog';
+import { findExercise } from '@tendril/domain/exercises/catalog';
+import { getMoodRatingId } from '@tendril/domain/ids';
 import type { MoodPhase, MoodValue } from '@tendril/domain/records';
 import { format } from 'date-fns/format';
 
@@ -24,7 +25,7 @@ function getText(fields: Fields | undefined, fieldName: string): string {
 
 function buildDayPage(dayId: string, day: Fields, fieldsByPath: Map<string, Fields>): JournalPage {
   const getMood = (phase: MoodPhase): MoodValue | null => {
-    const rating = fieldsByPath.get(`moodRatings/${dayId}-${phase}`);
+    const rating = fieldsByPath.get(`moodRatings/${getMoodRatingId(dayId, phase)}`);
     return MOOD_VALUES.find((value) => value === rating?.value) ?? null;
   };
   const smallStep = fieldsByPath.get(`smallSteps/${dayId}`);
@@ -40,7 +41,7 @@ function buildDayPage(dayId: string, day: Fields, fieldsByPath: Map<string, Fiel
 }
 
 function buildEntryPage(entry: Fields): JournalPage {
-  const exercise = Object.values(EXERCISES).find(({ id }) => id === entry.exerciseId);
+  const exercise = findExercise(getText(entry, 'exerciseId'));
   return {
     date: getText(entry, 'createdAt'),
     title: exercise?.title ?? 'Journal entry',

@@ -1,5 +1,5 @@
 import type { JournalEntry } from '@tendril/domain/records';
-import { normalizeText } from '@tendril/domain/text';
+import { normalizeText, splitSearchTerms } from '@tendril/domain/text';
 
 import type { JournalItem } from './journal-items';
 import { getEntryTitle } from './journal-labels';
@@ -30,12 +30,8 @@ function getSearchText(item: JournalItem): string {
   return searchText;
 }
 
-function splitTerms(query: string): string[] {
-  return normalizeText(query).split(' ').filter(Boolean);
-}
-
 /** Returns the items that contain every word of `query`, in any order. */
 export function searchJournal(items: JournalItem[], query: string): JournalItem[] {
-  const terms = splitTerms(query);
+  const terms = splitSearchTerms(query);
   return items.filter((item) => terms.every((term) => getSearchText(item).includes(term)));
 }

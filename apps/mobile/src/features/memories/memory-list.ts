@@ -1,12 +1,12 @@
 import type { Memory } from '@tendril/domain/records';
-import { normalizeText } from '@tendril/domain/text';
+import { normalizeText, splitSearchTerms } from '@tendril/domain/text';
 import { format } from 'date-fns/format';
 
 /** The memories that hold every word of `searchText`, with the pinned ones moved to the front. */
 export function selectMemories(memories: Memory[], searchText: string): Memory[] {
-  const words = normalizeText(searchText).split(' ').filter(Boolean);
+  const terms = splitSearchTerms(searchText);
   const matches = memories.filter(({ fact }) =>
-    words.every((word) => normalizeText(fact).includes(word)),
+    terms.every((term) => normalizeText(fact).includes(term)),
   );
   return [
     ...matches.filter(({ isPinned }) => isPinned),

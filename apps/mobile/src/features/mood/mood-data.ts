@@ -1,3 +1,4 @@
+import { getMoodRatingId } from '@tendril/domain/ids';
 import { getUserCollectionPath } from '@tendril/domain/paths';
 import type { MoodPhase, MoodRating, MoodValue } from '@tendril/domain/records';
 
@@ -15,7 +16,7 @@ export function useMoodRatings(): QueryResult<MoodRating[]> {
 }
 
 export function saveMoodRating(dayId: string, phase: MoodPhase, value: MoodValue): void {
-  const id = `${dayId}-${phase}`;
+  const id = getMoodRatingId(dayId, phase);
   const rating: MoodRating = { id, dayId, phase, value, createdAt: new Date() };
   queueSave('moodRatings', rating);
 }

@@ -1,5 +1,5 @@
 import { INTRO_CONVERSATION_ID } from '@tendril/domain/ids';
-import { getUserCollectionPath } from '@tendril/domain/paths';
+import { getUserDocumentPath } from '@tendril/domain/paths';
 import type { Conversation, Plan } from '@tendril/domain/records';
 import { useState } from 'react';
 
@@ -22,7 +22,7 @@ export function useAccountStage(): AccountStage {
   const isReady = plan !== null && isPastFirstGeneration(plan);
   const intro = useMirroredDocument<Conversation>((profileId) =>
     profile && !profile.currentPlanId
-      ? `${getUserCollectionPath(profileId, 'conversations')}/${INTRO_CONVERSATION_ID}`
+      ? getUserDocumentPath(profileId, 'conversations', INTRO_CONVERSATION_ID)
       : null,
   );
   // Between the profile naming the first plan and that plan's arrival, the stage must not change.

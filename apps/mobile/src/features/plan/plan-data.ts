@@ -1,4 +1,4 @@
-import { getDaysPath, getUserCollectionPath } from '@tendril/domain/paths';
+import { getDaysPath, getUserCollectionPath, getUserDocumentPath } from '@tendril/domain/paths';
 import type { Plan, PlanDay, SmallStep } from '@tendril/domain/records';
 
 import { useProfile } from '@/features/account/profile-data';
@@ -13,7 +13,7 @@ export function useCurrentPlan(): QueryResult<Plan | null> {
   const profile = useProfile();
   const planId = profile.data?.currentPlanId;
   const plan = useMirroredDocument<Plan>((uid) =>
-    planId ? `${getUserCollectionPath(uid, 'plans')}/${planId}` : null,
+    planId ? getUserDocumentPath(uid, 'plans', planId) : null,
   );
   return planId ? plan : { ...profile, data: null };
 }

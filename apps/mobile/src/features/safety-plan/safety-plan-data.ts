@@ -1,5 +1,5 @@
 import { SAFETY_PLAN_ID } from '@tendril/domain/ids';
-import { getUserCollectionPath } from '@tendril/domain/paths';
+import { getUserDocumentPath } from '@tendril/domain/paths';
 import type { SafetyPlan } from '@tendril/domain/records';
 
 import { useMirroredDocument, type QueryResult } from '@/lib/mirror/use-mirrored-query';
@@ -17,8 +17,8 @@ const EMPTY_CONTENT: SafetyPlanContent = {
 
 /** A save replaces the whole plan, so edit only when the status is `ready`. */
 export function useSafetyPlan(): QueryResult<SafetyPlanContent> {
-  const stored = useMirroredDocument<SafetyPlan>(
-    (uid) => `${getUserCollectionPath(uid, 'safetyPlans')}/${SAFETY_PLAN_ID}`,
+  const stored = useMirroredDocument<SafetyPlan>((uid) =>
+    getUserDocumentPath(uid, 'safetyPlans', SAFETY_PLAN_ID),
   );
   const [plan] = useWithPendingWrites('safetyPlans', stored.data ? [stored.data] : []);
   return plan ? { ...stored, data: plan, status: 'ready' } : { ...stored, data: EMPTY_CONTENT };

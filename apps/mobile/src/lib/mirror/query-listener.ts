@@ -6,7 +6,6 @@ import {
   onSnapshot,
   orderBy,
   query,
-  where,
   type Firestore,
   type FirestoreError,
   type Query,
@@ -19,7 +18,6 @@ import {
 /** A query as plain data, so that equal queries share one listener and one mirror entry. */
 export interface QueryDescription {
   collectionPath: string;
-  where?: [fieldName: string, value: string | boolean];
   /** The mirror keeps the leading records of an oversized result, so sort the newest first. */
   orderBy?: [fieldName: string, direction: 'asc' | 'desc'];
   limit?: number;
@@ -40,7 +38,6 @@ export function decodeSnapshot(snapshot: QueryDocumentSnapshot): StoredRecord {
 
 function buildQuery(firestore: Firestore, description: QueryDescription): Query {
   const constraints: QueryConstraint[] = [];
-  if (description.where) constraints.push(where(description.where[0], '==', description.where[1]));
   if (description.orderBy) constraints.push(orderBy(...description.orderBy));
   if (description.limit) constraints.push(limit(description.limit));
   return query(collection(firestore, description.collectionPath), ...constraints);
