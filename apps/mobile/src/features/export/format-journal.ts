@@ -2,9 +2,9 @@ import type { ExportedDocument } from '@tendril/domain/callables';
 import { findExercise } from '@tendril/domain/exercises/catalog';
 import { getMoodRatingId } from '@tendril/domain/ids';
 import type { MoodPhase, MoodValue } from '@tendril/domain/records';
-import { format } from 'date-fns/format';
 
 import { describeSessionMood, MOOD_VALUES } from '@/features/mood/session-mood';
+import { formatDate } from '@/lib/format-date';
 
 type Fields = ExportedDocument['fields'];
 
@@ -63,7 +63,7 @@ function formatPage({ date, title, sections }: JournalPage): string {
   const sectionTexts = sections
     .filter(([, text]) => text !== '')
     .map(([label, text]) => `${label}\n${text.replace(/^(?=.)/gm, '    ')}`);
-  const heading = [SEPARATOR, format(new Date(date), 'EEEE, MMMM d, yyyy'), title].join('\n');
+  const heading = [SEPARATOR, formatDate(new Date(date), 'full'), title].join('\n');
   return [heading, ...sectionTexts].join('\n\n');
 }
 

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { showToast } from '@/components/toast';
 import { SPACING } from '@/constants/theme';
 import { useDraft } from '@/lib/drafts';
+import { formatDate } from '@/lib/format-date';
 import { navigateBack } from '@/lib/navigate-back';
 
 import { EntryText } from './entry-text';
@@ -62,7 +62,7 @@ export function EntryScreen(): ReactElement | null {
     >
       <View>
         <Heading>{getEntryTitle(entry)}</Heading>
-        <AppText color="textMuted">{format(entry.createdAt, 'EEEE, MMMM d, yyyy')}</AppText>
+        <AppText color="textMuted">{formatDate(entry.createdAt, 'full')}</AppText>
       </View>
       <Card variant="tinted" style={styles.page}>
         <EntryText entry={entry} selectable />

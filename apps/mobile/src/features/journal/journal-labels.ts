@@ -2,8 +2,8 @@ import { EXERCISES } from '@tendril/domain/exercises/catalog';
 import { parseEntrySections } from '@tendril/domain/exercises/written-answers';
 import type { JournalEntry } from '@tendril/domain/records';
 import { collapseWhitespace, truncateText } from '@tendril/domain/text';
-import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
+
+import { formatPastDate } from '@/lib/format-date';
 
 import type { DayItem } from './journal-items';
 
@@ -11,7 +11,7 @@ import type { DayItem } from './journal-items';
 const MAX_EXCERPT_LENGTH = 400;
 
 export function formatJournalDate(date: Date): string {
-  return format(date, isThisYear(date) ? 'EEE, MMM d' : 'MMM d, yyyy');
+  return formatPastDate(date, 'shortWithWeekday');
 }
 
 /** For a `noun` whose plural ends in "s". */

@@ -19,7 +19,7 @@ import { useConfirmation } from '@/lib/use-confirmation';
 import { useDeleteMemory, useSetMemoryPinned } from './memories-data';
 import { MemoriesHeading } from './memories-heading';
 import { MemoryCard } from './memory-card';
-import { selectMemories } from './memory-list';
+import { selectMemories } from './select-memories';
 
 const MIN_SEARCHABLE_COUNT = 10;
 

@@ -9,7 +9,7 @@ import { RADII, SPACING, useIsCompactLayout } from '@/constants/theme';
 import { useServerNow } from '@/features/account/server-clock';
 import { useIsOnline } from '@/lib/connectivity';
 
-import { describeMemorySource } from './memory-list';
+import { describeMemorySource } from './describe-memory-source';
 
 interface MemoryCardProps {
   memory: Memory;

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +11,7 @@ import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import { useIsSubscribed, useProfile } from '@/features/account/profile-data';
+import { formatDate } from '@/lib/format-date';
 import { navigateBack } from '@/lib/navigate-back';
 import { useAnnouncement } from '@/lib/use-announcement';
 
@@ -52,7 +52,7 @@ export function SubscriptionDetails(): ReactElement {
           <ListRow
             icon="calendar"
             label="Active until"
-            value={format(subscription.subscriptionExpiresAt, 'MMM d, yyyy')}
+            value={formatDate(subscription.subscriptionExpiresAt, 'shortWithYear')}
           />
         )}
         <ListRow

@@ -1,5 +1,4 @@
 import { PLAN_DAY_COUNT } from '@tendril/domain/limits';
-import { format } from 'date-fns/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -15,6 +14,7 @@ import { useJournalRecords } from '@/features/journal/journal-data';
 import { buildDayItems, type DayItem } from '@/features/journal/journal-items';
 import { JournalStatusScreen } from '@/features/journal/journal-status-screen';
 import { MoodChart } from '@/features/mood/mood-chart';
+import { formatDate } from '@/lib/format-date';
 
 import { IllustrationGrid } from './illustration-grid';
 import { RecapReflections } from './recap-reflections';
@@ -22,7 +22,7 @@ import { RecapSteps } from './recap-steps';
 
 function formatDateRange(dayItems: DayItem[]): string {
   const boundaryItems = [...dayItems.slice(0, 1), ...dayItems.slice(-1)];
-  return boundaryItems.map((item) => format(item.date, 'MMMM d')).join(' to ');
+  return boundaryItems.map((item) => formatDate(item.date, 'long')).join(' to ');
 }
 
 /** Shows the plan of the `planId` parameter, or else the newest finished plan. */

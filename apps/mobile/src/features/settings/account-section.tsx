@@ -1,5 +1,4 @@
 import type { Profile } from '@tendril/domain/records';
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -7,12 +6,13 @@ import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
 import { useIsSubscribed } from '@/features/account/profile-data';
+import { formatDate } from '@/lib/format-date';
 
 import { SignOutRow } from './sign-out-row';
 
 function describeSubscription(isSubscribed: boolean, expiresAt: Date | null): string {
   if (isSubscribed) return 'Active';
-  return expiresAt ? `Ended ${format(expiresAt, 'MMM d')}` : 'Free';
+  return expiresAt ? `Ended ${formatDate(expiresAt, 'short')}` : 'Free';
 }
 
 export function AccountSection({ profile }: { profile: Profile }): ReactElement {
