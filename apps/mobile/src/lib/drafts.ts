@@ -51,16 +51,23 @@ export function deleteDraft(key: string): void {
   void persistDraft(key);
 }
 
+export function selectDraftText(drafts: Record<string, unknown>, key: string): string {
+  const draft = drafts[key];
+  return typeof draft === 'string' ? draft : '';
+}
+
+/** Empty text deletes the draft. */
+export function saveDraftText(key: string, text: string): void {
+  if (text === '') deleteDraft(key);
+  else saveDraft(key, text);
+}
+
 export function useHasDrafts(): boolean {
   return useDraftStore((drafts) => Object.keys(drafts).length > 0);
 }
 
-/** Like `useState('')` for text that survives Back and a restart. Empty text deletes the draft. */
+/** Like `useState('')` for text that survives Back and a restart. */
 export function useDraft(key: string): [text: string, setText: (text: string) => void] {
-  const draft = useDraftStore((drafts) => drafts[key]);
-  const setText = (text: string): void => {
-    if (text === '') deleteDraft(key);
-    else saveDraft(key, text);
-  };
-  return [typeof draft === 'string' ? draft : '', setText];
+  const text = useDraftStore((drafts) => selectDraftText(drafts, key));
+  return [text, (nextText) => saveDraftText(key, nextText)];
 }

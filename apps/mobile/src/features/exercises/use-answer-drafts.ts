@@ -18,8 +18,9 @@ export function useAnswerDrafts(exercise: WrittenExercise, dayId: string | null)
   const getDraftKey = (stepIndex: number): string =>
     `exercise:${dayId ?? 'library'}:${exercise.id}:${stepIndex}`;
   const draftKeys = exercise.steps.map((_, stepIndex) => getDraftKey(stepIndex));
-  const drafts = useDraftStore(useShallow((state) => draftKeys.map((key) => state[key])));
-  const answers = drafts.map((draft) => (typeof draft === 'string' ? draft : ''));
+  const answers = useDraftStore(
+    useShallow((drafts) => draftKeys.map((key) => selectDraftText(drafts, key))),
+  );
 
   return {
     answers,

@@ -2,12 +2,12 @@ import { MAX_JOURNAL_ENTRY_LENGTH } from '@tendril/domain/limits';
 import type { JournalEntry } from '@tendril/domain/records';
 import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import { openCrisisSheet } from '@/features/crisis/open-crisis-sheet';
 import { useTextScreening } from '@/features/crisis/use-text-screening';
-import { useDraft } from '@/lib/drafts';
 import { navigateBack } from '@/lib/navigate-back';
+import { useDraftField } from '@/lib/use-draft-field';
 
 import { getEntryDraftKey, saveJournalEntry } from './journal-data';
 
@@ -24,22 +24,19 @@ interface EntryEditorState {
 export function useEntryEditor(entry: JournalEntry | null): EntryEditorState {
   const screenText = useTextScreening();
   const savedText = entry?.text ?? '';
-  const [draft, setDraft] = useDraft(getEntryDraftKey(entry?.id ?? null));
-  // An empty draft means no draft, so it cannot represent a field that the user cleared.
-  const [text, setText] = useState(draft || savedText);
+  const draftKey = getEntryDraftKey(entry?.id ?? null);
+  const { text, setText, clearDraft } = useDraftField(draftKey, savedText);
   const isClosedRef = useRef(false);
   const isChanged = text !== savedText;
 
   function changeText(nextText: string): void {
-    if (isClosedRef.current) return;
-    setText(nextText);
-    setDraft(nextText === savedText ? '' : nextText);
+    if (!isClosedRef.current) setText(nextText);
   }
 
   function closeEditor(): void {
     if (isClosedRef.current) return;
     isClosedRef.current = true;
-    setDraft('');
+    clearDraft();
     navigateBack();
   }
 

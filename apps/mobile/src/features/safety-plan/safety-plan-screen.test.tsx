@@ -95,6 +95,16 @@ describe('notes', () => {
     expect(screen.getByLabelText(/getting heavy/)).toHaveDisplayValue('I cancel plans');
   });
 
+  it('keeps no draft of an edit that was undone', () => {
+    renderPlan();
+    pressButton('I skip meals, edit');
+
+    typeText(/getting heavy/, 'I skip lunch');
+    typeText(/getting heavy/, 'I skip meals');
+
+    expect(useDraftStore.getState()).toEqual({});
+  });
+
   it('offers no further note in a full section', () => {
     renderPlan({ ...PLAN, warningSigns: Array<string>(MAX_SAFETY_PLAN_ITEMS).fill('A sign') });
 
