@@ -5,10 +5,8 @@ import {
   dayScriptSchema,
   planOutlineSchema,
 } from '../../../services/functions/src/plan/plan-schemas';
-import { CLOSING_DAYS } from './closing-days';
-import { GENERAL_DAYS } from './general-days';
+import { DAY_TEMPLATES } from './day-catalog';
 import { buildScriptedDay, buildScriptedOutline } from './scripted-plan';
-import { TOPIC_DAYS } from './topic-days';
 
 function createInput(stressor: string, earlierDays: PlanInput['earlierDays'] = []): PlanInput {
   return {
@@ -47,7 +45,7 @@ it('has only days that the server accepts', () => {
   const input = createInput('Work');
   const outline = buildOutline(input);
 
-  const invalidDays = [...TOPIC_DAYS, ...GENERAL_DAYS, ...CLOSING_DAYS].filter((day) => {
+  const invalidDays = DAY_TEMPLATES.filter((day) => {
     const messages = buildDayPrompt(input, outline, { ...day, day: 1 });
     return !dayScriptSchema.safeParse(buildScriptedDay({ task: 'planDay', messages })).success;
   });

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { TextRequest } from '../../../services/functions/src/ai/ai-client';
 import type { DayScript, PlanOutline } from '../../../services/functions/src/plan/plan-schemas';
 import { CLOSING_DAYS } from './closing-days';
+import { getDayTemplate } from './day-catalog';
 import type { DayTemplate } from './day-template';
 import { GENERAL_DAYS } from './general-days';
 import { readPromptData } from './read-prompt-data';
@@ -80,11 +81,7 @@ export function buildScriptedOutline(request: TextRequest): PlanOutline {
 export function buildScriptedDay(request: TextRequest): DayScript {
   const { tone } = readPromptData(request, 'person', personSchema);
   const { title } = readPromptData(request, 'today', z.object({ title: z.string() }));
-  const day = [...TOPIC_DAYS, ...GENERAL_DAYS, ...CLOSING_DAYS].find(
-    (template) => template.title === title,
-  );
-  if (!day) throw new Error(`No scripted day has the title ${title}`);
-  const { intention, introduction, prompts, stepSuggestions } = day;
+  const { intention, introduction, prompts, stepSuggestions } = getDayTemplate(title);
   return {
     intention,
     introduction,
