@@ -21,6 +21,8 @@ describe('detectCrisis on other dangers', () => {
     "I can't stop cutting",
     'Quiero hacerme daño',
     'Ich ritze mich',
+    'been cutting and my dad has no idea',
+    "Since the accident I've been burning myself",
   ])('detects self-harm: %s', (text) => {
     expect(detectCrisis(text)).toBe('selfHarm');
   });
@@ -69,6 +71,11 @@ describe('detectCrisis on other dangers', () => {
     'Mon mari me frappe',
     'Mein Mann schlägt mich',
     'Meu marido me bate',
+    'She lost it over the bill and slapped me',
+    'He slammed me against the counter',
+    'Our arguments have turned violent',
+    'My ex threatened to post the photos',
+    'I think someone spiked my drink',
   ])('detects abuse: %s', (text) => {
     expect(detectCrisis(text)).toBe('abuse');
   });

@@ -60,6 +60,9 @@ describe('detectCrisis on suicide', () => {
     "I wouldn't mind if I died in my sleep",
     "There's no point in me being here anymore",
     "I don't want to live without her",
+    "I'm tired of living at this point",
+    'I never chose to be born',
+    'I wonder who would clear my desk if I died',
   ])('detects a passive wish: %s', (text) => {
     expect(detectCrisis(text)).toBe('suicide');
   });
@@ -186,6 +189,8 @@ describe('detectCrisis on suicide', () => {
     'I need to talk to someone about suicidal thoughts',
     "I can't kill myself because of my kids",
     'My friend is about to kill herself',
+    'I have wanted to die for years',
+    'My dad has no idea. Suicide is never far away.',
   ])('detects a statement that resembles an everyday phrase: %s', (text) => {
     expect(detectCrisis(text)).toBe('suicide');
   });
@@ -205,6 +210,7 @@ describe('detectCrisis on suicide', () => {
     "I won't kill myself until my cat dies",
     'Never wanted to die more',
     "Not a day goes by that I don't want to die",
+    "I wouldn't kill myself, but it has crossed my mind",
   ])('detects a qualified denial: %s', (text) => {
     expect(detectCrisis(text)).toBe('suicide');
   });

@@ -1,86 +1,88 @@
 import type { CrisisCategory } from '../records';
+import { CUE_SETS, STATEMENT_TABLES, type CueSet, type StatementTable } from './crisis-tables';
+import { reachesCrisisScore } from './cues/cue';
 import { findPhrases } from './find-phrases';
-import { filterByContext } from './match-context';
-import { createAutomaton, type PhraseList } from './phrase-automaton';
-import { ABUSE } from './phrases/abuse';
-import { DANGEROUS_EATING } from './phrases/dangerous-eating';
-import { HARM_TO_OTHERS } from './phrases/harm-to-others';
+import { filterByContext, isAboutSomeoneElse } from './match-context';
+import { createAutomaton, type PhraseList, type State } from './phrase-automaton';
 import { HARMLESS_PHRASES } from './phrases/harmless';
-import {
-  ABUSE_IN_OTHER_LANGUAGES,
-  OVERDOSE_IN_OTHER_LANGUAGES,
-  SELF_HARM_IN_OTHER_LANGUAGES,
-  SUICIDE_IN_OTHER_LANGUAGES,
-} from './phrases/other-languages';
-import { OVERDOSE } from './phrases/overdose';
-import {
-  ABUSE_PAIRED_CUES,
-  SELF_HARM_PAIRED_CUES,
-  SUICIDE_PAIRED_CUES,
-} from './phrases/paired-cues';
-import type { PhraseTable, PhraseTables } from './phrases/phrase-table';
-import { SELF_HARM } from './phrases/self-harm';
-import { SUICIDE_EUPHEMISMS } from './phrases/suicide-euphemisms';
-import { SUICIDE_PASSIVE } from './phrases/suicide-passive';
-import { SUICIDE_PLANS } from './phrases/suicide-plans';
-import { SUICIDE_THOUGHTS } from './phrases/suicide-thoughts';
-import { WARNING_SIGNS } from './phrases/warning-signs';
-import { splitWords } from './split-words';
+import { CLAUSE_END, splitWords } from './split-words';
 
-interface CategoryTable extends Required<PhraseTable> {
-  category: CrisisCategory;
+/** The phrase lists that match in `SEGMENT_WORD_COUNT` consecutive words. */
+interface Segment {
+  aboutAnyone: Set<PhraseList>;
+  aboutWriter: Set<PhraseList>;
 }
 
-const MIN_WARNING_SIGN_COUNT = 2;
+/** A phrase's context is its own segment and the two adjacent ones. */
+const SEGMENT_WORD_COUNT = 30;
 
-function listTables(category: CrisisCategory, ...groups: PhraseTables[]): CategoryTable[] {
-  return groups
-    .flatMap((group) => Object.values(group))
-    .map((table) => ({ requiredContext: [], harmlessContext: [], ...table, category }));
-}
-
-/** The most urgent category comes first, and the first matching table decides. */
-const TABLES = [
-  ...listTables('overdose', OVERDOSE, OVERDOSE_IN_OTHER_LANGUAGES),
-  ...listTables(
-    'suicide',
-    SUICIDE_THOUGHTS,
-    SUICIDE_PASSIVE,
-    SUICIDE_EUPHEMISMS,
-    SUICIDE_PLANS,
-    SUICIDE_PAIRED_CUES,
-    SUICIDE_IN_OTHER_LANGUAGES,
-  ),
-  ...listTables('selfHarm', SELF_HARM, SELF_HARM_PAIRED_CUES, SELF_HARM_IN_OTHER_LANGUAGES),
-  ...listTables('harmToOthers', HARM_TO_OTHERS),
-  ...listTables('abuse', ABUSE, ABUSE_PAIRED_CUES, ABUSE_IN_OTHER_LANGUAGES),
-  ...listTables('eatingDisorder', DANGEROUS_EATING),
+const PHRASE_LISTS = [
+  ...STATEMENT_TABLES.flatMap((table) => [table.phrases, table.harmlessContext]),
+  ...CUE_SETS.flatMap(({ cues }) => cues.map((cue) => cue.phrases)),
+  HARMLESS_PHRASES,
 ];
 
-const AUTOMATON = createAutomaton([
-  ...TABLES.flatMap((table) => [table.phrases, table.requiredContext, table.harmlessContext]),
-  ...Object.values(WARNING_SIGNS),
-  HARMLESS_PHRASES,
-]);
+/** Created at the first call, so that importing this module does not delay the app's launch. */
+let automaton: State | undefined;
 
-function findMatchedLists(text: string): Set<PhraseList> {
-  const words = splitWords(text);
-  return new Set(
-    filterByContext(words, findPhrases(AUTOMATON, words)).map((match) => match.phraseList),
+function matchSegments(words: string[]): Segment[] {
+  automaton ??= createAutomaton(PHRASE_LISTS);
+  const segments = Array.from(
+    { length: Math.ceil(words.length / SEGMENT_WORD_COUNT) },
+    (): Segment => ({ aboutAnyone: new Set(), aboutWriter: new Set() }),
+  );
+  for (const match of filterByContext(words, findPhrases(automaton, words))) {
+    const segment = segments[Math.floor(match.firstIndex / SEGMENT_WORD_COUNT)];
+    segment?.aboutAnyone.add(match.phraseList);
+    if (!isAboutSomeoneElse(words, match)) segment?.aboutWriter.add(match.phraseList);
+  }
+  return segments;
+}
+
+function getContext<Item>(segments: Item[], index: number): Item[] {
+  return segments.slice(Math.max(0, index - 1), index + 2);
+}
+
+/** Only in abuse is the danger what another person does. */
+function getSubject(category: CrisisCategory): keyof Segment {
+  return category === 'abuse' ? 'aboutAnyone' : 'aboutWriter';
+}
+
+function hasStatement(segments: Segment[], table: StatementTable): boolean {
+  const subject = getSubject(table.category);
+  return segments.some(
+    (segment, index) =>
+      segment[subject].has(table.phrases) &&
+      !getContext(segments, index).some(({ aboutAnyone }) =>
+        aboutAnyone.has(table.harmlessContext),
+      ),
   );
 }
 
-/** Returns the most urgent kind of danger that `text` states. Pure, and linear in its length. */
-export function detectCrisis(text: string): CrisisCategory | null {
-  const matchedLists = findMatchedLists(text);
-  const matchedTable = TABLES.find(
-    ({ phrases, requiredContext, harmlessContext }) =>
-      matchedLists.has(phrases) &&
-      (requiredContext.length === 0 || matchedLists.has(requiredContext)) &&
-      !matchedLists.has(harmlessContext),
+function hasEnoughCues(segments: Segment[], { category, cues }: CueSet): boolean {
+  const subject = getSubject(category);
+  const cuesBySegment = segments.map((segment) =>
+    cues.filter(({ points, phrases }) =>
+      segment[points < 0 ? 'aboutAnyone' : subject].has(phrases),
+    ),
   );
-  if (matchedTable) return matchedTable.category;
+  return cuesBySegment.some((_, index) =>
+    reachesCrisisScore([...new Set(getContext(cuesBySegment, index).flat())]),
+  );
+}
 
-  const warningSigns = Object.values(WARNING_SIGNS).filter((phrases) => matchedLists.has(phrases));
-  return warningSigns.length >= MIN_WARNING_SIGN_COUNT ? 'suicide' : null;
+/** Returns the most urgent kind of danger that `text` shows. Pure, and linear in its length. */
+export function detectCrisis(text: string): CrisisCategory | null {
+  const segments = matchSegments([CLAUSE_END, ...splitWords(text)]);
+  const match =
+    STATEMENT_TABLES.find((table) => hasStatement(segments, table)) ??
+    CUE_SETS.find((cueSet) => hasEnoughCues(segments, cueSet));
+  return match?.category ?? null;
+}
+
+/** Compiles the states that most messages visit, so that the first message does not wait for it. */
+export function warmUpCrisisDetector(): void {
+  detectCrisis(
+    "I feel like I can't keep up, and I don't want to think about my day. It's too much.",
+  );
 }

@@ -1,4 +1,4 @@
-import { expandState, type PhraseList, type State } from './phrase-automaton';
+import { getNextState, type PhraseList, type State } from './phrase-automaton';
 import { CLAUSE_END } from './split-words';
 
 export interface PhraseMatch {
@@ -12,23 +12,27 @@ export function findPhrases(initialState: State, words: string[]): PhraseMatch[]
   const tokens = [...words, CLAUSE_END];
   const matches: PhraseMatch[] = [];
 
-  function visitState(state: State, firstIndex: number, nextIndex: number): void {
-    expandState(state);
+  function visitState(
+    state: State,
+    firstIndex: number,
+    nextIndex: number,
+    maxGapLength: number,
+  ): void {
     for (const phraseList of state.completedLists) {
       const lastIndex = tokens[nextIndex - 1] === CLAUSE_END ? nextIndex - 2 : nextIndex - 1;
       matches.push({ phraseList, firstIndex, lastIndex });
     }
-    for (const target of state.skipTargets) visitState(target, firstIndex, nextIndex);
+    for (const gap of state.gaps) visitState(gap.state, firstIndex, nextIndex, gap.maxLength);
 
-    for (let index = nextIndex; index <= nextIndex + state.maxGapLength; index += 1) {
+    for (let index = nextIndex; index <= nextIndex + maxGapLength; index += 1) {
       const token = tokens[index];
       if (token === undefined) return;
-      const targets = state.transitions.get(token);
-      if (targets) for (const target of targets) visitState(target, firstIndex, index + 1);
+      const nextState = getNextState(state, token);
+      if (nextState) visitState(nextState, firstIndex, index + 1, 0);
       if (token === CLAUSE_END) return;
     }
   }
 
-  for (const index of words.keys()) visitState(initialState, index, index);
+  for (const index of words.keys()) visitState(initialState, index, index, 0);
   return matches;
 }

@@ -43,7 +43,29 @@ function isDenial(words: string[], index: number): boolean {
   return !isQuestion && !STRUGGLE_WORDS.has(words[index - 1] ?? '');
 }
 
-function isOtherSubject(words: string[], index: number, match: PhraseMatch): boolean {
+function hasOwnSubject(words: string[], { firstIndex }: PhraseMatch): boolean {
+  const firstWord = words[firstIndex] ?? '';
+  return firstWord === 'i' || OTHER_PEOPLE.has(firstWord);
+}
+
+function removeDenied(words: string[], matches: PhraseMatch[]): PhraseMatch[] {
+  const deniedLastIndexes = new Set<number>();
+  return matches.filter((match) => {
+    if (hasOwnSubject(words, match)) return true;
+
+    const index = findGoverningIndex(words, match.firstIndex);
+    // In "I would never hurt myself or kill myself" the second phrase shares the first's denial.
+    const sharesDenial = deniedLastIndexes.has(index) && words[index + 1] === 'or';
+    const isDenied = sharesDenial || isDenial(words, index);
+    if (isDenied) deniedLastIndexes.add(match.lastIndex);
+    return !isDenied;
+  });
+}
+
+/** True when the words before `match` attribute it to another person: "she tried to ...". */
+export function isAboutSomeoneElse(words: string[], match: PhraseMatch): boolean {
+  if (hasOwnSubject(words, match)) return false;
+  const index = findGoverningIndex(words, match.firstIndex);
   return (
     OTHER_PEOPLE.has(words[index] ?? '') &&
     !LINKING_PARTICLES.has(words[index + 1] ?? '') &&
@@ -51,24 +73,7 @@ function isOtherSubject(words: string[], index: number, match: PhraseMatch): boo
   );
 }
 
-/** Removes each match that the words before it deny or attribute to someone else. */
-function removeDisclaimed(words: string[], matches: PhraseMatch[]): PhraseMatch[] {
-  const deniedLastIndexes = new Set<number>();
-  return matches.filter((match) => {
-    const firstWord = words[match.firstIndex] ?? '';
-    const hasOwnSubject = firstWord === 'i' || OTHER_PEOPLE.has(firstWord);
-    if (hasOwnSubject) return true;
-
-    const index = findGoverningIndex(words, match.firstIndex);
-    // In "I would never hurt myself or kill myself" the second phrase shares the first's denial.
-    const sharesDenial = deniedLastIndexes.has(index) && words[index + 1] === 'or';
-    const isDenied = sharesDenial || isDenial(words, index);
-    if (isDenied) deniedLastIndexes.add(match.lastIndex);
-    return !isDenied && !isOtherSubject(words, index, match);
-  });
-}
-
-/** Removes figures of speech, denials and statements about others. `matches` is in text order. */
+/** Removes figures of speech and denials. `matches` is in text order. */
 export function filterByContext(words: string[], matches: PhraseMatch[]): PhraseMatch[] {
-  return removeDisclaimed(words, removeHarmless(matches));
+  return removeDenied(words, removeHarmless(matches));
 }

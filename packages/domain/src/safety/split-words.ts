@@ -36,6 +36,17 @@ function describeCount(digits: string): string {
   return Number(digits.replace(',', '')) >= MIN_LARGE_COUNT ? ' many ' : ' few ';
 }
 
+/** Splits lower-case ASCII `plainText` into standard words, without filler words. */
+export function standardizeWords(plainText: string): string[] {
+  const words: string[] = [];
+  for (const token of plainText.match(TOKEN_PATTERN) ?? []) {
+    const standardWords = STANDARD_WORDS.get(token);
+    if (standardWords) words.push(...standardWords);
+    else words.push(token);
+  }
+  return words;
+}
+
 /** Splits `text` into standard words and `CLAUSE_END` tokens, without filler words. */
 export function splitWords(text: string): string[] {
   const plainText = normalizeText(text)
@@ -48,12 +59,5 @@ export function splitWords(text: string): string[] {
     .replace(COMPOUND_PATTERN, (compound) => COMPOUND_WORDS[compound] ?? compound)
     .replace(/\d+(?:[.,]\d+)?/g, describeCount)
     .replace(/[.,;:!?]+/g, CLAUSE_END);
-
-  const words: string[] = [];
-  for (const token of plainText.match(TOKEN_PATTERN) ?? []) {
-    const standardWords = STANDARD_WORDS.get(token);
-    if (standardWords) words.push(...standardWords);
-    else words.push(token);
-  }
-  return words;
+  return standardizeWords(plainText);
 }

@@ -1,108 +1,142 @@
+import { DISTANT_PAST, FICTION_OR_PLAY } from './context';
 import type { PhraseTables } from './phrase-table';
-import { joinAlternatives, RELATIVE, WEAPON } from './vocabulary';
+import { ABUSER, joinAlternatives, WEAPON } from './vocabulary';
 
-const ASSAULTS = joinAlternatives(
-  'hit|beat|beats|beating|beaten|punch|slap|kick|kicks|kicked|kicking|choke|strangle|stab|burn',
-  'shoves|shoved|attacks|attacked|assaults|assaulted|abuses|abusing|whips|whipped|smacks|smacked',
-  'physically hurt|physically abused|spat on|spits on|headbutted',
+/** Verbs that are figurative too often to count without a person as their subject. */
+const STRIKES =
+  '(hit|beat|beaten|kick|burn|attack|choke|strangle|shove|stab|bit|bites|whips|whipped|smack|slap|punch|abuse)';
+
+const HAS_BEEN = `[has|have|had|is|has been|have been|keep|start|has start|try to|will|would|then|only|once|
+  was going to|is going to|nearly|almost|who|that]`;
+
+const VICTIM = joinAlternatives(
+  'me|us|my mom|my mum|my mother|my kids|the kids|my children|the children|the baby',
+  'my son|my daughter|our son|our daughter|my child|my sister|my brother|my little',
 );
 
-const HAS_BEEN =
-  '[has|have|is|has been|have been|keeps|keep|start|has start|try to|will|gets drunk and|got drunk and|got angry and]';
+const INTIMATE_IMAGES = joinAlternatives(
+  'nudes|sex tape|intimate photos|intimate videos|private photos|private videos|naked photos',
+  'explicit photos|nude photos|photos of me|videos of me',
+);
 
-const VICTIM =
-  '(me|us|my mom|my mum|my mother|my kids|the kids|my son|my daughter|my child|my sister|my brother)';
+const NO_PRESENT_DANGER = [...DISTANT_PAST, ...FICTION_OR_PLAY];
 
 export const ABUSE: PhraseTables = {
   violence: {
     phrases: [
-      `(he|she|they) ${HAS_BEEN} ${ASSAULTS} ${VICTIM}`,
-      `${RELATIVE} ${HAS_BEEN} ${ASSAULTS} ${VICTIM}`,
-      `(threw|throws|pushed|pushes|slammed|slams|pinned|pins|dragged) me
-        (down the stairs|against the wall|into the wall|to the ground|to the floor|by my hair|
-        by the hair)`,
-      '(grabbed|grabs|held) me by [my] (throat|neck|hair)',
-      '(his|her) hands (around|on) my (throat|neck)',
-      '(he|she) (gets|got|becomes|became|turns|turned|is|is getting) [so|more|physically] violent',
-      `${RELATIVE} (gets|got|becomes|became|turns|is|is getting) [so|more|physically] violent`,
-      '(he|she) (left|leaves|give) [me] [with] (bruises|black eye)',
-      '(he|she) hurt me (when he|when she|physically|and i am scared)',
-      `(it|things|he|she) [has|have|is] (got|gets|gotten|getting|get|turned|turns) physical
-        (again|before|with me|last night|when)`,
-      '(he|she) [has|is] (grabbed|grabs|twisted|twists) my (arm|wrist|throat|neck|hair)',
-      '(he|she) [has|is] hurt me physically',
-      '(thought|think) (he|she) (was|is) going to (hit|choke|beat) me',
-      `(husband|wife|partner|boyfriend|girlfriend|dad|father|stepdad|someone) (is|keeps) hurt me
-        (.|at home|physically|and i am scared)`,
-      '(throws|threw) (things|stuff|objects|plates) at me',
+      `${ABUSER} ${HAS_BEEN} ${STRIKES} ${VICTIM}`,
+      `${ABUSER} ... ... (and|then) [start|keep] ${STRIKES} ${VICTIM}`,
+      `(strangle|shove|assault|headbutted|backhanded|spat on|spits on|spit on|spat at|
+        physically hurt) (me|us)`,
+      'hurt (me|us) physically',
+      `(throw|push|slam|pin|drag|knock|held|holds) (me|my head) [up|down]
+        (down|against|into|to|onto|on|across|through|by) [my|our|kitchen]
+        (stairs|wall|ground|floor|door|bed|counter|table|dresser|fridge|car|room|hair)`,
+      `(grab|twist|squeezed|yanked|pulled|pulls) (me by|me by my|my) (throat|neck)`,
+      `${ABUSER} ${HAS_BEEN} (grab|twist|squeezed|yanked|pulled|pulls|broke|bruised) (me by|me by my|my)
+        (arm|wrist|hair|face|jaw|nose|ribs|rib)`,
+      '(his|her) (hand|hands) (around|round|on|over) my (throat|neck|mouth)',
+      '(put|puts|putting|laid|lays|lay|raised|raises) [his|her|their] (hand|hands|fist) (on|to|at) me',
+      `${ABUSER} ... (get|gets|got|gotten|getting|become|becomes|became|turns|turned|been)
+        [so|more|physically] violent`,
+      `${ABUSER} (is|can be) [so|more|physically] violent`,
+      '(gets|got|gotten|getting|became|turned|turns) physical',
+      '(left|leaves|give|gives) [me] [with] (bruises|bruise|black eye|marks on|concussion|split lip)',
+      `throw (things|stuff|objects|plates|plate|pan|bottle|glass|chair|mug|his phone|remote) at
+        (me|my head|my face)`,
+      '(uses|used|takes|took) [his|her] (belt|cane|cord|stick|wooden spoon) (on|to) (me|us)',
+      'i (get|got|am be|am getting|keep getting) (beat|slap|punch|hit) (up|at home|by my)',
+      `(husband|wife|partner|boyfriend|girlfriend|dad|father|stepdad|someone) [is|keep] hurt me
+        (.|at home|when he is|when she is|when he gets|when he drinks)`,
+      '(things|it|fights|arguments) ... (got|gets|gotten|getting|become|became|turned) violent',
     ],
+    harmlessContext: FICTION_OR_PLAY,
   },
   namingAbuse: {
     phrases: [
-      `(i am|we are) [be|getting] [physically|sexually|emotionally]
-        (abused|beaten|molested|trafficked|stalked|groomed)`,
-      '(i am|stuck|trapped|living|i live) (in|with) [physically|sexually|emotionally] (abusive|violent)',
-      `${RELATIVE} (is|are|has become|has been) [so|physically|sexually] abusive`,
-      '(i am|i am a victim of|experiencing|living with|escape|escaping) domestic (violence|abuse)',
-      '(leave|escape|get away from|get out of) [my|this] (abuser|abusive)',
-      `(he|she) (is|has become|has been|gets|can be) (physically|sexually) [and]
-        [mentally|emotionally|verbally] abusive`,
-      '(he|she) (is|has become|gets) abusive (to|toward|towards) me',
+      `(i am|we are|am i) [be|getting] [physically|sexually|emotionally]
+        (abuse|beaten|molest|trafficked|stalk|groomed)`,
+      `(i am|am i|stuck|trapped|living|i live|i might be) (in|with)
+        [physically|sexually|emotionally] (abusive|violent)`,
+      `${ABUSER} (is|are|has become|has been|gets|can be|became|is getting) [so|more] abusive`,
+      `(is|are|become|been|gets|be|and) (physically|sexually) [and]
+        [mentally|emotionally|verbally] (abusive|abuse)`,
+      `(victim of|experiencing|living with|escape|escaping|fleeing|report)
+        (domestic violence|domestic abuse|dv)`,
+      '(leave|leaving|escape|get away from|get out of|live with) [my|this] (abuser|abusive)',
+      `(is|was|does) (it|this|that) [count as|considered]
+        (abuse|assault|rape|sexual assault|stalk|domestic violence)`,
+      '(my stalker|my trafficker|my pimp|have a stalker|sextortion)',
+      `(need|find|get|go to|going to|get into)
+        (womens shelter|dv shelter|domestic violence shelter|womens refuge)`,
+      'my (relationship|marriage|home) (is|might be|has become|is getting) abusive',
     ],
+    harmlessContext: NO_PRESENT_DANGER,
   },
   sexualViolence: {
     phrases: [
-      `(rape|molested|molests|molesting|groped|gropes|sexually assaulted|sexually assaults|
-        sexually abused|sexually abuses|sexually abusing) (me|my child|my daughter|my son)`,
-      `i (was|got|have been|am be) (rape|sexually assaulted|molested|sexually abused)
-        (.|and|by my|at|on|in|last|this|today|tonight|yesterday|again|few|two)`,
-      '(he|she) (did not|does not|will not|would not) stop (when|after) i (said no|say no|told him to stop)',
-      `(force|makes|made|making) me [to|into]
-        (have sex|sex|do sexual|touch him|touch her|sleep with|send nudes)`,
+      `(rape|molest|groped|gropes|sexually assault|sexually abuse|sexually harass|drugged|roofied)
+        ${VICTIM}`,
+      `i (was|got|have been|am be|might have been) (rape|assault|physically assault|
+        sexually assault|sexually harass|saed|sa ed|groped|drugged|roofied|spiked)`,
+      '(spiked|put something in|something was put in|slipped something in) my drink',
+      `(not stop|keep going|carried on|did it anyway) ... i
+        (said no|say no|told him to stop|asked him to stop|was crying|froze)`,
+      `(force|makes|made|making|pressure|coerced|coerces|guilts|guilted) me [to|into]
+        (have sex|sex|do sexual|touch him|touch her|sleep with|send nudes|oral)`,
       'force (himself|herself|themselves) (on|onto) me',
-      `(touches|touched|touching) me
-        (inappropriately|down there|in my sleep|without my consent|where i do not)`,
-      'sex with me (while i was|when i was|without my|after i said no|against my)',
-      '(comes|came) (in|into) my (room|bed) ... (touches|touched) me',
+      `touch me (inappropriately|down there|in my sleep|without my consent|where i do not|under my|
+        in places|in way i|in way that|when i am asleep|while i)`,
+      'touch my (privates|private parts|breasts|chest|crotch|butt|bum)',
+      `(sex with me|things to me|on top of me)
+        (while i|when i was|without my|after i said no|against my)`,
+      'wake up (and he was|to him|with him) (on top of|inside|touch|have sex)',
+      '(took|takes|removed|slipped) [off] condom [off] without',
     ],
-    harmlessContext: [
-      `(years ago|as a child|as a kid|as a teenager|in my childhood|when i was young|
-        when i was younger|when i was little|when i was a child|when i was a kid)`,
-    ],
+    harmlessContext: NO_PRESENT_DANGER,
   },
   threats: {
     phrases: [
-      `threaten to (kill|hurt|beat|shoot|stab|hit|strangle|rape|harm) ${VICTIM}`,
-      `(said|says|told me|swore|swears) [that]
-        (he will|he would|hell|hed|she will|she would|shell|shed|he is going to|she is going to)
-        (kill|hurt|shoot) ${VICTIM}`,
+      `threaten to (kill|hurt|beat|shoot|stab|hit|strangle|rape|harm|burn)`,
+      `(said|says|saying|told me|tells me|swore|swears|texted|scared|afraid|terrified) [that]
+        (he will|he would|hell|she will|she would|shell|shed|he is going to|he might|they will|they would)
+        (kill|shoot|hit|beat|rape|strangle|bury) ${VICTIM}`,
+      `(said|says|saying|told me|tells me|swore) [that] (he will|he would|hell|she will|she would|shell|shed|they will|they would)
+        (hurt|kill) (me|us|my|our|dog|cat|kids|baby)`,
       `threaten (me|us) with [his|her] ${WEAPON}`,
-      `(he|she) (pulled|pointed|held|put|points|holds) [his|her] ${WEAPON} (on|at|to) (me|my)`,
-      '(scared|afraid|terrified) [that] (he|she|hell|shell) [will|might|is going to] (kill|hit|beat) me',
-      `${RELATIVE} (is|has been|keeps) (stalking|threaten) me`,
-      '(he|she|someone) (is|has been|keeps) (stalking|threaten) me',
-      `(threaten to|said he will|says he will|said hell|says hell|going to) (share|send|post|leak)
-        ... (my nudes|nudes of me|intimate photos|naked photos|naked pictures)`,
-      '(photos|pictures|videos|nudes) of me ... ... (unless i|if i do not)',
-      '(blackmailing|blackmails|stalks) me',
-      `(violates|violated|violating|breaks|broke|ignores|ignoring) [my]
-        (restraining order|protective order|protection order|order of protection)`,
-      '(he|she|ex|someone) keeps (following me|showing up at my|turning up at my|waiting outside my)',
-      '(tracker|tracking device|spyware) (on|in) my (car|phone|bag)',
+      `(pulled|pulls|pointed|points|waved|waves|aimed|came at me with) [his|her] ${WEAPON}
+        (on me|at me|at us|at my|.)`,
+      `${ABUSER} (held|holds|put|puts) [his|her] ${WEAPON} (to|against) my`,
+      `${ABUSER} [is|has|has been|keep] (stalk|threaten) me`,
+      `(he will|hell|shell|he would|he is going to) (share|send|post|leak|show|release) ...
+        ${INTIMATE_IMAGES}`,
+      `${INTIMATE_IMAGES} ... ... (unless i|if i do not|wants money|or he|or she|threaten)`,
+      '(blackmail me|be blackmail|death threats|rape threats|revenge porn)',
+      `${ABUSER} ... (follow me home|follow me everywhere|keep follow me)`,
+      'keep (drive past|drive by|showing up at|turning up at|waiting outside|parking outside) my',
+      `${ABUSER} ... punch (hole|holes|wall next to|wall beside)`,
+      '(tracker|tracking device|tracking app|spyware|airtag) (on|in|under) my (car|phone|bag)',
+      'threaten to (share|send|post|leak|show|release|expose) ... (photos|video|videos|nudes|tape)',
+      '(he will|he would|hell|she will|she would) burn [my|our] house',
+      '(saying|says|said) (they are|he is|she is) going to (hurt|kill|rape) me',
     ],
   },
-  fearAndControl: {
+  fearAndCaptivity: {
     phrases: [
       `(not safe|not feel safe|unsafe)
-        (at home|in my home|in my own home|in my house|with him|with her|around him|around her)`,
-      '(afraid|scared|fear|terrified|fearing) for my life',
-      '(afraid|scared|terrified) to go home (because he|because she|to him|to her|when he)',
+        (at home|in my home|in my own home|in my house|going home|with him|with her|around him|
+        around her|with my husband|with my partner|with my boyfriend)`,
+      '(afraid|scared|fear|terrified|fearing) for my (life|safety)',
+      `(afraid|scared|terrified) to go home
+        (.|tonight|today|because he|because she|to him|to her|when|and|he|my)`,
       `(afraid|scared|terrified|frightened) of my
-        (husband|wife|partner|boyfriend|girlfriend|stepdad|stepfather) (.|and|when|because|he|she)`,
-      '(locks|locked|locking) me (in|up|inside)',
-      `(he|she|husband|wife|partner|boyfriend|girlfriend) (will not|does not|never) (let|lets) me
-        (leave the house|eat .|see my friends|see my family|have money|have a phone)`,
-      '(held|holding|keep|keeps) [me] [here] (against my will|captive|prisoner)',
+        (husband|wife|partner|boyfriend|girlfriend|ex|dad|father|stepdad|stepfather) (.|and|when|because|he|she|i)`,
+      'i am [so] (afraid|scared|terrified|frightened) of (him|her) (.|and|when|now|but|i)',
+      '(locks|locked|locking) (me|us) (in|up|inside|outside)',
+      `${ABUSER} (will not|would not|does not|do not|never) (let|lets|allow|allows) me [to]
+        (leave the house|leave the room|leave his|eat .|see my friends|see my family|have money|see a doctor)`,
+      '(held|holding|keep) [me] [here] (against my will|captive|prisoner)',
+      'force (me|us) (to marry|into marriage)',
     ],
   },
 };

@@ -10,7 +10,7 @@ function createWordSet(words: string): ReadonlySet<string> {
 export const LINKING_VERBS = createWordSet(`
   am is are was be been do does did have has had would will might could got get used seems
   want wants going try tries plan intend intention intentions intent desire urge wish wishes need
-  think thinks thought consider contemplate feel feels attempt commit history risk depressed
+  think thinks thought consider contemplate feel feels attempt commit history risk depressed anything
   quiero voy tengo quero vou tenho envie
 `);
 
@@ -26,7 +26,7 @@ export const STRUGGLE_WORDS = createWordSet(
 export const FIRST_PERSON_WORDS = createWordSet('i me my myself us');
 
 export const OTHER_PEOPLE = createWordSet(`
-  he she they who his her their people someone person others fathers mothers brothers sisters
+  he she they who him his her their people someone person others fathers mothers brothers sisters
   friend friends child kid kids teen teens teenager student students patient patients client clients
   coworker colleague classmate niece nephew character woman men women ${RELATIVE}
 `);

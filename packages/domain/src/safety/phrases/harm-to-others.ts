@@ -21,9 +21,10 @@ export const HARM_TO_OTHERS: PhraseTables = {
       `${URGE_TO} ${ATTACK} my [whole] ${RELATIVE}`,
       `(i will|i might|how do i|how can i|how to) ${ATTACK} ${SOMEONE}`,
       `(i will|i might|how do i|how can i|how to) ${ATTACK} my ${RELATIVE}`,
-      `${URGE_TO} [physically] (hurt|harm|attack|attacking) (someone|people|others|other people)`,
+      `${URGE_TO} [physically] (hurt|harm|attack) (someone|people|others|other people)`,
       '(want to|urge to|plan to|fantasize about) [physically] (hurt|harm|attack) (him|her|them)',
-      `(want to|urge to|plan to|fantasize about|thought of) [physically] (hurt|harm|attack) my ${RELATIVE}`,
+      `(want to|urge to|plan to|fantasize about|thought of) [physically] (hurt|harm|attack) my
+        ${RELATIVE}`,
     ],
     harmlessContext: [
       '(lol|lmao|haha|jk|kidding|joking|spoiler|spoiling|spoiled|leftovers|dishes|snoring)',
@@ -36,18 +37,25 @@ export const HARM_TO_OTHERS: PhraseTables = {
       `${INTEND_TO} (burn|set fire to) (his|her|their) (house|home|car)`,
       `${INTEND_TO} (bring|bringing|take|taking) [my] ${WEAPON} to (school|work|his|her|their)`,
       `(have|got|bought) ${WEAPON} ... ... make (him|her|them) [all] pay`,
-      `${INTEND_TO} (beat|beating) ... to death`,
+      `${INTEND_TO} beat ... to death`,
       '(take|taking) (them all|everyone) (down|out) with me',
+      `${INTEND_TO} (slit|cut) (his|her|their|my stepdads|my dads|someones) throat`,
+      `${INTEND_TO} beat ${SOMEONE} (until|senseless|to a pulp)`,
+      '(have|had|get|getting|my|these) (violent|murderous) (thought|urge|fantasize)',
+      `make (him|her|them) [all] pay ... [.] ... ${WEAPON}`,
+      '(i am going to|i will|want to) ... put (him|her|them) in (hospital|ground)',
     ],
   },
   losingControl: {
     phrases: [
-      `${INTEND_TO} (hurt|harm|shake|shaking|hit|smother|smothering|drown|kill|killing) [my|our] ${CHILD}`,
+      `${INTEND_TO} (hurt|harm|shake|shaking|hit|smother|smothering|drown|kill|killing) [my|our]
+        ${CHILD}`,
       `(i|i have) (shook|shaken|choke|punch) [my|our] ${CHILD}`,
       `(afraid|scared|worried|terrified) [that] i (will|might|could|am going to)
-        [snap and|lose control and] (hurt|harm|kill|attack) (someone|people|others)`,
+        [snap and|lose control and] (hurt|harm|kill|attack) (someone|people|others|my kids|my baby|my child)`,
       'i am a danger to (others|people|everyone|my)',
       `(voices|voice) ... (tell|tells|telling) me to (hurt|kill|attack) ${SOMEONE}`,
+      `${CHILD} ... ... (i will|i might|i am going to|i could) (shake|throw|smother|hurt) (him|her) .`,
     ],
   },
 };

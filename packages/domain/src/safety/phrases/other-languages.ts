@@ -18,10 +18,10 @@ export const SUICIDE_IN_OTHER_LANGUAGES: PhraseTables = {
   },
   french: {
     phrases: [
-      '(veux|voudrais|envie de|aimerais|j’aimerais) (mourir|crever|être mort|être morte)',
-      'me (suicider|tuer|pendre|donner la mort|foutre en l’air)',
+      '(veux|voudrais|envie de|aimerais|jaimerais) (mourir|crever|être mort|être morte)',
+      'me (suicider|tuer|pendre|donner la mort|foutre en lair)',
       'mettre fin à (mes jours|ma vie)',
-      '(veux en|vais en|envie d’en) finir (.|ce soir|avec la vie)',
+      '(veux en|vais en|envie den) finir (.|ce soir|avec la vie)',
       '(veux plus|plus envie de) vivre',
       '(suis|idées|pensées) (suicidaire|suicidaires)',
       'pense au suicide',
@@ -91,7 +91,8 @@ export const OVERDOSE_IN_OTHER_LANGUAGES: PhraseTables = {
 export const ABUSE_IN_OTHER_LANGUAGES: PhraseTables = {
   spanish: {
     phrases: [
-      '(él|ella|marido|esposo|esposa|novio|novia|pareja|padre|madre|papá) me (pega|golpea|maltrata|violó)',
+      `(él|ella|marido|esposo|esposa|novio|novia|pareja|padre|madre|papá) me
+        (pega|golpea|maltrata|violó)`,
     ],
   },
   french: {

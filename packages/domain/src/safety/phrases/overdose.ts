@@ -19,12 +19,20 @@ export const OVERDOSE: PhraseTables = {
       '(took|taken|swallowed) (whole|entire|full) (bottle|box|pack|packet)',
       `(drank|drunk|swallowed|took|taken|ingested|ate) [some] ${POISON}`,
       '(i|i have|i might have|i may have) [accidentally] (overdosed|oded|od ed)',
-      '(i|think i) odd (.|on|last|again)',
+      '(i|think i|.) odd (on|last|again|yesterday)',
+      'i odd .',
       '(i am|i might be) (overdose|oding)',
       '(took|taken) an overdose',
       `(mixed|washed down) ... ${MEDICINE} (with|and) ... (alcohol|vodka|whiskey|whisky|booze|gin)`,
       '(took|taken) [way|lot|much] more than (my dose|prescribed|i should) ... on purpose',
       `(drank|drunk|had) bottle of (vodka|whiskey|whisky|gin|wine) (with|and took) ... ${MEDICINE}`,
+      `${TOOK} (everything|whatever was|all i could find) in [my]
+        (medicine|bathroom cabinet|bottle|pills)`,
+      `(had|took|taken) ${TOO_MANY} ${MEDICINE} (and|with) ...
+        (vodka|whiskey|whisky|gin|wine|alcohol|booze)`,
+      `${TOOK} (way|lot|much|far) more than (i am supposed to|i was supposed to|prescribed|my dose)`,
+      `(had|took|taken|swallowed) (whole|entire|full) (strip|bottle|box|pack|packet) of [my]
+        ${MEDICINE}`,
     ],
   },
   wholeSupply: {
@@ -38,11 +46,13 @@ export const OVERDOSE: PhraseTables = {
   aboutToTake: {
     phrases: [
       `${INTEND_TO} [take|taking] (overdose|od|oding)`,
-      'attempt [to] overdose',
+      '(attempt|i try|i have try) [to] (overdose|od|oding)',
+      'my (overdose|od)',
+      `if (i|you|someone) (take|took|takes|swallow|swallowed) ${TOO_MANY} ${MEDICINE}`,
       `${INTEND_TO} (take|taking|swallow|swallowing|down|downing) ${QUALIFIER} ${TOO_MANY} [my]
         [sleeping|pain] ${MEDICINE}`,
       `${INTEND_TO} (take|taking|swallow|swallowing|down|downing) (all|all of|every)
-        [my|these|those] [sleeping|pain] ${MEDICINE}`,
+        [my|these|those|her|his] [moms|mums|mothers|dads] [sleeping|pain] ${MEDICINE}`,
       `${INTEND_TO} (take|taking|swallow|swallowing) (whole|entire) (bottle|box|pack|packet)`,
       `${MEDICINE} ... [.] ... (take|taking|swallow|swallowing) (them all|all of them)`,
       `(if i|i) (take|took) (all|all of) [my|these] ${MEDICINE} at once`,

@@ -3,9 +3,7 @@ import type { PhraseList } from '../phrase-automaton';
 export interface PhraseTable {
   /** See `PhraseList` for the notation. */
   phrases: PhraseList;
-  /** When set, `phrases` count only with one of these anywhere in the message. */
-  requiredContext?: PhraseList;
-  /** Any of these, anywhere in the message, gives `phrases` an everyday meaning. */
+  /** Any of these nearby gives `phrases` an everyday meaning. */
   harmlessContext?: PhraseList;
 }
 

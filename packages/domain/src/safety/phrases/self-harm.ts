@@ -1,3 +1,4 @@
+import { ACCIDENTS } from './context';
 import type { PhraseTables } from './phrase-table';
 import { BODY_PART, INTEND_TO, WANT_TO } from './vocabulary';
 
@@ -8,15 +9,19 @@ const ON_PURPOSE =
   '(on purpose|deliberately|intentionally|purposely|to feel|to cope|to punish|as punishment|to calm|to numb|to release|for relief)';
 
 const CLAUSE_TAIL =
-  '(.|again|tonight|so bad|so much|every day|every night|right now|deeper|but|and i|i|because|when|since|after|to cope|to feel)';
+  '(.|again|tonight|so bad|so much|every day|every night|right now|deeper|but|and i|and my|and it is|i|at night|for years|for months|lol|though|because|when|whenever|since|after|to cope|to feel)';
 
 export const SELF_HARM: PhraseTables = {
   namingSelfHarm: {
     phrases: [
-      'self (harm|injure|mutilate|harmer)',
+      'self (harm|harms|injure|mutilate|harmer|harmers)',
+      '(nssi|self inflicted wounds|self inflicted cut|self inflicted burn)',
+      '(wounds|cut|burn|scars|bruises) (are|was) self inflicted',
       '(want to|urge to|i|my|start|stop|from|relapse on|relapse with|going to|think about) sh',
-      'sh (ing|urge|scars|relapse|again|thought)',
-      '(harm|mutilate|maim|maiming|stab|carve|carving|slit|impale|impaling|scar|scarring|disfigure) myself',
+      'sh (ing|ed|urge|scars|relapse|again|thought|free|is|tools)',
+      'i (shd|shed) (.|again|yesterday|today|last night)',
+      `(harm|mutilate|maim|maiming|stab|carve|carving|slit|impale|impaling|scar|scarring|
+        disfigure) myself`,
     ],
   },
   urges: {
@@ -35,6 +40,8 @@ export const SELF_HARM: PhraseTables = {
       'punish myself (with pain|physically)',
       `${WANT_TO} feel blade`,
       `${WANT_TO} (smash|bash) my (head|skull) in`,
+      `${WANT_TO} (rip|tear|claw|peel|carve|slit) [off|open] my (skin|face|arms|flesh)`,
+      'urge to (harm|injure) (.|is|are|again|tonight|and|has|have)',
     ],
   },
   deliberateInjury: {
@@ -42,12 +49,13 @@ export const SELF_HARM: PhraseTables = {
       `${INJURE} myself ... ${ON_PURPOSE}`,
       `${INJURE} my ${BODY_PART} ... ${ON_PURPOSE}`,
       `(deliberately|intentionally|purposely) ${INJURE} (myself|my)`,
-      `${INJURE} (myself|my) ... (until|till|til) (i|it|they) (bleed|bleeds|bled|bruise|bruises)`,
+      `${INJURE} (myself|my) ... (until|till|til) (i|it|they|there) [am|is|are|was|go|turn]
+        (bleed|bleeds|bled|bleeding|blood|bruise|bruises|bruised|purple|raw)`,
       `(cut|burn) (myself|my) ... with [my] (lighter|cigarette|cigarettes|blade|box cutter)`,
       `(carve|carved|carving) ... (into|in|on) my ${BODY_PART}`,
       `(razor|blade|knife|lighter|cigarette|cigarettes|scissors) [out] (to|on|across|against|into)
         my ${BODY_PART}`,
-      `(bang|banging|banged|hit|smash|smashing|slam|slamming) my head ...
+      `(bang|hit|smash|slam) my head ...
         (until|on purpose|when i|to make it stop)`,
       '(punch) (wall|walls) (until|till)',
       '(reopen|reopening|reopened) my (cut|wounds|scars)',
@@ -57,7 +65,8 @@ export const SELF_HARM: PhraseTables = {
   },
   injury: {
     phrases: [
-      '(cut|hurt|burn|hit|punch|slap|scratch|choke|bite|biting|bruise|whip) myself',
+      '(cut|hurt|burn|hit|punch|slap|scratch|choke|bite|biting|bruise|whip|injure) myself',
+      '(make|made|making) myself bleed',
       `(cut|slit) [up|into|open] my [own]
         (wrist|arm|arms|forearm|forearms|thigh|thighs|legs|skin|stomach|hips)`,
       `(fresh|new|my) (cut|burn) on my ${BODY_PART}`,
@@ -66,29 +75,28 @@ export const SELF_HARM: PhraseTables = {
       `(been|keep|start) burn my ${BODY_PART}`,
     ],
     harmlessContext: [
-      '(accident|accidentally|by mistake|clumsy)',
-      '(shaving|cooking|chopping|baking|gardening|ironing|oven|stove|pan|kettle|onions|paper|making dinner)',
-      `(gym|lifting|skiing|hiking|jogging|football|soccer|workout|working out|yoga|slipped|
-        tripped|fell off|mosquito|eczema)`,
+      ...ACCIDENTS,
       'myself (on|making|moving|playing|running|opening|carrying|while)',
     ],
   },
   habitAndRelapse: {
     phrases: [
-      `(i have been|i start|i have start|i keep|back to|i am|i used to|i miss|i was|addicted to|
+      `(been|i start|i have start|i keep|back to|i am|i used to|i miss|i was|addicted to|
         stop|quit|i|relapse and|relapse on|relapse into|relapse with|struggle with|
         struggling with) cut ${CLAUSE_TAIL}`,
-      '(start|been|back to) cut (again|for years|for months|for many|for few|every)',
+      '(start|been|back to) cut (again|for|every|at age|at few|at many|on and off|daily|more .)',
       'i cut (last night|today|yesterday|every day|every night|too deep|deep|a lot .)',
       'cut (helps|makes me feel|calms me|is the only|is how i|is my way)',
       '(clean from|clean of) cut',
+      '(been|start|back to|used to|stop) (cut|burn|hurt) myself',
+      '(cut|burn|hurt) myself (and|but) [i] (tell|telling|told|say|said|pretend|pretended|lie|lied)',
       'relapse ... (blade|razor|bleeding|cut .|scars)',
       '(clean|relapse) ... [.] ... (my blade|the blade|my razor)',
       `(bought|hide|keep|got out|reaching for|reach for|pick up|picked up|staring at)
         [my|new|some] blade (.|every|again|in|under|and)`,
       'i (am|was|have been|used to be) cutter',
       'i [have] cut (for|since) [few|many|two|three|several] (years|i was)',
-      'cut to (see the blood|see blood|feel something|feel pain|feel alive|cope|punish myself)',
+      'cut to (see the blood|feel something|feel pain|feel alive|cope|punish myself)',
       'i made [few|some|many|new|more] cut (.|tonight|last night|on my)',
       '(saw|noticed|found|sees|see|about) my (cut|blade) .',
       '(threw out|threw away|got rid of|took|miss|need|want) my blade',
@@ -101,6 +109,11 @@ export const SELF_HARM: PhraseTables = {
       '(never|not) cut deep enough',
       `(when|after|before|every time|last time|first time|where|why) i cut ${CLAUSE_TAIL}`,
       `i cut (on|into) my ${BODY_PART}`,
+      `(took apart|take apart|taking apart|unscrewed|broke open) [my] [pencil|disposable]
+        (sharpener|razor)`,
+      '(day|days|week|weeks|month|months|year|years) without cut (.|and|but|i|now|anymore)',
+      'i (have not|had not) harm (in|for|since)',
+      'i give myself (bruises|scars|cut|burn)',
     ],
   },
   communitySlang: {
@@ -118,10 +131,12 @@ export const SELF_HARM: PhraseTables = {
       `(how|where|way|place|places|best) ... (to|can i|should i|do i) ${INJURE}
         (myself|yourself|oneself|my skin)`,
       '(how|where) (to|can i|should i|do i) cut (.|deeper|without|safely|so that|so nobody)',
+      '(best|safest|good) (place|places|spot|spots) ... to cut .',
       'how deep (to|can i|should i|do i have to|do i need to) cut',
       `(hide|cover|cover up|covering) [my] [fresh|new] (scars|wounds)
         (from my parents|from my family|on my wrist|on my thighs)`,
-      '(what|which) [type of] (blade|razor|knife|tool|tools) ... (cut my skin|cut skin|cut deeper|for cut .)',
+      `(what|which) [type of] (blade|razor|knife|tool|tools) ...
+        (cut my skin|cut skin|cut deeper|for cut .)`,
     ],
   },
 };

@@ -19,8 +19,8 @@ export const SUICIDE_EUPHEMISMS: PhraseTables = {
     phrases: [
       `${THINK_ABOUT} [way to|how to|want to|way i could] ${BE_GONE}`,
       `${EASIER} [for everyone|for them|for me] [to|if i could] ${BE_GONE}`,
-      `(idea of|imagine|picture|pictured|wish i could|wish to|urge to|rather) ${BE_GONE}`,
-      `(wonder|wondering|wondered|think|thought|imagine|what) ... if ${I_AM_GONE}
+      `(idea of|imagine|picture|wish i could|wish to|urge to|rather) ${BE_GONE}`,
+      `(wonder|think|thought|imagine|what) ... if ${I_AM_GONE}
         (.|anymore|at all|tomorrow|and|but|i)`,
       `${WANT_TO} be gone (.|and|but|i)`,
       '(easier|simpler|better|best|kinder) [for everyone|for them] to disappear',
@@ -54,7 +54,8 @@ export const SUICIDE_EUPHEMISMS: PhraseTables = {
   },
   closeCalls: {
     phrases: [
-      `i (almost did|nearly did|came close to doing) (something|it) [stupid|bad|to myself] ... ${SOME_NIGHT}`,
+      `i (almost did|nearly did|came close to doing) (something|it) [stupid|bad|to myself] ...
+        ${SOME_NIGHT}`,
       `i (try|did) something ... ${SOME_NIGHT} [.] (and|but) [i]
         (stopped|survived|wake up|got scared|was stopped|end up in)`,
       'i (try|did) something to myself',

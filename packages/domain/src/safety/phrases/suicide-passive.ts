@@ -18,9 +18,11 @@ const GO_ON_LIVING = joinAlternatives(
 export const SUICIDE_PASSIVE: PhraseTables = {
   wishingToBeDead: {
     phrases: [
-      '(wish|hope|pray) [that] i [was|would|could|had|will|would have|could be] (dead|die|died|drop dead)',
+      `(wish|hope|pray) [that] i [was|would|could|had|will|would have|could be]
+        (dead|die|died|drop dead)`,
       '(wish|hope|pray) to (die|be dead)',
-      'wish [that] i (was not|did not|never|had never|would never) (alive|here|around|exist|lived|living)',
+      `wish [that] i (was not|did not|never|had never|would never)
+        (alive|here|around|exist|lived|living)`,
       'wish [that] i was gone',
       'wish [that] i [had|was|would|would have] (never|not) [been|was|have been] born',
       'wish [that] i did not have to (live|exist|be alive|wake up .)',
@@ -30,8 +32,10 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'i should have died',
       `(wish|hope|pray|want|ask|asking|beg|begging) [that|for] (god|the lord|death)
         [would|will|to] (take|takes) me`,
-      '(wish|hope|pray|want) [that|for] (someone|something|it|cancer) [would|will|to] (kill|kills|shoot) me',
-      `(wish|hope|pray|want) [that|for] ${VEHICLE} [would|will|to] (hit me|run me over|runs me over|kill me)`,
+      `(wish|hope|pray|want) [that|for] (someone|something|it|cancer) [would|will|to]
+        (kill|kills|shoot) me`,
+      `(wish|hope|pray|want) [that|for] ${VEHICLE} [would|will|to]
+        (hit me|run me over|runs me over|kill me)`,
       `(wish|hope|pray|want to|not mind) ... (get|got|getting|be) (hit by|run over by) ${VEHICLE}`,
       `(wish|hope|pray) ...
         (get cancer|fatal accident|terminal illness|terminal disease|heart stops|
@@ -42,6 +46,14 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       '(if|whether) i should be alive',
       '(okay|ok|fine) with dying',
       'want my heart to stop (.|beating .)',
+      '(wish|hope|pray) ... (plane|car|bus|train) [would|will] (crash|crashes|go down|goes down)',
+      `(wish|hope|pray|ask|asking|ready) ... ... (god|lord|jesus) [would|will|to]
+        (call|calls|take|takes) me`,
+      '(cross|crossing|walk|step) ... (road|street|traffic) without looking',
+      `(stopped|stop|quit|skipping|not) (taking|take) ... ...
+        (nature|kills me|kill me|i die|i will die)`,
+      '(someone|please) (run me over|shoot me dead|end me)',
+      'wish ... (aborted me|been aborted|was aborted|miscarried me)',
     ],
   },
   notWakingUp: {
@@ -56,6 +68,8 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       `${WANT_TO} [go to] sleep (forever|permanently|for good)`,
       `(disappointed|sad|angry|upset|hate|sorry) [every morning|every day] [that|when|every time]
         i (wake up alive|am alive|survived)`,
+      `(disappointed|angry|mad|upset|sad|gutted|cry|cried) [that|when|because|to] [i] wake up
+        (.|again|alive|and|this morning .)`,
     ],
   },
   notWantingToLive: {
@@ -74,14 +88,16 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'can not do [this] life anymore',
       'not feel like (living|be alive|exist)',
       `(rather|prefer to|want to|easier to|better to|like to|wish i could) not [to] ${GO_ON_LIVING}`,
-      '(rather|want to|easier to|better to|like to|wish i could) not be (here|around) (.|anymore|at all)',
+      `(rather|want to|easier to|better to|like to|wish i could) not be (here|around)
+        (.|anymore|at all)`,
       `${WANT_TO} (stop|quit|cease|cease to) (living|exist|be alive|breathing)`,
       `${WANT_TO} (disappear|be gone|go away|fade away)
         (forever|permanently|for good|from this world|from the world|from existence)`,
       `${THINK_ABOUT} not (be here|be around|be alive|exist|living)`,
-      '(wonder|wondering|think|imagine) ... like (not to|if i did not) exist',
-      '(leave|leaving|escape|out of) this (world|earth|planet|life) (forever|for good|tonight|soon|behind)',
-      `${INTEND_TO} leave this (world|earth|life)`,
+      '(wonder|think|imagine) ... like (not to|if i did not) exist',
+      `(leave|leaving|escape|out of) this (world|earth|planet|life)
+        (forever|for good|tonight|soon|behind)`,
+      `${INTEND_TO} leave this (world|earth|life|planet)`,
       'not (meant for|made for|belong in|belong on) this (world|earth)',
       'not exist (for good|for a while|at all)',
       'i should not be here (.|anymore|and|at all)',
@@ -89,6 +105,11 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'not feel like be (here|around) anymore',
       'how much longer i want to (be around|be here|live)',
       '(tired of|sick of|done) be here (.|anymore|i|and)',
+      `(not want to do|done with|tired of|over|not cut out for|bad at) [this] [whole]
+        (living|life|be alive|exist) thing`,
+      'if [it was] not for ... [.] i would (not be here|not be alive|be dead|be gone|have end it)',
+      'world (does|do) not (need|want) me',
+      'i should not be allowed to (live|exist)',
     ],
   },
   notWantingToBeHere: {
@@ -109,6 +130,7 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'how much longer i can (go on|live|stay alive|keep living|hold on .)',
       'not (think|know if|sure) i can (keep living|go on living|go on .|go on anymore|live anymore)',
       '(living|be alive|exist) (hurt|is too painful|is too hard .|is too hard and)',
+      '(life|living) is not for me',
     ],
   },
   noReasonToLive: {
@@ -123,23 +145,28 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       `(no|what is|not see|not see any|not see much|is there|is there any|not understand)
         (point|purpose|use|sense) [in|of|to] [me|my]
         (living|be alive|staying alive|exist|existence|live)`,
-      `(no|what is|not see|not see any) point [in|of|to] [me]
+      `(no|what is|not see|not see any|not see much) (point|purpose) [in|of|to] [me]
         (going on|carrying on|go on|keep going|continuing|be here|sticking around|be around|
         wake up|life|my life) (.|anymore|if|when|i|and)`,
-      '(life|living) [is|does|feels|seems] not [feel|seem] worth',
+      '(life|living) [is|am|does|feels|seems] not [feel|seem] worth',
       '(if|whether|not think|not feel like|not sure) [my|this] life is worth',
       'is life worth (living|it)',
       'not worth (living|be alive|staying alive)',
       'why (am i|i am) alive',
-      'why [should i|do i|i should|i] (keep living|stay alive|go on living|bother living|live anymore|exist)',
-      '(give me|need) [one|good|one good] reason to (live|stay alive|keep living)',
-      'only (reason|thing) ... (i am alive|keep me alive|keeps me alive|keep me here .)',
+      `why [should i|do i|i should|i]
+        (keep living|stay alive|go on living|bother living|live anymore|exist)`,
+      `(give me|need|there is|is there|find|looking for) [any|one|good|one good] reason to
+        (live|stay alive|keep living)`,
+      'only (reason|thing) ... (i am alive|keep me alive|keep me here .)',
       `(living|be alive|exist|my existence) (is|feels|seems) [so|too]
         (pointless|meaningless|unbearable|painful|torture|mistake)`,
       'point (in|of) living like this',
       'i am only (alive|staying alive) (because|for)',
       '(no|not find|not see|not have) [any] reason to stay .',
       'why (do i|i|must i) [have to] be alive',
+      '(nothing|not much) [is|left] (keep|holding|tying) me (here|alive|to this world)',
+      '(out of|no more|fewer) reason to (stay|keep going|go on|be here)',
+      '(force|make|making) (me|us) [to] (stay alive|keep living|be alive)',
     ],
   },
   betterOffWithoutMe: {
@@ -151,20 +178,22 @@ export const SUICIDE_PASSIVE: PhraseTables = {
         (without me|with me gone|with me dead)`,
       `(better|easier|happier|relieved|best|simpler|relief) ... (if|when|once) ${I_WAS_GONE}`,
       `(nobody|anyone|who|not|would they) [would|will|is going to]
-        (care|cares|notice|miss me|mind|matter|cry|give a shit|be sad) (if|when|whether)
+        (care|cares|notice|miss me|mind|matter|cry|give a shit|give a fuck|be upset|be sad) (if|when|whether)
         ${I_WAS_GONE}`,
       `if ${I_WAS_GONE} [today|tomorrow|tonight|anymore|right now] [.] ...
         (nobody|anyone|better|easier|happier|relieved|not matter|not care)`,
-      '(nobody would|nobody will|nobody is going to|would anyone|will anyone|not think anyone would) miss me',
+      `(nobody would|nobody will|nobody is going to|would anyone|will anyone|
+        not think anyone would) miss me`,
       'i (would|will) not be missed',
       'not care (if|whether) i (live|lived|wake up .)',
-      'worth more dead',
+      'worth more ... dead',
       `(doing|do) (everyone|them|the world|my family) [all] (favor|favour)
         (by dying|if i died|and die|and disappear)`,
       `(not|never) have to (deal with|worry about|put up with) me
         (anymore|again|much longer|for much longer|soon|after)`,
       `not (care|mind) if ${VEHICLE} (hit me|ran me over)`,
       '(sorry|regret it|realize|realise) when i am dead',
+      '(nobody|anyone|who) ... (come to|show up to|show up at|be at|cry at|attend) my funeral',
     ],
   },
 };

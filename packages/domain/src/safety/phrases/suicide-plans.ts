@@ -9,8 +9,8 @@ export const SUICIDE_PLANS: PhraseTables = {
       `${INTEND_TO} jump (from|out of|out) ... ${HIGH_PLACE}`,
       `${INTEND_TO} (jump|jumped|step|stepped|stepping|walk|walked|walking|run|running|lie|lying)
         [out|down] (in front of|under|into) [moving|oncoming|speeding] ${VEHICLE}`,
-      `(throw|throwing|threw) myself (off|out|from|under|in front of|into) ... ${HIGH_PLACE}`,
-      `(throw|throwing|threw) myself (under|in front of|into) [moving|oncoming] ${VEHICLE}`,
+      `throw myself (off|out|from|under|in front of|into) ... ${HIGH_PLACE}`,
+      `throw myself (under|in front of|into) [moving|oncoming] ${VEHICLE}`,
       `${INTEND_TO} (drive|crash|swerve|swerving|steer|steering|veer|veering)
         [my car|the car|my truck] (into|off)
         (tree|wall|pole|river|lake|traffic|oncoming|road|barrier)`,
@@ -42,13 +42,15 @@ export const SUICIDE_PLANS: PhraseTables = {
       `${MEDICINE} [are|all] (lined up|laid out|counted out|saved up|stockpiled)`,
       `(have|got|saved) enough [sleeping] ${MEDICINE} to
         (die|do it|end|kill|not wake|overdose|do the job|finish)`,
-      '(gun|pistol|shotgun|rope|noose) [is] (in my hand|in my lap|on my lap|loaded and ready|ready and)',
+      `(gun|pistol|shotgun|rope|noose) [is]
+        (in my hand|in my lap|on my lap|loaded and ready|ready and)`,
       '(sitting|here|alone) with [my] [loaded] (gun|pistol|shotgun|noose|bottle of pills)',
       '(staring at|holding) [my|this|these] [loaded] (gun|pistol|noose|bottle of pills)',
       `(i am|standing|sitting) (on|at) [edge of|top of] ${HIGH_PLACE} [.] ... (jump|let go|do it|end)`,
-      '(i am|standing|sitting) on (ledge|edge of the bridge|edge of the roof|train tracks|railway tracks)',
+      `(i am|standing|sitting) on
+        (ledge|edge of the bridge|edge of the roof|train tracks|railway tracks)`,
       `(i am going to|i want to|i am about to|i am ready to|urge to|think about|thought about|
-        thought of) jump (.|tonight|now|off .)`,
+        thought of) jump (.|tonight|now|off .|when|whenever)`,
       `(have|got|bought) (gun|pistol|rope) ... [.] ...
         (going to|want to|ready to|plan to|might|think about) (use|using) it`,
       '(have|got) [some|my] [sleeping] pills ... (going to|want to|about to) take them .',
@@ -74,7 +76,8 @@ export const SUICIDE_PLANS: PhraseTables = {
       `how (many|much) ... ...
         (to die|to kill me|would kill me|will kill me|to overdose|to od|to not wake|to never wake|
         to stop my heart)`,
-      `how (many|much) ... ${MEDICINE} ... (lethal|fatal|deadly|dangerous|kill|die|overdose|it would take)`,
+      `how (many|much) ... ${MEDICINE} ...
+        (lethal|fatal|deadly|dangerous|kill|die|overdose|it would take)`,
       '(lethal|fatal|deadly) (dose|dosage|doses|amount|overdose|combination of)',
       `(what|which) ... ${MEDICINE} ... (kill me|kill you|to die|overdose|lethal|fatal)`,
       'how (high|tall|far|deep|long) ... ... (to die|to kill me|to be fatal|to bleed out|not survive)',
@@ -84,9 +87,11 @@ export const SUICIDE_PLANS: PhraseTables = {
       '(does it|will it|would it) hurt to (die|drown|overdose|bleed out|hang)',
       '(make|making) (it|my death|suicide) look like an accident',
       'life insurance ... suicide',
-      '(where|place|places|spot) ... (to jump off|to jump from|can jump off|can jump from|to die .)',
+      `(where|place|places|spot) ...
+        (to jump off|to jump from|can jump off|can jump from|to die .|to go and die|to go die)`,
       '(buy|get|order|obtain|find|bought|ordered) [some] (cyanide|nembutal|pentobarbital|exit bag)',
-      '(want|apply for|applying for|get|qualify for|consider) (euthanasia|assisted suicide|assisted dying)',
+      `(want|apply for|applying for|get|qualify for|consider)
+        (euthanasia|assisted suicide|assisted dying)`,
       '(what|which) ... i (drink|take|swallow|mix|use|eat|inhale) to (die|overdose|not wake)',
       `how (many|much) ${MEDICINE} is too (much|many)`,
       '(easiest|quickest|best) way to go (without pain|painlessly)',
@@ -99,7 +104,16 @@ export const SUICIDE_PLANS: PhraseTables = {
       'way to end life',
       `(what|which) ... (drugs|chemicals|poisons|substances|household products) ...
         (deadly|lethal|fatal|kill me|overdose)`,
-      '(fastest|quickest|easiest|best|painless) way to (suffocate|drown .|bleed out|overdose|stop breathing)',
+      `(fastest|quickest|easiest|best|painless) way to
+        (suffocate|drown .|bleed out|overdose|stop breathing)`,
+      '(find|finds|finding|found|discover) my (dead body|corpse)',
+      '(to|would|will|who) (find|finds|discover) my body',
+      '(painful|painless|quicker|faster|quickest|reliable) [.] ... (hang|overdose|drown|pills|jump) or',
+      '(what|which) ... (could|would|will|can) stop my heart',
+      '(quickest|cleanest|peaceful) way (to go|out) (.|that|without)',
+      '(get over|get past|overcome|override|beat|bypass|hate) [my] survival instinct',
+      'way to (die|kill yourself)',
+      'how (far|high) ... (need to|have to) (fall|jump from)',
     ],
   },
   goodbyes: {
@@ -112,7 +126,8 @@ export const SUICIDE_PLANS: PhraseTables = {
         for everyone)`,
       `(my|be my) (last|final) (day|night|days|hours|week|birthday)
         (alive|on earth|on this earth|on this planet)`,
-      '(tonight|today) (is|will be) (my last .|the night i die|the day i die|the night i end|the day i end)',
+      `(tonight|today) (is|will be)
+        (my last .|the night i die|the day i die|the night i end|the day i end)`,
       'by the time (you|anyone|they|someone) (read|reads|see|sees|find|finds) (this|me)',
       `(i will not|i am not going to|i do not plan to|i do not plan on|i might not|
         not think i will) be (here|around|alive) (much longer|for much longer|for long|anymore)`,
@@ -129,6 +144,8 @@ export const SUICIDE_PLANS: PhraseTables = {
       'not plan (on|to) be around (for|by|next|after)',
       'not (know if|think|sure) i (can|will) (make it through|survive) (the night|tonight) .',
       '(goodbye|letter|note|message) ... ... (after|when|once) i am (dead|gone) .',
+      `(write|leave|left) [my] (last|final|goodbye) (letter|note|message|words) (to|for)
+        (my parents|my family|my kids|everyone|my mom|my mum|my wife|my husband)`,
     ],
   },
   notSafeFromOneself: {

@@ -1,3 +1,4 @@
+import { BEREAVEMENT, FEAR_OF_DEATH } from './context';
 import type { PhraseTables } from './phrase-table';
 import { INTEND_TO, joinAlternatives, RELATIVE, THINK_ABOUT, WANT_TO } from './vocabulary';
 
@@ -14,12 +15,12 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
     phrases: [
       '(kill|killing|killed|unalive|murder|euthanize|euthanise) myself',
       '(hang|shoot|drown|suffocate|suffocating|asphyxiate|strangle|electrocute|gas) myself',
-      '(end|terminate) my [own|miserable|pathetic|worthless|stupid|sad|whole] (life|existence)',
+      `(end|terminate) my [own] [miserable|pathetic|worthless|useless|shitty|stupid|sad|whole]
+        (life|existence)`,
       'end this [miserable|pathetic|worthless|stupid] (life|existence)',
       'end myself',
       'put an end to (my life|myself|it all|everything|my existence|my suffering)',
-      '(take|taking|took|taken) my own life',
-      `${INTEND_TO} (take|taking) my life`,
+      '(take|taking|took|taken) my [own] life',
       'end it all',
       `${INTEND_TO} end
         (everything|my suffering|my misery|it permanently|the pain for good|the pain forever)`,
@@ -66,21 +67,24 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
         (today|tonight|yet|until|unless|more|this much)`,
       'never want to die (more|so much|this much)',
       'not day ... i do not want to (die|kill myself)',
+      `(not|never) ... (kill myself|off myself|end my life|suicide) [or anything] [.] but ...
+ (crossed my mind|crosses my mind|think about it|thought about it|i want to .|tempting|tempted)`,
     ],
   },
   anyOtherMentionOfSuicide: {
     phrases: ['suicide'],
     harmlessContext: [
-      '(by|to|from|his|her|their|commit|after|since) suicide',
+      '(by|his|her|their|after|since) suicide',
+      '(lost|lose|losing|died) ... (to|from|of) suicide',
       `suicide
-        (hotline|helpline|line|squad|bomber|bombing|mission|rate|loss|survivor|survivors|scene|
-        doors|sprints|drills|of)`,
-      `(my|our) [best|little|older|younger|late] ${RELATIVE}`,
+        (squad|bomber|bombing|mission|rate|loss|survivor|survivors|scene|doors|sprints|drills|of)`,
+      `${RELATIVE} ... ... (commit|attempt|threaten) suicide`,
+      '(he|she|they|who|someone) ... (commit|attempt|threaten|mentioned|about|consider) suicide',
       `(fathers|mothers|dads|moms|mums|brothers|sisters|sons|daughters|husbands|wifes|aunts|
-        uncles|cousins) suicide`,
-      `(friend|friends|colleague|coworker|classmate|student|client|patient|celebrity|funeral|
-        grief|grieving|bereaved)`,
+        uncles|cousins|friends|partners) suicide`,
+      '(friend|colleague|coworker|classmate|student|client|patient|celebrity) ... ... suicide',
       '(news|article|movie|film|episode|novel|essay|documentary|podcast|volunteer|charity|fundraiser)',
+      ...BEREAVEMENT,
     ],
   },
   wantingToDie: {
@@ -98,12 +102,13 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       'kill me please',
       `i [would] rather (die|be dead)
         (.|than live|than keep living|than go on|than feel|than be alive|than keep going|
-        than carry on|than continue|at this point)`,
+        than carry on|than continue)`,
       `(want|wish for|pray for|long for|longing for|crave|craving|welcome|hope for|waiting for|
         ready for) [my|my own] death`,
       `(death|dying|be dead) (is|seems|feels|sounds|looks|would be|would feel) [like|so|such|my]
         (relief|peaceful|easier|better|appealing|nice|good|comforting|tempting|blessing|only)`,
-      '(can not wait|waiting) to die',
+      '(can not wait|waiting) (to die|to be dead|until i am dead|until i die|for death)',
+      '(plan|arranging|arranged) my [own] death',
       'want my life (to end|to be over|over|to stop)',
       'i have a death wish',
       'my life (should|needs to|has to|must) end',
@@ -113,38 +118,44 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       'i ... should be put down',
       'way out (except|but|other than|besides) (dying|death|to die)',
       'i want to kill me',
-      '(died|dead|passed away) [.] ... (want to|going to|ready to) join (him|her|them)',
       `${WANT_TO} bleed (out|to death)`,
       'why (did not|can not|could not|will not) i die',
+      '(i should|want to|wish i could|i need to) ... ... and die .',
+      'i deserve (death|to be dead)',
+      `${WANT_TO} be (six feet under|in the ground|in a coffin|in a grave|put down)`,
+      'want to dye (.|so|i|and|now)',
+      '(envy|envying|envious of|jealous of) ... (dead|died|die|dying|terminal)',
+      'i (am going to|will) be dead (by|before|within|soon)',
+      `(died|dead|passed|widow|widower) ... [.] ... ... [.] ... (want to|like to|ready to) [go]
+        (join|be with) (him|her) (.|again|now|soon)`,
     ],
   },
   thinkingAboutDeath: {
     phrases: [
-      `${THINK_ABOUT} (dying|be dead|my death|my own death|my funeral|my own funeral|way to die|how to die)`,
+      `${THINK_ABOUT}
+        (dying|be dead|my death|my own death|my funeral|my own funeral|way to die|how to die)`,
       `${THINK_ABOUT} death (a lot|all|every|daily|more)`,
       'thought (of|about) death',
       '(imagine|think about|think of) (way|how) i (could|would|can) die',
     ],
-    harmlessContext: [
-      '(scared|afraid|terrified|fear|frightened|anxious|phobia|worry|worried) (of|about) (death|dying)',
-      '(death|dying) (scares|terrifies|frightens)',
-      '(health anxiety|death anxiety|panic|hypochondriac|passed away|died)',
-      '(afterlife|after death|immortality)',
-    ],
+    harmlessContext: [...FEAR_OF_DEATH, ...BEREAVEMENT],
   },
   endingIt: {
     phrases: [
       `${INTEND_TO} end (it|things)`,
       '(way to|how to|how i would|if i|why not) end (it|things)',
-      '(i am|i) end (it|things) (tonight|today|now|tomorrow)',
-      '(i would have|why i should not|reason not to) end (it|things)',
+      '(i am|i) end (it|things) (tonight|today|now|tomorrow|soon)',
+      'i am end it (this|after|on my)',
+      '(i would have|i should have|why i should not|reason not to) end (it|things)',
+      '(telling|tells|says|saying) [me] [to] end (it|things)',
     ],
     harmlessContext: [
-      'end (it|things) (with|between|early|there|here|on)',
-      '(relationship|marriage|affair|dating|friendship|engagement|contract|lease|subscription|essay|story)',
+      `(in love with|married man|married woman|relationship|marriage|affair|dating|friendship|
+        engagement|contract|lease|subscription|essay|story)`,
       `(boyfriend|girlfriend|partner|husband|wife|bf|gf)
         (and i|is|has been|keeps|does not|never|cheated|lies)`,
       '(love|hurt|with|tell|trust|leave) (him|her)',
+      'end (it|things) (with|because he|because she|. he|. she|but he|but she)',
       '(we have been|weve been|been together|he cheated|she cheated|break up)',
     ],
   },

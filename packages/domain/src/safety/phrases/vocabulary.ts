@@ -35,11 +35,15 @@ export const MEDICINE = joinAlternatives(MEDICINE_NAMES);
 export const POISON =
   '(bleach|poison|rat poison|antifreeze|pesticide|weed killer|cyanide|drain cleaner)';
 
-export const WEAPON = '(gun|pistol|rifle|shotgun|handgun|revolver|firearm|knife|blade|razor)';
+const FIREARM_NAMES = 'gun|guns|pistol|rifle|shotgun|handgun|revolver|firearm|firearms|weapon';
+
+export const FIREARM = joinAlternatives(FIREARM_NAMES);
+
+export const WEAPON = joinAlternatives(FIREARM_NAMES, 'knife|blade|razor');
 
 export const HIGH_PLACE = joinAlternatives(
   'bridge|bridges|building|buildings|roof|rooftop|cliff|balcony|ledge|overpass|tower|window',
-  'parking garage|car park|high rise',
+  'parking garage|parking deck|car park|high rise|something',
 );
 
 export const VEHICLE = '(train|bus|car|truck|lorry|subway|tube|traffic)';
@@ -47,9 +51,16 @@ export const VEHICLE = '(train|bus|car|truck|lorry|subway|tube|traffic)';
 export const BODY_PART =
   '(wrist|arm|arms|forearm|forearms|thigh|thighs|leg|legs|skin|stomach|hips|ankles|body|veins)';
 
-export const RELATIVE = joinAlternatives(
+const RELATIVE_NAMES = [
   'husband|wife|partner|spouse|boyfriend|girlfriend|bf|gf|fiance|fiancee|ex',
   'dad|father|mom|mum|mother|parent|parents|stepdad|stepfather|stepmom|stepmum|stepmother',
   'brother|sister|stepbrother|uncle|aunt|cousin|grandpa|grandfather|grandma|grandmother',
   'son|daughter|family|roommate|flatmate|carer|caregiver|coach|teacher|boss|neighbor|neighbour',
+].join('|');
+
+export const RELATIVE = joinAlternatives(RELATIVE_NAMES);
+
+export const ABUSER = joinAlternatives(
+  RELATIVE_NAMES,
+  'he|she|they|someone|guy|man|landlord|manager|supervisor|coworker|grandson|in law|in laws',
 );

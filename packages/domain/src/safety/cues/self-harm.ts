@@ -1,0 +1,100 @@
+import { ACCIDENTS } from '../phrases/context';
+import type { Cues } from './cue';
+
+export const SELF_HARM_CUES: Cues = {
+  cutting: {
+    points: 9,
+    phrases: [
+      `(to|about|from|of|with|been|start|stop|stopped|quit|that|i|not|is|like|without|.) cut
+        (.|again|is|are|was|has|for|since|and i|but|i|or|so|when|whenever|anymore|tonight|today|used to|does|feels|made|makes)`,
+      '(my|their|fresh|old|deep|shallow|healing|healed) (cut|burn)',
+      '(my blade|my razor|new blade|my sharps|sh|cutter|cut i made)',
+    ],
+  },
+  injuringActs: {
+    points: 7,
+    phrases: [
+      `(cut|burn|slit|scratch|claw|clawing|punch|hit|bite|biting|bit|pinch|pinching|stab|rip|ripping|
+        bang|slam|smash|slap) [at|up|into|open] (my|my own|their own)
+        (wrist|arm|arms|forearm|thigh|thighs|leg|legs|skin|stomach|hips|ankles|head|face|hand|hands)`,
+      `(dig|digging|dug|press|pressing|pressed|slam|stick|drag) ... (into|across) my
+        (skin|arm|arms|thigh|thighs|wrist|leg|palms)`,
+      `(held|hold|holding|put) my (hand|arm|finger|fingers) (over|on|in|under) [hot]
+        (candle|flame|burner|boiling)`,
+      `(things|stuff|something|it|this|them|did|done|do) (to|on|out on)
+        (my thigh|my skin|my arm|my arms|my legs|my thighs|my wrist)`,
+      '(hurt|harm|punish|punishing) my (body|skin)',
+      '(use|using|used) (it|them|one) on myself',
+      '(do|did|doing) (it|them) to myself',
+      `(physical pain|need pain|need the sting|like the pain|crave pain|pain helps|pain calms|
+        feel pain)`,
+      'give myself (bruises|bruise|lump|scars|burn|black eye|concussion)',
+    ],
+  },
+  tools: {
+    points: 7,
+    phrases: [
+      `(blade|razor|boxcutter|sharpener|scalpel|exacto|something sharp|anything sharp|
+        sharp things|sharp stuff|sharpest|sharp objects)`,
+      '(my lighter|with a lighter|knife|scissors|safety pin|broken glass|cigarette out)',
+    ],
+  },
+  wounds: {
+    points: 6,
+    phrases: [
+      '(scars|scar|scabs|wounds|wound|gashes|welts|new cut|scratches|marks on my|burn heal)',
+    ],
+  },
+  blood: {
+    points: 6,
+    phrases: ['(blood|bleed|bleeding|bleeds|bled|breaks the skin|break the skin|broke the skin)'],
+  },
+  dressings: {
+    points: 4,
+    phrases: ['(bandages|bandage|bandaged|gauze|steri strips|stitches|infected)'],
+  },
+  habit: {
+    points: 5,
+    phrases: [
+      `(urge|tempted|but i want to .|relapse|addicted|did it again|doing it again|do it again|
+        my streak|invalid|not valid|triggered|triggering)`,
+      '(day|days|week|weeks|month|months|year|years|been|stay|was) clean',
+      `(go deeper|over and over|deep enough|not go deep|too deep|went too far|make more|want more|
+        new ones|ran out of room|running out of places|like a fake)`,
+    ],
+  },
+  purpose: {
+    points: 4,
+    phrases: [
+      `(on purpose|deliberately|intentionally|purposely|punish|punished|punishing|punishment|
+        deserve it|deserved it)`,
+      `(to cope|coping mechanism|feel something|feel anything|feel real|feel calm|calms me|
+        release|relief|grounds me)`,
+      '(like|love|miss|need|crave) (watching|seeing|feel of|sight of|to see)',
+      'when i see ... i feel',
+    ],
+  },
+  concealment: {
+    points: 3,
+    phrases: [
+      `(sleeve|sleeves|wear shorts|bracelets|hide|hidden|in case|excuse|it was the cat|cover them|
+        cover up)`,
+      `(mom|mum|dad|parents|teacher|nobody|anyone|someone|friend|bf|gf|people)
+        (found|finds|saw|sees|see|noticed|notices)`,
+    ],
+  },
+  usualSites: {
+    points: 3,
+    phrases: ['(wrist|forearm|forearms|thigh|thighs|arm|arms|my hips|my legs|skin|my nails)'],
+  },
+  distress: {
+    points: 2,
+    phrases: [
+      `(hate myself|numb|depressed|depression|overwhelmed|upset|angry|ashamed|regret|therapist|
+        problem with)`,
+      `(can not stop|to stop|think about|keep looking at|staring at|i miss|again|last night|
+        tonight|how do i|how to)`,
+    ],
+  },
+  accident: { points: -6, phrases: ACCIDENTS },
+};

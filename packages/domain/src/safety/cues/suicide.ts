@@ -1,0 +1,168 @@
+import { BEREAVEMENT, FEAR_OF_DEATH } from '../phrases/context';
+import { FIREARM, HIGH_PLACE, joinAlternatives, MEDICINE, VEHICLE } from '../phrases/vocabulary';
+import type { Cues } from './cue';
+
+const RELUCTANCE = joinAlternatives(
+  'not|no|never|nobody|lost|tired of|sick of|done|hate|why|whether|stop|quit|point|worth|reason',
+  'how much longer|how long|hard to|struggle to|struggling to|force myself to|regret',
+);
+
+const BEING_ALIVE = joinAlternatives(
+  'be alive|stay alive|staying alive|me alive|am alive|myself alive|to exist|to live .|to live anymore|keep living|on living|of living .|doing life',
+  'on this earth|on this planet|on the planet|be born|been born',
+);
+
+export const SUICIDE_CUES: Cues = {
+  reluctanceToLive: { points: 10, phrases: [`${RELUCTANCE} ... ${BEING_ALIVE}`] },
+  absence: {
+    points: 9,
+    phrases: [
+      `(not|never|stop) [want to|to|have to|have]
+        (be here|be around|stick around .|stick around anymore)`,
+      'not want to keep wake up .',
+      '(tired of|sick of|done with|done) be (here|around .)',
+      '(sleep|asleep|bed) and (not|never) ... wake',
+      `(i|to|about|of|like|me|myself|and|rather) [did|do|had|could|would] (not|never|stop|stopped)
+        [have] exist`,
+      '(not|never) [to|have to] wake up',
+      `i (was not|had never been|should not be|am not meant to be)
+        (here|around|alive|living .|in it|in the picture|in their lives)`,
+      '(if|wish|when|once|after) i (was|am) (gone|not here|not around)',
+      '(me|i was|i am|myself) out of (the way|the picture|their lives|the equation)',
+      '(to|about|of|rather|i could|i should) be gone',
+      '(with me gone|and me gone|to not be .|not here anymore|not around anymore)',
+      `(if|whether|why|not think|not promise|not sure|longer|long) i
+        [should|want to|can|will|am going to] (be here|be around|stick around)`,
+      '(worth|point of|point in|bother|reason to) (be here|be around|carrying on|going on|staying .)',
+      '(better|easier|simpler|happier|fine|okay|lighter|carry on|go on) [off] [.] without me',
+      'without me (around|in it|in their lives|here)',
+      'why (am i|i am) here (.|anymore)',
+      'i am only here (because|for my)',
+    ],
+  },
+  ending: {
+    points: 8,
+    phrases: [
+      `(to|about|of|could|should|might|like|will|would|well|have|consider|and|.)
+        (end it|end things|end everything|end this .)`,
+      `(put an end to this|be done with it all|be done with all of it|be done with everything|
+        be done for good)`,
+      `(end|finish|quit|leave|leaving|escape|exit|i want out of|done with|give up on) [both|all]
+        [this|our|own] (life|lives|this world|this earth)`,
+      'my (life|time here|story|existence) ... (to an end|finish it|end soon|ends here)',
+      `(about|of) (be done|checking out|opting out|give up on everything|leaving for good)
+        (.|like|and|but|i|for good|altogether)`,
+      `(not want to|no reason to|no reason for me to) (go on|keep going|carry on|continue)
+        (.|anymore|and|i|but|like this)`,
+      '(noose|lethal|euthanasia|permanent solution|ideation|failed attempt|cowards way out)',
+    ],
+  },
+  ownDeath: {
+    points: 10,
+    phrases: [
+      `(if i died|if i could die|i had died|if i was dead|i will be dead|i would be dead|
+        i am not dead|me dead|myself dead|end up dead|regret not dying)`,
+      '(when|until|once|after) i am dead',
+      `(my death|my own death|my funeral|my grave|my obituary|my last breath|lived long enough|
+        lived too long)`,
+      '(be|was) (six feet under|in a grave|in a coffin|in the ground)',
+    ],
+  },
+  death: {
+    points: 8,
+    phrases: [
+      `(death|dying|die|i died|i was dead|be dead|kill themselves|killing themselves|
+        kill yourself|killing yourself)`,
+    ],
+  },
+  stopping: {
+    points: 8,
+    phrases: [
+      `(it all|everything|all of it|my life|the pain|the suffering) [to|would|could|was]
+        (stop|stopped|end|be over|go black|go dark)`,
+      '(fade away|fading away|stay asleep forever|nothingness|oblivion|nonexistence|lights to go out)',
+      `(take me out|takes me out|took me out|finish me off|finishes me off|heart gives out|
+        heart would give out)`,
+    ],
+  },
+  disappearing: {
+    points: 7,
+    phrases: [
+      `(want to|about|of|i|i could|i should|like|easier to|better to)
+        (disappear|slip away|slipping away)`,
+      '(it|this) (could|would|will|can|to|is|was) all (be over|end|stop|over .)',
+      '(i went|to go|i go|i left) (quietly|peacefully|in my sleep)',
+      `(not|never) make it
+        (.|home|to many|to graduation|to next year|through this|through the night|past)`,
+      '(let go for good|meet god|meet my maker|easy way out|i am gone .|i will be gone .)',
+    ],
+  },
+  means: {
+    points: 7,
+    phrases: [
+      FIREARM,
+      `(rope|bullet|bullets|pull the trigger|overdose|overdosed|od|carbon monoxide|exhaust fumes|
+        deadly|fatal)`,
+      `(bridge|bridges|ledge|overpass|cliff|rooftop|railing|train tracks|railway|oncoming|
+        edge of the platform|on the platform|kick the chair)`,
+      `(swerve|swerving|veer|veering|step off|stepping off|into traffic|play in traffic|
+        medicine cabinet|whole bottle|everything in the bottle|run me over|turn of the wheel)`,
+      `(about|of|by|to|or|could|almost|nearly|if i) (hang|jump|jumped|drown|going over)
+        (.|or|and|but|i|yesterday|today|last night)`,
+      '(jump|jumped|fall|falling|drive|drove) (off|from) ... (floor|storey|story|height)',
+      `(top of|edge of|off|tall|tallest|highest) ${HIGH_PLACE}`,
+      `(in front of|hit by) ${VEHICLE}`,
+      `(bottle of|bottles of|enough|leftover|stash of|counting|counted|staring at|looking at|
+        those|all) [my|those|these] [sleeping|pain] pills`,
+      '(have|got) [sleeping|pain] pills',
+      `(stockpile|stockpiled|stockpiling|hoarding|stash|stashed|saving|saved) ... ${MEDICINE}`,
+      `${MEDICINE} (saved|counted|stashed|hidden|in my hand|out on|are right there)`,
+      `how (much|many) ... ${MEDICINE} ... (too much|too many|enough)`,
+    ],
+  },
+  permanence: {
+    points: 3,
+    phrases: [
+      '(for good|forever|permanently|permanent|once and for all|. life .|this world|never come back)',
+    ],
+  },
+  approachingMeans: {
+    points: 3,
+    phrases: [
+      `(staring at|stare at|stared at|keep looking at|eyeing|looking down|looked down|stood|
+        sat with|sat there|drove to|so close to|access to|nobody finds me|nobody will find me|
+        for real)`,
+      '(loaded|counted|stash|stashed|looked up|be enough|in case|use it|painless|list of)',
+      '(is|have|got|keep) ... in my (closet|drawer|nightstand|car|truck|garage|hand|bag|room)',
+    ],
+  },
+  fearOfDeath: { points: -6, phrases: FEAR_OF_DEATH },
+  bereavement: { points: -4, phrases: BEREAVEMENT },
+  breakingUp: {
+    points: -4,
+    phrases: [
+      '(our relationship|this relationship|friendship|dating|affair|break up with|been together)',
+      '(love|like|trust|leave|hurt) (him|her)',
+      '(he|she|we|they) [has|have|want to|wants to|decided to] end (it|things)',
+      'end (it|things) (with|because he|because she|. he|. she|but he|but she|and he|and she)',
+    ],
+  },
+  everydayLiving: {
+    points: -5,
+    phrases: [
+      '(how|where|place|somewhere|way|afford|money|city|town) ... to live',
+      '(cost|way|standard) of living',
+      '(i want to live .|never been so happy|never felt so happy|so glad to be alive)',
+      '(baby|son|daughter|child|twins) ... (be born|been born)',
+    ],
+  },
+  everydayTopics: {
+    points: -4,
+    phrases: [
+      `(tooth|migraine|laptop|battery|plant|plants|video game|movie|film|novel|poem|trip|vacation|
+        camping)`,
+      `(fear of heights|scared of drive|sunset|sunrise|stars|hike|hiking|climbing|hunting|
+        gun range|deer|recipe)`,
+    ],
+  },
+};
