@@ -2,7 +2,7 @@ import type { WrittenExercise } from '@tendril/domain/exercises/exercise';
 import { MAX_ANSWER_LENGTH } from '@tendril/domain/exercises/written-answers';
 import { useShallow } from 'zustand/react/shallow';
 
-import { deleteDraft, useDraftStore } from '@/lib/drafts';
+import { deleteDraft, selectDraftText, useDraftStore } from '@/lib/drafts';
 
 export interface AnswerDrafts {
   /** Indexed by step. */
