@@ -2,13 +2,10 @@ import { hasSubscription } from '@tendril/domain/access';
 import { AI_CONSENT_VERSION } from '@tendril/domain/limits';
 import { getProfilePath } from '@tendril/domain/paths';
 import type { Preferences, Profile } from '@tendril/domain/records';
-import { doc, serverTimestamp, updateDoc, type UpdateData } from 'firebase/firestore';
+import { serverTimestamp, type UpdateData } from 'firebase/firestore';
 
-import { confirmWrite } from '@/lib/confirm-write';
-import { useIsOnline } from '@/lib/connectivity';
 import { useMirroredDocument, type QueryResult } from '@/lib/mirror/use-mirrored-query';
-import { useServices } from '@/lib/services';
-import { useUid } from '@/lib/signed-in-user';
+import { useUpdateDocument } from '@/lib/use-update-document';
 
 import { useServerNow } from './server-clock';
 
@@ -24,15 +21,8 @@ export function useIsSubscribed(): boolean {
 
 /** The returned function rejects when offline, refused or timed out. */
 export function useUpdatePreferences(): (changes: UpdateData<Preferences>) => Promise<void> {
-  const { firestore } = useServices().firebase;
-  const uid = useUid();
-  const isOnline = useIsOnline();
-  return async (changes) => {
-    if (uid === null || !isOnline) {
-      throw new Error('Updating preferences requires a signed-in user and a connection');
-    }
-    await confirmWrite(updateDoc(doc(firestore, getProfilePath(uid)), changes));
-  };
+  const updateDocument = useUpdateDocument();
+  return (changes) => updateDocument(getProfilePath, changes);
 }
 
 export function useSetAiConsent(): (hasConsent: boolean) => Promise<void> {

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
+import { showFailureToast } from '@/components/failure-toast';
 import { Icon } from '@/components/icon';
 import { SelectionMark } from '@/components/selection-mark';
 import { showToast } from '@/components/toast';
 import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/lib/connectivity';
-import { getFailureMessage } from '@/lib/failure-messages';
 import { playHaptic } from '@/lib/haptics';
 
 import { useSetSmallStepDone } from './small-step-data';
@@ -30,9 +30,7 @@ export function SmallStepCard({ step, showsFollowUp }: SmallStepCardProps): Reac
       return;
     }
     playHaptic(step.done ? 'selection' : 'success');
-    await setSmallStepDone(step.id, !step.done).catch((error: unknown) =>
-      showToast(getFailureMessage(error)),
-    );
+    await setSmallStepDone(step.id, !step.done).catch(showFailureToast);
   }
 
   return (

@@ -1,15 +1,15 @@
-import { getUserCollectionPath } from '@tendril/domain/paths';
+import { getUserCollectionPath, getUserDocumentPath } from '@tendril/domain/paths';
 import type { Memory } from '@tendril/domain/records';
 import { useIsFocused } from 'expo-router';
-import { collection, doc, getCountFromServer, updateDoc } from 'firebase/firestore';
+import { collection, getCountFromServer } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 
 import { useCallable } from '@/lib/callable';
-import { confirmWrite } from '@/lib/confirm-write';
 import { useIsOnline } from '@/lib/connectivity';
 import { useMirroredQuery, type QueryResult } from '@/lib/mirror/use-mirrored-query';
 import { useServices } from '@/lib/services';
 import { useUid } from '@/lib/signed-in-user';
+import { useUpdateDocument } from '@/lib/use-update-document';
 
 /** Every memory, the newest first, so that search and the pinned group miss none. */
 export function useMemories(): QueryResult<Memory[]> {
@@ -40,16 +40,9 @@ export function useMemoryCount(): number | null {
 
 /** The returned function rejects when offline, refused or timed out. */
 export function useSetMemoryPinned(): (memoryId: string, isPinned: boolean) => Promise<void> {
-  const { firestore } = useServices().firebase;
-  const uid = useUid();
-  const isOnline = useIsOnline();
-  return async (memoryId, isPinned) => {
-    if (uid === null || !isOnline) {
-      throw new Error('Pinning a memory requires a signed-in user and a connection');
-    }
-    const reference = doc(firestore, getUserCollectionPath(uid, 'memories'), memoryId);
-    await confirmWrite(updateDoc(reference, { isPinned }));
-  };
+  const updateDocument = useUpdateDocument();
+  return (memoryId, isPinned) =>
+    updateDocument((uid) => getUserDocumentPath(uid, 'memories', memoryId), { isPinned });
 }
 
 export function useDeleteMemory(): (memoryId: string) => Promise<void> {

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/confirm-dialog';
+import { showFailureToast } from '@/components/failure-toast';
 import { ListCell } from '@/components/list-cell';
 import { Notice } from '@/components/notice';
 import { StateView } from '@/components/state-view';
@@ -12,7 +13,6 @@ import { TextField } from '@/components/text-field';
 import { showToast } from '@/components/toast';
 import { GUTTER, SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/lib/connectivity';
-import { getFailureMessage } from '@/lib/failure-messages';
 import { playHaptic } from '@/lib/haptics';
 import { useConfirmation } from '@/lib/use-confirmation';
 
@@ -48,7 +48,7 @@ export function MemoryBrowser({ memories }: { memories: Memory[] }): ReactElemen
     playHaptic('selection');
     await setMemoryPinned(id, !isPinned).then(
       () => showToast(isPinned ? 'Unpinned.' : 'Pinned to the top.'),
-      (error: unknown) => showToast(getFailureMessage(error)),
+      showFailureToast,
     );
   }
 

@@ -1,6 +1,5 @@
-import { showToast } from '@/components/toast';
+import { showFailureToast } from '@/components/failure-toast';
 import { useProfile, useUpdatePreferences } from '@/features/account/profile-data';
-import { getFailureMessage } from '@/lib/failure-messages';
 import { useServices } from '@/lib/services';
 
 import { requestPermission, usePermissionStore } from './permission-store';
@@ -32,9 +31,6 @@ export function useReminder(): Reminder {
     isEnabled: storedTime !== null && permission === 'granted',
     isDenied: permission === 'denied',
     reminderTime,
-    setEnabled: (shouldEnable) =>
-      updateReminder(shouldEnable).catch((error: unknown) => {
-        showToast(getFailureMessage(error));
-      }),
+    setEnabled: (shouldEnable) => updateReminder(shouldEnable).catch(showFailureToast),
   };
 }

@@ -1,0 +1,7 @@
+import { getFailureMessage } from '@/lib/failure-messages';
+
+import { showToast } from './toast';
+
+export function showFailureToast(error: unknown): void {
+  showToast(getFailureMessage(error));
+}
