@@ -22,14 +22,14 @@ export function useConfirmation(performAction: () => Promise<void>): Confirmatio
     setIsVisible(false);
   }
 
-  const { runAction, isRunning, errorMessage, clearError } = useAction(async () => {
+  const { runAction, isRunning, errorMessage, setErrorMessage } = useAction(async () => {
     await performAction();
     closeDialog();
   });
 
   return {
     openDialog: () => {
-      clearError();
+      setErrorMessage(null);
       setIsVisible(true);
     },
     dialogProps: {

@@ -37,7 +37,7 @@ export function NameRow({ displayName, disabled }: NameRowProps): ReactElement {
     changeName(null);
   }
 
-  const { runAction, isRunning, errorMessage, clearError } = useAction(async () => {
+  const { runAction, isRunning, errorMessage, setErrorMessage } = useAction(async () => {
     const name = collapseWhitespace(typedName ?? displayName);
     const error = getNameError(name);
     setNameError(error);
@@ -47,7 +47,7 @@ export function NameRow({ displayName, disabled }: NameRowProps): ReactElement {
   });
 
   function startEditing(): void {
-    clearError();
+    setErrorMessage(null);
     setIsEditing(true);
   }
 

@@ -13,7 +13,7 @@ import { parseCodeInput } from './parse-code-input';
 import { ResendButton } from './resend-button';
 import { useSignInWithCode } from './sign-in-data';
 import { SignInHeading } from './sign-in-heading';
-import { useSignInRequest } from './use-sign-in-request';
+import { useSignInAction } from './use-sign-in-action';
 
 const LENGTH_ERROR_MESSAGE = `The code has ${SIGN_IN_CODE_LENGTH} digits. Try again.`;
 
@@ -22,10 +22,10 @@ export function CodeScreen(): ReactElement {
   const [code, setCode] = useState('');
   const isOnline = useIsOnline();
   const signInWithCode = useSignInWithCode();
-  const { isPending, errorMessage, setErrorMessage, runRequest } = useSignInRequest();
+  const { isRunning, errorMessage, setErrorMessage, runAction } = useSignInAction(signInWithCode);
 
   function submitCode(submittedCode: string): void {
-    if (isValidCode(submittedCode)) void runRequest(() => signInWithCode(email, submittedCode));
+    if (isValidCode(submittedCode)) void runAction(email, submittedCode);
     else setErrorMessage(LENGTH_ERROR_MESSAGE);
   }
 
@@ -51,7 +51,7 @@ export function CodeScreen(): ReactElement {
       <CodeField code={code} error={errorMessage} onChangeText={handleChangeText} />
       <Button
         label="Sign in"
-        busy={isPending}
+        busy={isRunning}
         disabled={!isOnline}
         onPress={() => submitCode(code)}
       />

@@ -15,13 +15,18 @@ import { navigateUnlessCrisisOpen } from '@/lib/crisis-route';
 import { ProviderList } from './provider-list';
 import { useRequestCode } from './sign-in-data';
 import { SignInHeading } from './sign-in-heading';
-import { useSignInRequest } from './use-sign-in-request';
+import { useSignInAction } from './use-sign-in-action';
 
 export function EmailScreen(): ReactElement {
   const [email, setEmail] = useState('');
   const isOnline = useIsOnline();
   const requestCode = useRequestCode();
-  const { isPending, errorMessage, setErrorMessage, runRequest } = useSignInRequest();
+  const { isRunning, errorMessage, setErrorMessage, runAction } = useSignInAction(
+    async (address: string) => {
+      await requestCode(address);
+      navigateUnlessCrisisOpen({ pathname: '/sign-in/code', params: { email: address } });
+    },
+  );
 
   function handleChangeText(text: string): void {
     setEmail(text);
@@ -33,11 +38,7 @@ export function EmailScreen(): ReactElement {
       setErrorMessage('Enter an email address like sam@example.com.');
       return;
     }
-    const normalizedEmail = normalizeEmail(email);
-    void runRequest(async () => {
-      await requestCode(normalizedEmail);
-      navigateUnlessCrisisOpen({ pathname: '/sign-in/code', params: { email: normalizedEmail } });
-    });
+    void runAction(normalizeEmail(email));
   }
 
   return (
@@ -60,7 +61,7 @@ export function EmailScreen(): ReactElement {
         onChangeText={handleChangeText}
         onSubmitEditing={submitEmail}
       />
-      <Button label="Send code" busy={isPending} disabled={!isOnline} onPress={submitEmail} />
+      <Button label="Send code" busy={isRunning} disabled={!isOnline} onPress={submitEmail} />
       <ProviderList />
       <View style={styles.legal}>
         <AppText variant="caption" align="center">

@@ -8,7 +8,7 @@ import type { IdentityProviderId } from '@/lib/services';
 
 import { GoogleLogo } from './google-logo';
 import { useSignInWithProvider } from './sign-in-data';
-import { useSignInRequest } from './use-sign-in-request';
+import { useSignInAction } from './use-sign-in-action';
 
 const PROVIDERS: Record<IdentityProviderId, { label: string; icon: ReactElement }> = {
   apple: { label: 'Continue with Apple', icon: <Icon name="apple" color="text" /> },
@@ -18,16 +18,16 @@ const PROVIDERS: Record<IdentityProviderId, { label: string; icon: ReactElement 
 export function ProviderButton({ providerId }: { providerId: IdentityProviderId }): ReactElement {
   const isOnline = useIsOnline();
   const signInWithProvider = useSignInWithProvider();
-  const { isPending, errorMessage, runRequest } = useSignInRequest();
+  const { isRunning, errorMessage, runAction } = useSignInAction(signInWithProvider);
 
   return (
     <>
       <Button
         {...PROVIDERS[providerId]}
         variant="neutral"
-        busy={isPending}
+        busy={isRunning}
         disabled={!isOnline}
-        onPress={() => runRequest(() => signInWithProvider(providerId))}
+        onPress={() => runAction(providerId)}
       />
       {errorMessage ? <FieldError message={errorMessage} /> : null}
     </>

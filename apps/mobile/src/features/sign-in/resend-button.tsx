@@ -9,7 +9,7 @@ import { useIsOnline } from '@/lib/connectivity';
 
 import { useRequestCode } from './sign-in-data';
 import { useCountdown } from './use-countdown';
-import { useSignInRequest } from './use-sign-in-request';
+import { useSignInAction } from './use-sign-in-action';
 
 interface ResendButtonProps {
   email: string;
@@ -19,15 +19,14 @@ interface ResendButtonProps {
 export function ResendButton({ email, onResent }: ResendButtonProps): ReactElement {
   const isOnline = useIsOnline();
   const requestCode = useRequestCode();
-  const { isPending, errorMessage, runRequest } = useSignInRequest();
   const { remainingSeconds, restartCountdown } = useCountdown(SIGN_IN_CODE_RESEND_SECONDS);
 
-  async function resendCode(): Promise<void> {
+  const { isRunning, errorMessage, runAction } = useSignInAction(async () => {
     await requestCode(email);
     restartCountdown();
     onResent();
     showToast('A new code is on its way.');
-  }
+  });
 
   if (remainingSeconds > 0) {
     return (
@@ -41,9 +40,9 @@ export function ResendButton({ email, onResent }: ResendButtonProps): ReactEleme
       <Button
         label="Resend code"
         variant="tinted"
-        busy={isPending}
+        busy={isRunning}
         disabled={!isOnline}
-        onPress={() => runRequest(resendCode)}
+        onPress={runAction}
       />
       {errorMessage ? <FieldError message={errorMessage} /> : null}
     </>
