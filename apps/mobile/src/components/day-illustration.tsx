@@ -9,7 +9,7 @@ import { EmptyStampFrame, StampFrame } from './illustrations/stamp-frame';
 
 const SIDE_LENGTHS = { small: 52, medium: 64, large: 96, hero: 208 };
 
-const STAMPS = [
+const ILLUSTRATIONS = [
   { Plant: Sprout, scene: 'dawn' },
   { Plant: Clover, scene: 'sunset' },
   { Plant: Tulip, scene: 'noon' },
@@ -38,8 +38,9 @@ export function DayIllustration({
   isEmpty = false,
   rotation,
 }: DayIllustrationProps): ReactElement {
-  const stamp = STAMPS[dayNumber - 1];
-  if (!stamp) throw new RangeError(`dayNumber must be 1-${STAMPS.length}, got ${dayNumber}`);
+  const illustration = ILLUSTRATIONS[dayNumber - 1];
+  if (!illustration)
+    throw new RangeError(`dayNumber must be 1-${ILLUSTRATIONS.length}, got ${dayNumber}`);
   const sideLength = typeof size === 'number' ? size : SIDE_LENGTHS[size];
 
   if (isEmpty) {
@@ -55,8 +56,8 @@ export function DayIllustration({
     <View style={{ width: sideLength, transform: [{ rotate: `${degrees}deg` }] }}>
       <Drawing size={sideLength}>
         <StampFrame />
-        <Landscape scene={stamp.scene} />
-        <stamp.Plant />
+        <Landscape scene={illustration.scene} />
+        <illustration.Plant />
       </Drawing>
     </View>
   );

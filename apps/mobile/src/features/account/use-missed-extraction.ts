@@ -1,6 +1,7 @@
 import { hasAiConsent } from '@tendril/domain/access';
 import { useEffect } from 'react';
 
+import { isPlanGenerated } from '@/features/plan/is-plan-generated';
 import { useCurrentPlan } from '@/features/plan/plan-data';
 import { callFunction } from '@/lib/callable';
 import { useServices } from '@/lib/services';
@@ -12,7 +13,7 @@ export function useMissedExtraction(): void {
   const { firebase, crashReporter } = useServices();
   const profile = useProfile().data;
   const { data: plan, isSynced } = useCurrentPlan();
-  const isPlanReady = isSynced && (plan?.status === 'active' || plan?.status === 'finished');
+  const isPlanReady = isSynced && plan !== null && isPlanGenerated(plan);
   const canExtract = isPlanReady && profile !== null && hasAiConsent(profile);
 
   useEffect(() => {

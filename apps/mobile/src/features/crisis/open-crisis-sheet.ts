@@ -8,7 +8,7 @@ import { readUserValue, writeUserValue } from '@/lib/user-storage';
 import { recordLocalCrisis } from './local-crisis';
 
 /** Covers the time until the stored mark of a message is written. */
-const handledMessages = create<Record<string, true>>(() => ({}));
+const useHandledMessages = create<Record<string, true>>(() => ({}));
 
 /** Never stacks two sheets. Pass `category` when a crisis was detected: it orders the lines. */
 export function openCrisisSheet(category?: CrisisCategory): void {
@@ -24,8 +24,8 @@ export async function openCrisisSheetOnce(
   const { uid } = useSignedInUser.getState();
   if (!uid) return;
   const messageKey = `${uid}/${messageId}`;
-  if (handledMessages.getState()[messageKey]) return;
-  handledMessages.setState({ [messageKey]: true });
+  if (useHandledMessages.getState()[messageKey]) return;
+  useHandledMessages.setState({ [messageKey]: true });
 
   const storageName = `crisis-sheet:${messageId}`;
   if ((await readUserValue(uid, storageName)) === true) return;

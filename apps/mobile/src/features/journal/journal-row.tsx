@@ -5,7 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { IconBadge } from '@/components/icon-badge';
 
-import { DayCard } from './day-card';
+import { DayPageCard } from './day-page-card';
 import { EntryCard } from './entry-card';
 import { ItemHeading } from './item-heading';
 import type { JournalItem } from './journal-items';
@@ -14,7 +14,7 @@ import { getEntryExcerpt } from './journal-labels';
 export function JournalRow({ item }: { item: JournalItem }): ReactElement {
   switch (item.kind) {
     case 'day':
-      return <DayCard item={item} />;
+      return <DayPageCard item={item} />;
     case 'entry':
       return (
         <EntryCard entry={item.entry}>

@@ -4,14 +4,15 @@ import type { Conversation, Plan } from '@tendril/domain/records';
 import { useState } from 'react';
 
 import { useProfile } from '@/features/account/profile-data';
+import { isPlanGenerated } from '@/features/plan/is-plan-generated';
 import { useCurrentPlan } from '@/features/plan/plan-data';
 import { useMirroredDocument } from '@/lib/mirror/use-mirrored-query';
 import { useUid } from '@/lib/signed-in-user';
 
 export type AccountStage = 'signedOut' | 'loading' | 'intro' | 'creatingPlan' | 'ready';
 
-function isPastFirstGeneration({ planNumber, status }: Plan): boolean {
-  return planNumber > 1 || status === 'active' || status === 'finished';
+function isPastFirstGeneration(plan: Plan): boolean {
+  return plan.planNumber > 1 || isPlanGenerated(plan);
 }
 
 /** Which part of the app the user is in. It follows stored data, so every device agrees. */

@@ -10,12 +10,12 @@ import { SPACING } from '@/constants/theme';
 import { useIsSubscribed } from '@/features/account/profile-data';
 import { useServerNow } from '@/features/account/server-clock';
 
+import { AnimatedDayIllustration } from './animated-day-illustration';
 import { describeUnlockTime } from './describe-unlock-time';
-import { LandingStamp } from './landing-stamp';
 import type { PlanWithDays } from './use-plan-with-days';
 
-const STAMPS_PER_ROW = 5;
-const STAMP_TO_WINDOW_RATIO = 0.135;
+const DAYS_PER_ROW = 5;
+const ILLUSTRATION_TO_WINDOW_RATIO = 0.135;
 
 export function CompletedDayCard({
   plan,
@@ -24,8 +24,8 @@ export function CompletedDayCard({
 }: PlanWithDays & { dayNumber: number }): ReactElement {
   const isSubscribed = useIsSubscribed();
   const now = useServerNow();
-  const stampSize = useWindowDimensions().width * STAMP_TO_WINDOW_RATIO;
-  const rowStartIndex = dayNumber > STAMPS_PER_ROW ? STAMPS_PER_ROW : 0;
+  const illustrationSize = useWindowDimensions().width * ILLUSTRATION_TO_WINDOW_RATIO;
+  const rowStartIndex = dayNumber > DAYS_PER_ROW ? DAYS_PER_ROW : 0;
 
   function describeNextDay(): string {
     const nextDay = days.find((day) => day.state !== 'completed');
@@ -40,19 +40,19 @@ export function CompletedDayCard({
   return (
     <Card variant="ruled" style={styles.card}>
       <AppText variant="handwriting">You showed up today</AppText>
-      <LandingStamp dayNumber={dayNumber} />
+      <AnimatedDayIllustration dayNumber={dayNumber} />
       <View style={styles.labels}>
         <Heading highlight="planted" align="center">{`Day ${dayNumber}, planted`}</Heading>
         <AppText color="textMuted" align="center">
           {describeNextDay()}
         </AppText>
       </View>
-      <View style={styles.stamps}>
-        {days.slice(rowStartIndex, rowStartIndex + STAMPS_PER_ROW).map((day) => (
+      <View style={styles.illustrations}>
+        {days.slice(rowStartIndex, rowStartIndex + DAYS_PER_ROW).map((day) => (
           <DayIllustration
             key={day.id}
             dayNumber={day.dayNumber}
-            size={stampSize}
+            size={illustrationSize}
             isEmpty={day.state !== 'completed'}
           />
         ))}
@@ -64,5 +64,5 @@ export function CompletedDayCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
   labels: { gap: SPACING.xs },
-  stamps: { flexDirection: 'row', gap: SPACING.sm },
+  illustrations: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -12,7 +12,7 @@ import { useAnnouncement } from '@/lib/use-announcement';
 const TITLE = 'Your plan didn’t come through';
 
 /** Where the user can remove the cause of a refused next plan. */
-const REMEDIES: Partial<Record<RefusalReason, { label: string; href: Href }>> = {
+const RECOVERY_LINKS: Partial<Record<RefusalReason, { label: string; href: Href }>> = {
   subscriptionRequired: { label: 'See subscriptions', href: '/paywall' },
   consentRequired: { label: 'Open Settings', href: '/settings' },
   wrongState: { label: 'Start the check-in', href: '/check-in' },
@@ -31,7 +31,7 @@ export function GenerationFailure({
 }: GenerationFailureProps): ReactElement {
   const signOut = useSignOut();
   const reason = getRefusalReason(error);
-  const remedy = reason && !isFirstPlan ? REMEDIES[reason] : undefined;
+  const recoveryLink = reason && !isFirstPlan ? RECOVERY_LINKS[reason] : undefined;
   const message =
     reason === null || reason === 'modelUnavailable'
       ? 'It’s nothing you did, and your answers are saved. Let’s try again.'
@@ -40,11 +40,11 @@ export function GenerationFailure({
 
   return (
     <StateView kind="error" title={TITLE} message={message} onRetry={onRetry}>
-      {remedy && (
+      {recoveryLink && (
         <Button
-          label={remedy.label}
+          label={recoveryLink.label}
           variant="tinted"
-          onPress={() => router.dismissTo(remedy.href)}
+          onPress={() => router.dismissTo(recoveryLink.href)}
         />
       )}
       {isFirstPlan && <Button label="Sign out" variant="plain" onPress={signOut} />}

@@ -59,7 +59,7 @@ function GrowingPart({ origin, index, children }: GrowingPartProps): ReactElemen
   );
 }
 
-/** A stamp whose plant grows part by part. Under Reduce Motion the parts fade in. */
+/** An illustration whose plant grows part by part. Under Reduce Motion the parts fade in. */
 export function GrowingSprout(): ReactElement {
   const phase = useOscillation(SWAY_PERIOD_MS);
   const swayStyle = useAnimatedStyle(() => ({

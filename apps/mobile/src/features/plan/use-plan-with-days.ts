@@ -2,6 +2,7 @@ import type { Plan, PlanDay } from '@tendril/domain/records';
 
 import type { QueryResult } from '@/lib/mirror/use-mirrored-query';
 
+import { isPlanGenerated } from './is-plan-generated';
 import { useCurrentPlan, usePlanDays } from './plan-data';
 
 export interface PlanWithDays {
@@ -14,7 +15,7 @@ export interface PlanWithDays {
 export function usePlanWithDays(): QueryResult<PlanWithDays | null> {
   const planResult = useCurrentPlan();
   const plan = planResult.data;
-  const hasDays = plan?.status === 'active' || plan?.status === 'finished';
+  const hasDays = plan !== null && isPlanGenerated(plan);
   const daysResult = usePlanDays(hasDays ? plan.id : null);
 
   if (!hasDays) return { ...planResult, data: plan && { plan, days: [] } };

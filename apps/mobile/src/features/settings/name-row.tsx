@@ -14,7 +14,7 @@ interface NameRowProps {
   disabled: boolean;
 }
 
-function getNameError(name: string): string | null {
+function findNameError(name: string): string | null {
   if (name === '') return 'Enter a name. A nickname is fine.';
   if (name.length > MAX_NAME_LENGTH) return `Use ${MAX_NAME_LENGTH} characters or fewer.`;
   return null;
@@ -39,7 +39,7 @@ export function NameRow({ displayName, disabled }: NameRowProps): ReactElement {
 
   const { runAction, isRunning, errorMessage, setErrorMessage } = useAction(async () => {
     const name = collapseWhitespace(typedName ?? displayName);
-    const error = getNameError(name);
+    const error = findNameError(name);
     setNameError(error);
     if (error) return;
     await updatePreferences({ displayName: name });

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-error';
 import { Icon } from '@/components/icon';
+import { GoogleLogo } from '@/components/illustrations/google-logo';
 import { useIsOnline } from '@/lib/connectivity';
 import type { IdentityProviderId } from '@/lib/services';
 
-import { GoogleLogo } from './google-logo';
 import { useSignInWithProvider } from './sign-in-data';
 import { useSignInAction } from './use-sign-in-action';
 

@@ -13,7 +13,7 @@ const MIN_HEIGHT_FOR_TWO_ROWS = 180;
 export function WelcomeIllustration(): ReactElement {
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const hasTwoRows = height >= MIN_HEIGHT_FOR_TWO_ROWS;
-  const stampSize = Math.min(width * 0.26, height * (hasTwoRows ? 0.36 : 0.62));
+  const sideLength = Math.min(width * 0.26, height * (hasTwoRows ? 0.36 : 0.62));
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     setLayout(nativeEvent.layout);
@@ -21,15 +21,17 @@ export function WelcomeIllustration(): ReactElement {
 
   return (
     <Card variant="ruled" onLayout={handleLayout} style={styles.card}>
-      <View style={[StyleSheet.absoluteFill, styles.stamps, !hasTwoRows && styles.singleRow]}>
+      <View
+        style={[StyleSheet.absoluteFill, styles.illustrations, !hasTwoRows && styles.singleRow]}
+      >
         <View style={styles.row}>
-          <DayIllustration dayNumber={3} size={stampSize} rotation={-9} />
-          <DayIllustration dayNumber={8} size={stampSize * 0.9} rotation={8} />
+          <DayIllustration dayNumber={3} size={sideLength} rotation={-9} />
+          <DayIllustration dayNumber={8} size={sideLength * 0.9} rotation={8} />
         </View>
         {hasTwoRows && (
           <View style={styles.row}>
-            <DayIllustration dayNumber={9} size={stampSize * 0.75} rotation={7} />
-            <DayIllustration dayNumber={2} size={stampSize * 0.85} rotation={-6} />
+            <DayIllustration dayNumber={9} size={sideLength * 0.75} rotation={7} />
+            <DayIllustration dayNumber={2} size={sideLength * 0.85} rotation={-6} />
           </View>
         )}
       </View>
@@ -42,7 +44,7 @@ export function WelcomeIllustration(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, minHeight: MIN_HEIGHT },
-  stamps: { justifyContent: 'space-between', padding: SPACING.lg },
+  illustrations: { justifyContent: 'space-between', padding: SPACING.lg },
   singleRow: { justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   companion: { alignItems: 'center', justifyContent: 'center' },

@@ -1,1 +1,1 @@
-export { TabLayout as default } from '@/features/home/tab-layout';
+export { TabLayout as default } from '@/features/navigation/tab-layout';

@@ -10,7 +10,7 @@ import { formatJournalDate, getDayLabel, getExcerpt } from './journal-labels';
 import { openDayPage } from './open-day-page';
 import { SmallStepLine } from './small-step-line';
 
-export function DayCard({ item }: { item: DayItem }): ReactElement {
+export function DayPageCard({ item }: { item: DayItem }): ReactElement {
   const { day, smallStep } = item;
 
   return (

@@ -12,16 +12,16 @@ import { DayIllustration } from '@/components/day-illustration';
 import { DURATIONS_MS, useIsCompactLayout } from '@/constants/theme';
 import { playHaptic } from '@/lib/haptics';
 
-// The stamp waits for the screen transition to end.
+// The animation waits for the screen transition to end.
 const START_DELAY_MS = 350;
 const COMPACT_SIZE = 128;
 
-/** Drops onto the page with a spring. Reduce Motion skips the spring and keeps the fade. */
-export function LandingStamp({ dayNumber }: { dayNumber: number }): ReactElement {
+/** Enters with a spring. Reduce Motion skips the spring and keeps the fade. */
+export function AnimatedDayIllustration({ dayNumber }: { dayNumber: number }): ReactElement {
   const isCompact = useIsCompactLayout();
   const opacity = useSharedValue(0);
   const elevation = useSharedValue(1);
-  const landingStyle = useAnimatedStyle(() => ({
+  const entranceStyle = useAnimatedStyle(() => ({
     opacity: opacity.get(),
     transform: [{ scale: 1 + elevation.get() * 0.7 }, { rotate: `${elevation.get() * -14}deg` }],
   }));
@@ -37,7 +37,7 @@ export function LandingStamp({ dayNumber }: { dayNumber: number }): ReactElement
   }, [elevation, opacity]);
 
   return (
-    <Animated.View style={landingStyle}>
+    <Animated.View style={entranceStyle}>
       <DayIllustration dayNumber={dayNumber} size={isCompact ? COMPACT_SIZE : 'hero'} />
     </Animated.View>
   );
