@@ -1,7 +1,7 @@
 import type { ExerciseId } from '@tendril/domain/records';
 import { normalizeText } from '@tendril/domain/text';
 
-export interface Topic {
+interface Topic {
   name: string;
   pattern: RegExp;
   fact: string;

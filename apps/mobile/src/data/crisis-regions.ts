@@ -1,4 +1,4 @@
-export interface CrisisRegion {
+interface CrisisRegion {
   name: string;
   /** The general or ambulance number in domestic form. Null where none was confirmed. */
   emergencyNumber: string | null;

@@ -5,7 +5,7 @@ import { isWrittenExercise, type WrittenExercise } from './exercise';
 /** Keeps the longest exercise, with its questions, within `MAX_JOURNAL_ENTRY_LENGTH`. */
 export const MAX_ANSWER_LENGTH = 2000;
 
-export interface EntrySection {
+interface EntrySection {
   /** Null for text that follows no question. */
   question: string | null;
   answer: string;

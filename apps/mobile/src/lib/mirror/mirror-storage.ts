@@ -13,7 +13,7 @@ const NAME_PREFIX = 'mirror:';
 // Android's AsyncStorage holds 6 MB in all and cannot read an entry over 2 MB. A UTF-16 code unit
 // takes up to 3 bytes there, and drafts and Firebase's stored user need room too.
 export const MAX_ENTRY_LENGTH = 500_000;
-export const MAX_MIRROR_LENGTH = 1_500_000;
+const MAX_MIRROR_LENGTH = 1_500_000;
 
 // Single documents such as the profile are smaller. Launch needs them, and they free no space.
 const MIN_EVICTABLE_LENGTH = 2000;
