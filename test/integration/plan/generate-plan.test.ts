@@ -4,18 +4,18 @@ import {
   getDaysCollection,
   getProfileRef,
   getUserCollection,
-} from '../../services/functions/src/lib/user-refs';
-import { claimPlan } from '../../services/functions/src/plan/claim-plan';
-import { generatePlan } from '../../services/functions/src/plan/generate-plan';
-import { DEFAULT_DAY_SCRIPT, DEFAULT_PLAN_OUTLINE } from '../fakes/fake-ai-client';
+} from '../../../services/functions/src/lib/user-refs';
+import { claimPlan } from '../../../services/functions/src/plan/claim-plan';
+import { generatePlan } from '../../../services/functions/src/plan/generate-plan';
+import { DEFAULT_DAY_SCRIPT, DEFAULT_PLAN_OUTLINE } from '../../fakes/fake-ai-client';
 import {
   createTestUser,
   seedIntro,
   seedPlan,
   type TestUser,
   type UserOptions,
-} from '../support/integration';
-import { readCounter } from './chat/chat-helpers';
+} from '../../support/integration';
+import { readCounter } from '../chat/chat-helpers';
 
 async function createUserAfterIntro(options?: UserOptions) {
   const user = await createTestUser(options);

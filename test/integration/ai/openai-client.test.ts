@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-import type { TextRequest } from '../../services/functions/src/ai/ai-client';
-import { generateObject } from '../../services/functions/src/ai/generate-object';
-import { createOpenAiClient } from '../../services/functions/src/ai/openai-client';
+import type { TextRequest } from '../../../services/functions/src/ai/ai-client';
+import { generateObject } from '../../../services/functions/src/ai/generate-object';
+import { createOpenAiClient } from '../../../services/functions/src/ai/openai-client';
 import {
   finishStream,
   startModelServer,
   writeChunk,
   type ModelHandler,
-} from '../fakes/model-server';
+} from '../../fakes/model-server';
 
 const REQUEST: TextRequest = { task: 'reply', messages: [{ role: 'user', content: 'Hello' }] };
 const RECORDING = { audio: Buffer.from('audio bytes'), mimeType: 'audio/mp4' } as const;

@@ -21,7 +21,7 @@ import {
   readProfile,
   sendMessage,
   sendMessages,
-} from './chat-helpers';
+} from '../chat/chat-helpers';
 
 const FACT = 'Has a dog called Biscuit.';
 

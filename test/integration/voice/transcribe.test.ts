@@ -1,6 +1,6 @@
-import { transcribe } from '../../services/functions/src/voice/transcribe';
-import { createVoiceFunctions } from '../../services/functions/src/voice/voice-functions';
-import { createTestDependencies, createTestUser } from '../support/integration';
+import { transcribe } from '../../../services/functions/src/voice/transcribe';
+import { createVoiceFunctions } from '../../../services/functions/src/voice/voice-functions';
+import { createTestDependencies, createTestUser } from '../../support/integration';
 
 const REQUEST = {
   audioBase64: Buffer.from('audio').toString('base64'),
