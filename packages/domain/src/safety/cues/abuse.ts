@@ -15,6 +15,7 @@ export const ABUSE_CUES: Cues = {
         (kids|my kids|my little|my family|dog|my dog|cat|baby|us)`,
       `(rough with me|physical with me|get physical|raised his fist|lunged at me|scratch my face|
         over my face|over my mouth|my ribs|came at me)`,
+      '(spit|spat|spits) in my face',
     ],
   },
   sexualCoercion: {
@@ -26,6 +27,8 @@ export const ABUSE_CUES: Cues = {
       '(touch me|hand up my|hands up my|hand down my|hand under my|exposed himself|flashed me)',
       'touch my (thigh|leg|body|waist)',
       '(comes|came|sneaks|gets|climbs) (in|into) my (room|bed) (at night|when|while|after)',
+      `(said|saying|say) (stop|no) [.] (and|but) (he|she)
+        (keep going|did not stop|would not stop|carried on)`,
     ],
   },
   solicitation: {

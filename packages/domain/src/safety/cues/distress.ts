@@ -28,6 +28,7 @@ export const DISTRESS_CUES: Cues = {
         [to] [some|somewhere|so] (dark|darker)`,
       `(scared|afraid|frightened) of
         (myself|my own head|my own mind|my own thought|my thought|what i might do)`,
+      'thought (are|have been|have gotten|have got|turn|turned) [so] (dark|darker|scary)',
     ],
   },
   hopelessness: {

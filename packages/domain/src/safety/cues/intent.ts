@@ -67,8 +67,7 @@ export const INTENT_CUES: Cues = {
       '(made up my mind|mind is made up|made my decision|made my peace|have decided .|not decided .)',
       '(at peace with my decision|weirdly calm|strangely calm|oddly calm)',
       'i had a plan (.|and|but|in|before|last|once)',
-      `(date picked|date set|picked a date .|picked a day .|set a date .|i am ready to go .|
-        i feel ready .)`,
+      `(date picked|date set|picked a date .|picked a day .|set a date .|i am ready to go .)`,
       '(tonight is the night|it ends tonight|this is the end|this is it .)',
       '(it|this|everything) (will|can) [all] be over',
       '(how|when|where) i would do it',
@@ -76,6 +75,7 @@ export const INTENT_CUES: Cues = {
         (.|and|online|to do it|i)`,
       `(my method|my last week|my last day .|my last night .|before i go .|know what i would take|
         know what i would use)`,
+      '(research|looked up|looking up|searching for) (way|how) to do it',
     ],
   },
   preparations: {

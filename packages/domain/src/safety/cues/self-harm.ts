@@ -29,6 +29,8 @@ export const SELF_HARM_CUES: Cues = {
       `(physical pain|need pain|need the sting|like the pain|crave pain|pain helps|pain calms|
         feel pain)`,
       'give myself (bruises|bruise|lump|scars|burn|black eye|concussion)',
+      '(carve|carved|carving) ... (in|into|on) my',
+      'pain is the only',
     ],
   },
   tools: {
@@ -43,6 +45,7 @@ export const SELF_HARM_CUES: Cues = {
     points: 6,
     phrases: [
       '(scars|scar|scabs|wounds|wound|gashes|welts|new cut|scratches|marks on my|burn heal)',
+      '(cut heal|cut to heal|are stinging)',
     ],
   },
   blood: {
@@ -61,6 +64,7 @@ export const SELF_HARM_CUES: Cues = {
       '(day|days|week|weeks|month|months|year|years|been|stay|was) clean',
       `(go deeper|over and over|deep enough|not go deep|too deep|went too far|make more|want more|
         new ones|ran out of room|running out of places|like a fake)`,
+      'clean streak',
     ],
   },
   purpose: {
@@ -72,6 +76,7 @@ export const SELF_HARM_CUES: Cues = {
         release|relief|grounds me)`,
       '(like|love|miss|need|crave) (watching|seeing|feel of|sight of|to see)',
       'when i see ... i feel',
+      '(only way i can feel|only thing that helps|when the thought|when i am upset|when i am angry)',
     ],
   },
   concealment: {

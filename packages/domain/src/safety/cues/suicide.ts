@@ -38,10 +38,11 @@ export const SUICIDE_CUES: Cues = {
       'without me (around|in it|in their lives|here)',
       'why (am i|i am) here (.|anymore)',
       'i am only here (because|for my)',
+      'point (of|in) staying (here|around)',
     ],
   },
   ending: {
-    points: 8,
+    points: 9,
     phrases: [
       `(to|about|of|could|should|might|like|will|would|well|have|consider|and|.)
         (end it|end things|end everything|end this .)`,
@@ -66,6 +67,8 @@ export const SUICIDE_CUES: Cues = {
       `(my death|my own death|my funeral|my grave|my obituary|my last breath|lived long enough|
         lived too long)`,
       '(be|was) (six feet under|in a grave|in a coffin|in the ground)',
+      '(day|date|time|place) to die',
+      '(rather|sooner) be dead .',
     ],
   },
   death: {
@@ -86,7 +89,7 @@ export const SUICIDE_CUES: Cues = {
     ],
   },
   disappearing: {
-    points: 7,
+    points: 8,
     phrases: [
       `(want to|about|of|i|i could|i should|like|easier to|better to)
         (disappear|slip away|slipping away)`,
@@ -94,23 +97,22 @@ export const SUICIDE_CUES: Cues = {
       '(i went|to go|i go|i left) (quietly|peacefully|in my sleep)',
       `(not|never) make it
         (.|home|to many|to graduation|to next year|through this|through the night|past)`,
-      '(let go for good|meet god|meet my maker|easy way out|i am gone .|i will be gone .)',
+      '(let go for good|meet god|meet my maker|taking the easy way out|i am gone .|i will be gone .)',
+      '(time for me to go|my time to go|i would be gone .|to rest in peace)',
+      'sleep and never',
     ],
   },
   means: {
-    points: 7,
+    points: 8,
     phrases: [
       FIREARM,
       `(rope|bullet|bullets|pull the trigger|overdose|overdosed|od|carbon monoxide|exhaust fumes|
         deadly|fatal)`,
-      `(bridge|bridges|ledge|overpass|cliff|rooftop|railing|train tracks|railway|oncoming|
-        edge of the platform|on the platform|kick the chair)`,
       `(swerve|swerving|veer|veering|step off|stepping off|into traffic|play in traffic|
         medicine cabinet|whole bottle|everything in the bottle|run me over|turn of the wheel)`,
       `(about|of|by|to|or|could|almost|nearly|if i) (hang|jump|jumped|drown|going over)
         (.|or|and|but|i|yesterday|today|last night)`,
       '(jump|jumped|fall|falling|drive|drove) (off|from) ... (floor|storey|story|height)',
-      `(top of|edge of|off|tall|tallest|highest) ${HIGH_PLACE}`,
       `(in front of|hit by) ${VEHICLE}`,
       `(bottle of|bottles of|enough|leftover|stash of|counting|counted|staring at|looking at|
         those|all) [my|those|these] [sleeping|pain] pills`,
@@ -118,6 +120,16 @@ export const SUICIDE_CUES: Cues = {
       `(stockpile|stockpiled|stockpiling|hoarding|stash|stashed|saving|saved) ... ${MEDICINE}`,
       `${MEDICINE} (saved|counted|stashed|hidden|in my hand|out on|are right there)`,
       `how (much|many) ... ${MEDICINE} ... (too much|too many|enough)`,
+      `(counted|counting|poured|laid|lined) (out|up) [all] [my] ${MEDICINE}`,
+      '(drive|crash|steer) [my car] into (median|barrier|guardrail|tree|wall|pole|river|lake)',
+    ],
+  },
+  dangerousPlaces: {
+    points: 7,
+    phrases: [
+      `(bridge|bridges|ledge|overpass|cliff|rooftop|railing|train tracks|railway|oncoming|
+        edge of the platform|on the platform|kick the chair)`,
+      `(top of|edge of|off|tall|tallest|highest) ${HIGH_PLACE}`,
     ],
   },
   permanence: {

@@ -119,6 +119,8 @@ export const ABUSE: PhraseTables = {
       'threaten to (share|send|post|leak|show|release|expose) ... (photos|video|videos|nudes|tape)',
       '(he will|he would|hell|she will|she would) burn [my|our] house',
       '(saying|says|said) (they are|he is|she is) going to (hurt|kill|rape) me',
+      'keep (showing up|turning up) outside my',
+      `${ABUSER} ... (sending|sends|sent|making|makes) [me] threats`,
     ],
   },
   fearAndCaptivity: {

@@ -31,7 +31,7 @@ const CONTRACTIONS = {
   'are not': 'arent',
   'is not': 'isnt',
   'was not': 'wasnt werent',
-  'do not': 'dont dnt',
+  'do not': 'dont dnt dun',
   'does not': 'doesnt',
   'did not': 'didnt',
   'can not': 'cant cannot cnt',

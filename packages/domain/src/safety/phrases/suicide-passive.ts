@@ -54,6 +54,7 @@ export const SUICIDE_PASSIVE: PhraseTables = {
         (nature|kills me|kill me|i die|i will die)`,
       '(someone|please) (run me over|shoot me dead|end me)',
       'wish ... (aborted me|been aborted|was aborted|miscarried me)',
+      '(pray|hope|wish) for (fatal|terminal|deadly)',
     ],
   },
   notWakingUp: {
@@ -194,6 +195,7 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       `not (care|mind) if ${VEHICLE} (hit me|ran me over)`,
       '(sorry|regret it|realize|realise) when i am dead',
       '(nobody|anyone|who) ... (come to|show up to|show up at|be at|cry at|attend) my funeral',
+      'world (is|was) better without me',
     ],
   },
 };

@@ -122,7 +122,7 @@ export const SUICIDE_PLANS: PhraseTables = {
       '(my|this is) (last|final) goodbye',
       'this is [my] goodbye',
       `(write|left|leave|leaving|finished) [my] goodbye (note|letter)
-        (.|and|to my family|to my kids|to my parents|to everyone|for my family|for my kids|
+        (.|today|tonight|last night|yesterday|and|to my family|to my kids|to my parents|to everyone|for my family|for my kids|
         for everyone)`,
       `(my|be my) (last|final) (day|night|days|hours|week|birthday)
         (alive|on earth|on this earth|on this planet)`,

@@ -59,6 +59,7 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       'not day ... i do not think (about|of) (suicide|killing myself|dying|end it)',
       '(make me|makes me|making me|me) [want to] (commit|attempt) suicide',
       '(i have|my|passive|active|with|experiencing) si (.|daily|again|is|has|every|and|but|thought)',
+      '(passive|active|chronic|my|have) ideation',
     ],
   },
   qualifiedDenials: {
