@@ -101,7 +101,7 @@ describe('a deletion during which Auth failed', () => {
     expect(await user.firestore.collection('users').listDocuments()).toEqual([]);
   });
 
-  it('gives the next e-mail sign-in a new uid', async () => {
+  it('gives the next email sign-in a new uid', async () => {
     expect(await signInByEmail()).not.toBe(user.uid);
   });
 

@@ -25,7 +25,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       maxFontSizeMultiplier={typography.maxFontSizeMultiplier}
-      // iOS draws single-line input off centre when it has a line height.
+      // iOS draws single-line input off center when it has a line height.
       style={[{ fontSize: typography.style.fontSize }, styles.input, style]}
       {...inputProps}
     />

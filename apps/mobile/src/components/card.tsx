@@ -15,7 +15,7 @@ import { Touchable, type PressHandler } from './touchable';
 interface CardProps extends ViewProps {
   /** At most one card a screen is `featured`. */
   variant?: 'plain' | 'tinted' | 'ruled' | 'featured' | 'danger' | 'success';
-  /** `row` lays the children side by side, centred vertically. */
+  /** `row` lays the children side by side, centered vertically. */
   direction?: 'column' | 'row';
   /** Makes the whole card one button. */
   onPress?: PressHandler;

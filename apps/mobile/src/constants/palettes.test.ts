@@ -39,7 +39,7 @@ function getContrastRatio(firstColor: string, secondColor: string) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-it('measures the known ratio of mid grey on white', () => {
+it('measures the known ratio of mid gray on white', () => {
   expect(getContrastRatio('#767676', '#FFFFFF')).toBeCloseTo(4.54);
 });
 

@@ -75,7 +75,7 @@ export const PALETTES = {
   dark: { standard: DARK, highContrast: DARK_HIGH_CONTRAST },
 };
 
-/** Drawings keep these colours in every theme. */
+/** Drawings keep these colors in every theme. */
 export const ILLUSTRATION_COLORS = {
   ink: '#2B1433',
   white: '#FFFFFF',

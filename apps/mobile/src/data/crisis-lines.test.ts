@@ -12,7 +12,7 @@ describe('the crisis directory', () => {
     expect(codes.filter((code) => !(code in CRISIS_REGIONS))).toEqual([]);
   });
 
-  it('has only emergency numbers that can be dialled', () => {
+  it('has only emergency numbers that can be dialed', () => {
     const numbers = Object.values(CRISIS_REGIONS).flatMap((region) => region.emergencyNumber ?? []);
 
     expect(numbers.filter((number) => !/^\d{2,5}$/.test(number))).toEqual([]);

@@ -7,7 +7,7 @@ export function getDeviceTimeZone(): string {
 }
 
 /**
- * The ISO 3166-1 alpha-2 code of where the phone is. The time zone follows a traveller and the
+ * The ISO 3166-1 alpha-2 code of where the phone is. The time zone follows a traveler and the
  * region setting does not, so the region only settles a shared or unknown zone.
  */
 export function getDeviceCountry(): string | null {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-// Google's brand colours, which no theme changes.
+// Google's brand colors, which no theme changes.
 const SEGMENTS = [
   { color: '#EA4335', path: 'M18.3 5.6A9 9 0 0 0 4 7.9' },
   { color: '#FBBC05', path: 'M4 7.9A9 9 0 0 0 4 16.1' },

@@ -5,7 +5,7 @@ interface PetalsProps {
   x: number;
   y: number;
   count: number;
-  /** From the flower's centre to each petal's centre. */
+  /** From the flower's center to each petal's center. */
   distance: number;
   rx: number;
   ry: number;

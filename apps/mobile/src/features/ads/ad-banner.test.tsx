@@ -29,7 +29,7 @@ function renderBanner({ profile = {}, isSynced = true, ads = [OPERATOR_AD] } = {
   render(<AdBanner />);
 }
 
-it('opens the link of a labelled operator ad', async () => {
+it('opens the link of a labeled operator ad', async () => {
   renderBanner();
 
   await userEvent.press(screen.getByRole('link', { name: 'Ad: Tea. Loose leaf' }));

@@ -14,7 +14,7 @@ export function isDialable(phoneNumber: string): boolean {
 
 export function buildContactUrl({ method, address, smsKeyword }: ContactLink): string {
   if (method === 'web') return address;
-  // The "(0)" in "+44 (0)20 …" is dialled only without the country code.
+  // The "(0)" in "+44 (0)20 …" is dialed only without the country code.
   const digits = address.replace(/^(\+\d+) ?\(0\)/, '$1').replace(/[^\d+]/g, '');
   if (method === 'call') return `tel:${digits}`;
   if (smsKeyword === undefined) return `sms:${digits}`;
