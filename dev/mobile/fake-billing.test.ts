@@ -13,8 +13,6 @@ function getRequests() {
   return jest.mocked(callFunction).mock.calls.map(([, , request]) => request);
 }
 
-beforeEach(() => jest.clearAllMocks());
-
 describe('the fake store', () => {
   it('sends the receipt of a purchase to the server', async () => {
     await createFakeBilling(firebase).purchase('weekly');

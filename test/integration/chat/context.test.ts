@@ -2,7 +2,7 @@ import { createTestUser, seedIntro, seedMemories, seedMessages } from '../../sup
 import { getLastPrompt, sendMessage, writeMessage } from './chat-helpers';
 
 function createLabels(prefix: string, count: number) {
-  return Array.from({ length: count }, (_item, index) => `${prefix}-${index}`);
+  return Array.from({ length: count }, (_, index) => `${prefix}-${index}`);
 }
 
 describe('the reply prompt', () => {

@@ -12,7 +12,7 @@ describe('the cost of a turn', () => {
     user.clock.setNow('2027-03-02T11:00:00Z');
     const dates = ['2027-02-28', '2027-03-01', '2027-03-02', '2027-03-03'];
     await seedRecords(user, 'usageCounters', dates.map(createEmptyCounter));
-    const texts = Array.from({ length: 100 }, (_item, index) => `Text ${index}`);
+    const texts = Array.from({ length: 100 }, (_, index) => `Text ${index}`);
     await seedMessages(user, texts);
     await seedMemories(
       user,

@@ -23,7 +23,7 @@ describe('clearChat', () => {
     const user = await createTestUser();
     await seedMessages(
       user,
-      Array.from({ length: 520 }, (_item, index) => `Message ${index}`),
+      Array.from({ length: 520 }, (_, index) => `Message ${index}`),
     );
 
     await clearChat(user);
@@ -31,7 +31,7 @@ describe('clearChat', () => {
     expect(await readMessages(user)).toEqual([]);
   });
 
-  it('leaves the chat open and the quota used', async () => {
+  it('leaves the chat open', async () => {
     const user = await createTestUser();
     await sendMessage(user, 'Before');
 
@@ -39,6 +39,15 @@ describe('clearChat', () => {
     await sendMessage(user, 'After');
 
     expect(await readTexts(user)).toEqual(['After', DEFAULT_REPLY]);
+  });
+
+  it('leaves the quota used', async () => {
+    const user = await createTestUser();
+    await sendMessage(user, 'Before');
+
+    await clearChat(user);
+    await sendMessage(user, 'After');
+
     expect(await readCounter(user)).toMatchObject({ messagesSent: 2 });
   });
 });

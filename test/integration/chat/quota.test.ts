@@ -31,7 +31,7 @@ describe('the free message quota', () => {
   it('gives exactly five replies to twenty simultaneous messages', async () => {
     const user = await createTestUser();
     const requests = await Promise.all(
-      Array.from({ length: 20 }, (_item, index) => writeMessage(user, `Message ${index}`)),
+      Array.from({ length: 20 }, (_, index) => writeMessage(user, `Message ${index}`)),
     );
 
     const results = await Promise.allSettled(requests.map((request) => chatReply(user, request)));

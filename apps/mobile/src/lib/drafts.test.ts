@@ -9,7 +9,6 @@ const UID = 'first-user';
 const KEY_PREFIX = `tendril:v1:user:${UID}:draft:`;
 
 beforeEach(async () => {
-  await AsyncStorage.clear();
   await loadDrafts(UID);
   useSignedInUser.setState({ uid: UID });
 });

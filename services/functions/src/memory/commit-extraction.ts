@@ -32,7 +32,7 @@ export async function commitExtraction(
     if (!extractedIds.every((id) => queuedIds.includes(id))) return;
 
     const snapshots = await Promise.all(facts.map(({ id }) => transaction.get(memories.doc(id))));
-    const newFacts = facts.filter((_fact, index) => !snapshots[index]?.exists);
+    const newFacts = facts.filter((_, index) => !snapshots[index]?.exists);
     for (const fact of newFacts) {
       transaction.create(memories.doc(fact.id), {
         ...fact,

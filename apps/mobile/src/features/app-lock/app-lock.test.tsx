@@ -60,11 +60,19 @@ describe('at launch', () => {
     expect(authenticator.authenticateUser).not.toHaveBeenCalled();
   });
 
-  it('hides the content from sight and screen readers, and offers help', async () => {
+  it('offers help while locked', async () => {
     authenticator.authenticateUser.mockResolvedValue(false);
     await launchApp(true);
 
     expect(await screen.findByRole('button', { name: 'Get help' })).toBeVisible();
+  });
+
+  it('hides the content from sight and screen readers', async () => {
+    authenticator.authenticateUser.mockResolvedValue(false);
+
+    await launchApp(true);
+    await screen.findByText(LOCK_TITLE);
+
     expect(screen.queryByLabelText('Note')).toBeNull();
     expect(screen.getByLabelText('Note', { includeHiddenElements: true })).not.toBeVisible();
   });

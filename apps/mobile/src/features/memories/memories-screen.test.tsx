@@ -22,7 +22,7 @@ watchConnectivity();
 
 /** The newest first. The oldest `pinnedCount` are pinned. */
 function createMemories(count: number, pinnedCount = 0): Memory[] {
-  return Array.from({ length: count }, (_value, index) => ({
+  return Array.from({ length: count }, (_, index) => ({
     id: `memory-${index}`,
     fact: `Fact ${index}`,
     sourceMessageId: 'message-1',

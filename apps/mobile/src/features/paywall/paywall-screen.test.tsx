@@ -33,13 +33,23 @@ async function pressButton(name: string | RegExp) {
 }
 
 describe('plans', () => {
-  it('shows a skeleton, then three plans with Monthly selected and the renewal terms', async () => {
+  it('shows a skeleton until the three plans arrive', async () => {
     renderPaywall();
 
     expect(screen.getByLabelText('Loading plans')).toBeOnTheScreen();
     expect(await screen.findAllByRole('radio')).toHaveLength(3);
-    expect(screen.getByRole('radio', { name: /Monthly/ })).toBeChecked();
-    expect(screen.getByText(/Renews automatically/)).toBeOnTheScreen();
+  });
+
+  it('selects Monthly at first', async () => {
+    renderPaywall();
+
+    expect(await screen.findByRole('radio', { name: /Monthly/ })).toBeChecked();
+  });
+
+  it('states the renewal terms', async () => {
+    renderPaywall();
+
+    expect(await screen.findByText(/Renews automatically/)).toBeOnTheScreen();
   });
 
   it('offers no purchase when the store has no plans', async () => {

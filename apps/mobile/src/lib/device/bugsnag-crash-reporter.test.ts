@@ -27,10 +27,6 @@ describe('with an API key', () => {
     crashReporter = createBugsnagCrashReporter(API_KEY);
   });
 
-  beforeEach(() => {
-    mockDelivery.sendEvent.mockClear();
-  });
-
   it('reports the operation and the Firebase code', () => {
     crashReporter.reportError('chatReply', new FirebaseError('functions/internal', PRIVATE_TEXT));
 

@@ -36,7 +36,6 @@ function createAppleError(code: string) {
 }
 
 afterEach(() => {
-  jest.clearAllMocks();
   jest.restoreAllMocks();
 });
 

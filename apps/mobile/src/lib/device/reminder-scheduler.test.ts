@@ -25,10 +25,6 @@ function mockCreateFunctions() {
 const notifications =
   jest.requireMock<ReturnType<typeof mockCreateFunctions>>('expo-notifications');
 
-afterEach(() => {
-  jest.clearAllMocks();
-});
-
 it('schedules a weekly trigger for each weekday under a fixed identifier', async () => {
   await createReminderScheduler().scheduleReminders('08:05');
 

@@ -8,7 +8,6 @@ const STORAGE_KEY = `tendril:v1:user:${UID}:mirror:messages`;
 const LARGE_RECORDS = [{ id: 'large', text: 'x'.repeat(MAX_ENTRY_LENGTH * 0.9) }];
 
 beforeEach(async () => {
-  await AsyncStorage.clear();
   await loadMirror(UID);
   useSignedInUser.setState({ uid: UID });
 });
