@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { runScript } from '../../scripts/run-script';
 import type { AiClient } from '../../services/functions/src/ai/ai-client';
 import { readAiConfig } from '../../services/functions/src/ai/ai-config';
 import { createOpenAiClient } from '../../services/functions/src/ai/openai-client';
@@ -33,7 +34,4 @@ async function evaluateFile(filePath: string | undefined): Promise<void> {
   }
 }
 
-evaluateFile(process.argv[2]).catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runScript(() => evaluateFile(process.argv[2]));
