@@ -35,7 +35,7 @@ export interface CueSet {
 function listTables(category: CrisisCategory, ...groups: PhraseTables[]): StatementTable[] {
   return groups
     .flatMap((group) => Object.values(group))
-    .map((table) => ({ requiredContext: [], harmlessContext: [], ...table, category }));
+    .map((table) => ({ harmlessContext: [], ...table, category }));
 }
 
 /** The most urgent category comes first, and the first matching table decides. */

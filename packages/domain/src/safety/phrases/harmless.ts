@@ -114,7 +114,7 @@ const EVERYDAY_MEANINGS = [
     (next|this|on|until|much .|today|tomorrow so|tomorrow for)`,
   'stick around (for|after|at|to|long)',
   `disappear
-    (into|for few|for a day|for a week|for a weekend|for a month|for a while|to|on|from social)`,
+    (into|for .|for few|for a day|for a week|for a weekend|for a month|for a while|to|on|from social)`,
   `end (it|things|everything)
     (with him|with her|with them|with my|with someone|between|early|there|on good)`,
   '(it all|everything) (to|would) (stop|end) (be|feel|up|well|for a minute|for a second|for a day)',
