@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { createDeviceAuthenticator } from '@/lib/device/device-authenticator';
 import { createFileAccess } from '@/lib/device/file-access';
 import { createReminderScheduler } from '@/lib/device/reminder-scheduler';
+import { useDisplayPreferences } from '@/lib/display-preferences';
 import type { Services } from '@/lib/services';
 import { registerApp } from '@/register-app';
 
@@ -55,6 +56,11 @@ function createPreviewServices(): PlatformServices {
 
 const platformServices = Platform.OS === 'web' ? createPreviewServices() : createPhoneServices();
 const billing = createFakeBilling(platformServices.firebase);
+
+// Lets the screenshots command change the text size without a reload.
+if (Platform.OS === 'web') {
+  addEventListener('storage', () => void useDisplayPreferences.persist.rehydrate());
+}
 
 registerApp(
   {

@@ -1,0 +1,61 @@
+import type { Sequence } from '../scene';
+import { corruptPlan, renewSubscription } from '../seeds';
+
+export const HOME_SEQUENCES: Sequence[] = [
+  {
+    login: 'subscriber',
+    scenes: [
+      ['home', 'Start Day 4'],
+      ['plan', 'Maya’s ten days', (app) => app.pressControls(/^Plan$/)],
+      ['plan-offline', 'your saved plan', (app) => app.network.setOffline()],
+      ['home-offline', 'You’re offline', (app) => app.pressControls(/^Back$/)],
+    ],
+  },
+  {
+    login: 'free',
+    setUp: (app) => app.pressControls('Dev menu', /^Fails/),
+    scenes: [
+      ['home-free', 'See subscriptions'],
+      ['plan-free', 'Opens with a subscription', (app) => app.pressControls(/^Plan$/)],
+      ['paywall', 'Subscribe for', (app) => app.pressControls('Day 2,')],
+      ['paywall-error', 'didn’t go through', (app) => app.pressControls('Subscribe for')],
+      ['paywall-offline', 'offline', (app) => app.network.setOffline()],
+      [
+        'paywall-subscribed',
+        'Active until',
+        (app) => app.network.setOffline(false),
+        (app) => app.pressControls(/^(Retry|Subscribe for)/),
+      ],
+    ],
+  },
+  {
+    login: 'lapsed',
+    scenes: [['home-lapsed', 'See subscriptions']],
+  },
+  {
+    login: 'lapsed',
+    seed: renewSubscription,
+    scenes: [['home-welcome-back', 'Welcome back']],
+  },
+  {
+    login: 'subscriber',
+    setUp: (app) => app.network.stallQuery('days'),
+    scenes: [
+      ['home-loading', 'Loading your plan'],
+      ['plan-loading', 'Loading your plan', (app) => app.pressControls(/^Plan$/)],
+    ],
+  },
+  {
+    login: 'subscriber',
+    setUp: (app) => app.network.failQuery('days'),
+    scenes: [
+      ['home-error', 'didn’t load'],
+      ['plan-error', 'didn’t load', (app) => app.pressControls(/^Plan$/)],
+    ],
+  },
+  {
+    login: 'free',
+    seed: corruptPlan,
+    scenes: [['crash', 'Something went wrong', (app) => app.pressControls(/^Plan$/)]],
+  },
+];

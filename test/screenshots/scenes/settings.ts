@@ -1,0 +1,125 @@
+import type { Sequence } from '../scene';
+import { deleteMemories } from '../seeds';
+
+export const SETTINGS_SEQUENCES: Sequence[] = [
+  {
+    login: 'subscriber',
+    scenes: [
+      ['settings', 'Time', (app) => app.pressControls('Settings', 'Daily reminder')],
+      ['settings-name', 'What should Pip call you?', (app) => app.pressControls(/^Name/)],
+      [
+        'settings-reply-length',
+        'How much should Pip say?',
+        (app) => app.pressControls('Cancel', 'Reply length'),
+      ],
+      [
+        'settings-clear-chat',
+        'Clear your chat?',
+        (app) => app.pressControls('Cancel', 'Clear chat'),
+      ],
+      ['settings-sign-out', 'Sign out?', (app) => app.pressControls('Cancel', 'Sign out')],
+      [
+        'settings-consent',
+        'Withdraw AI consent?',
+        (app) => app.pressControls('Stay signed in', 'AI consent'),
+      ],
+      [
+        'chat-no-consent',
+        'Pip is switched off',
+        (app) => app.pressControls('Withdraw consent', /^Chat$/),
+      ],
+      ['chat-consent', 'Turn Pip back on?', (app) => app.pressControls('Review and turn on')],
+    ],
+  },
+  {
+    login: 'subscriber',
+    scenes: [
+      [
+        'reminder-time',
+        'What time suits you?',
+        (app) => app.pressControls('Settings', 'Daily reminder', /^Time/),
+      ],
+      ['country', 'Search countries', (app) => app.pressControls(/^Back$/, /^Country/)],
+      ['export', 'What to export', (app) => app.pressControls(/^Back$/, 'Export my data')],
+      [
+        'export-error',
+        'didn’t go through',
+        (app) => app.network.failCall('exportData'),
+        (app) => app.pressControls('Everything, as data', /^Export$/),
+      ],
+      ['about', 'A wellness tool', (app) => app.pressControls(/^Back$/, 'About Tendril')],
+      [
+        'delete-account',
+        'Delete your account',
+        (app) => app.pressControls(/^Back$/, 'Delete account'),
+      ],
+      [
+        'delete-account-confirm',
+        'Delete everything?',
+        (app) => app.pressControls('Delete account'),
+      ],
+    ],
+  },
+  {
+    login: 'free',
+    scenes: [
+      ['settings-free', 'Reply length', (app) => app.pressControls('Settings')],
+      ['display', 'Easy on your eyes', (app) => app.pressControls('Display')],
+      [
+        'home-high-contrast',
+        'See subscriptions',
+        (app) => app.pressControls('High contrast', /^Back$/, /^Home$/),
+      ],
+      [
+        'app-lock',
+        'Tendril is locked',
+        (app) => app.pressControls('Settings'),
+        (app) => app.enableAppLock(),
+        (app) => app.openRoute('/'),
+      ],
+    ],
+  },
+  {
+    login: 'finished',
+    scenes: [
+      ['memories', 'Used to swim', (app) => app.pressControls('Settings', 'What Pip remembers')],
+      ['memories-delete', 'Forget this note?', (app) => app.pressControls('Delete: Used to swim')],
+      [
+        'memories-offline',
+        'offline',
+        (app) => app.pressControls('Keep it'),
+        (app) => app.network.setOffline(),
+      ],
+      ['settings-offline', 'offline', (app) => app.pressControls(/^Back$/)],
+    ],
+  },
+  {
+    login: 'free',
+    seed: deleteMemories,
+    scenes: [
+      [
+        'memories-empty',
+        'No notes yet',
+        (app) => app.pressControls('Settings', 'What Pip remembers'),
+      ],
+    ],
+  },
+  {
+    login: 'free',
+    setUp: (app) => app.network.stallQuery('memories'),
+    scenes: [
+      [
+        'memories-loading',
+        'Loading Pip’s notes',
+        (app) => app.pressControls('Settings', 'What Pip remembers'),
+      ],
+    ],
+  },
+  {
+    login: 'free',
+    setUp: (app) => app.network.failQuery('memories'),
+    scenes: [
+      ['memories-error', 'Retry', (app) => app.pressControls('Settings', 'What Pip remembers')],
+    ],
+  },
+];

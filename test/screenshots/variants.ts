@@ -1,0 +1,96 @@
+import type { CDPSession, Page } from '@playwright/test';
+
+const REGULAR_PHONE = { size: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { size: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+const MAX_EXPANDED_HEIGHT = 3000;
+const STABLE_FRAME_COUNT = 4;
+const MAX_FRAME_COUNT = 30;
+
+interface Variant {
+  name: string;
+  phone: typeof REGULAR_PHONE;
+  colorScheme?: 'dark';
+  textSize?: 'largest';
+}
+
+export const STANDARD_VARIANT: Variant = { name: 'light', phone: REGULAR_PHONE };
+
+/** Neighbors differ in one setting, and the last is the one in which scenes are played. */
+export const VARIANTS: Variant[] = [
+  { name: 'dark', phone: REGULAR_PHONE, colorScheme: 'dark' },
+  { name: 'small-dark', phone: SMALL_PHONE, colorScheme: 'dark' },
+  { name: 'small-light', phone: SMALL_PHONE },
+  { name: 'small-largest', phone: SMALL_PHONE, textSize: 'largest' },
+  { name: 'largest', phone: REGULAR_PHONE, textSize: 'largest' },
+  STANDARD_VARIANT,
+];
+
+const cdpSessions = new WeakMap<Page, CDPSession>();
+
+/** Resolves when the DOM stops changing, or after `MAX_FRAME_COUNT` frames of an animation. */
+async function waitForStableLayout(page: Page): Promise<void> {
+  await page.evaluate(
+    async ({ stableFrameCount, maxFrameCount }) => {
+      // The app learns of new safe-area insets at the end of a CSS transition.
+      const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+      await Promise.allSettled(transitions.map(({ finished }) => finished));
+
+      let unchangedFrameCount = 0;
+      const observer = new MutationObserver(() => (unchangedFrameCount = 0));
+      observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+      for (
+        let frame = 0;
+        frame < maxFrameCount && unchangedFrameCount < stableFrameCount;
+        frame++
+      ) {
+        unchangedFrameCount++;
+        await new Promise(requestAnimationFrame);
+      }
+      observer.disconnect();
+      await document.fonts.ready;
+    },
+    { stableFrameCount: STABLE_FRAME_COUNT, maxFrameCount: MAX_FRAME_COUNT },
+  );
+}
+
+export async function applyVariant(
+  page: Page,
+  { phone, colorScheme, textSize }: Variant,
+): Promise<void> {
+  const session = cdpSessions.get(page) ?? (await page.context().newCDPSession(page));
+  cdpSessions.set(page, session);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+  await page.setViewportSize(phone.size);
+  await page.emulateMedia({ colorScheme: colorScheme ?? 'light' });
+  // The preview reloads the display preferences on a storage event.
+  await page.evaluate(
+    (state) => {
+      localStorage.setItem('tendril:display-preferences', JSON.stringify({ state }));
+      dispatchEvent(new StorageEvent('storage'));
+    },
+    { textSize: textSize ?? 'standard' },
+  );
+  await waitForStableLayout(page);
+}
+
+/** Makes the viewport as tall as the screen's content. Returns false if nothing overflows. */
+export async function expandViewport(page: Page): Promise<boolean> {
+  const overflowHeight = await page.evaluate(() =>
+    Math.max(
+      ...Array.from(document.querySelectorAll('div'), (element) =>
+        getComputedStyle(element).overflowY === 'auto'
+          ? element.scrollHeight - element.clientHeight
+          : 0,
+      ),
+    ),
+  );
+  if (overflowHeight === 0 || (await page.getByRole('dialog').count()) > 0) return false;
+
+  const { width, height } = REGULAR_PHONE.size;
+  await page.setViewportSize({
+    width,
+    height: Math.min(height + overflowHeight, MAX_EXPANDED_HEIGHT),
+  });
+  await waitForStableLayout(page);
+  return true;
+}
