@@ -1,4 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,10 +20,13 @@ export function CreatingPlanScreen(): ReactElement {
   const { status, error, isFirstPlan, requestPlan } = usePlanGeneration();
   // Navigating while unfocused would close the Crisis sheet above this screen.
   const isFocused = useIsFocused();
+  // The router drops a navigation to a route whose guard has not opened yet.
+  const isOverviewReachable = useNavigationState((state) => state.routeNames.includes('(member)'));
+  const shouldOpenOverview = status === 'active' && isFocused && isOverviewReachable;
 
   useEffect(() => {
-    if (status === 'active' && isFocused) router.dismissTo('/plan', { withAnchor: true });
-  }, [status, isFocused]);
+    if (shouldOpenOverview) router.dismissTo('/plan', { withAnchor: true });
+  }, [shouldOpenOverview]);
 
   return (
     <Screen
