@@ -1,7 +1,7 @@
 import type { CallableRequest, ScreeningResult } from '@tendril/domain/callables';
 
 import type { UserContext } from '../dependencies';
-import { loadContextRecords } from './prompt-context';
+import { loadContextRecords } from './context-records';
 import { claimTurn } from './turn/claim-turn';
 import { commitCrisis } from './turn/commit-crisis';
 import { commitReply } from './turn/commit-reply';

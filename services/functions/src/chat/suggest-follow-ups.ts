@@ -9,7 +9,8 @@ import type { UserContext } from '../dependencies';
 import { getMessagesCollection } from '../lib/user-refs';
 import { isUsableModelText } from '../safety/is-usable-model-text';
 import { claimSuggestionCall } from '../usage/claim-suggestion-call';
-import { buildPromptContext, loadRecentMessages } from './prompt-context';
+import { loadRecentMessages } from './context-records';
+import { buildPromptContext } from './prompt-context';
 import { buildSuggestionsPrompt, MAX_FOLLOW_UP_COUNT } from './prompts/suggestions-prompt';
 
 const RECENT_MESSAGE_COUNT = 6;

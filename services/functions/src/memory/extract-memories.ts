@@ -1,7 +1,8 @@
 import { CONTEXT_MESSAGE_COUNT } from '@tendril/domain/limits';
 import type { Conversation, Message } from '@tendril/domain/records';
 
-import { buildPromptContext, loadContextRecords } from '../chat/prompt-context';
+import { loadContextRecords } from '../chat/context-records';
+import { buildPromptContext } from '../chat/prompt-context';
 import { findSentenceEnds } from '../chat/streaming/sentences';
 import type { UserContext } from '../dependencies';
 import { getUserCollection } from '../lib/user-refs';

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { hasSubscription } from '@tendril/domain/access';
 import { CALLABLE_TIMEOUT_SECONDS } from '@tendril/domain/callables';
 import { getCheckInConversationId, INTRO_CONVERSATION_ID } from '@tendril/domain/ids';
+import { PLAN_DAY_COUNT } from '@tendril/domain/limits';
 import type { IntroAnswers, Plan, Profile } from '@tendril/domain/records';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -13,13 +14,13 @@ import { runOptimisticTransaction } from '../lib/run-optimistic-transaction';
 import { getProfileRef, getUserCollection } from '../lib/user-refs';
 import { chargeUsage, readUsage } from '../usage/usage-counter';
 import type { UsageCost } from '../usage/usage-limits';
-import { PLAN_MODEL_CALL_COUNT } from './request-plan-content';
 
 // Bounds the list of earlier days in the prompt.
 const RECENT_PLAN_COUNT = 4;
 
 const PLAN_COST: UsageCost = {
-  modelCallCount: PLAN_MODEL_CALL_COUNT,
+  // The outline, and one request for each day.
+  modelCallCount: 1 + PLAN_DAY_COUNT,
   messageCount: 0,
   countsTowardRate: true,
 };

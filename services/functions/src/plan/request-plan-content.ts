@@ -1,4 +1,3 @@
-import { PLAN_DAY_COUNT } from '@tendril/domain/limits';
 import type { z } from 'zod';
 
 import { AiError, type AiClient, type AiErrorCode, type TextRequest } from '../ai/ai-client';
@@ -13,7 +12,6 @@ import {
   type OutlineDay,
 } from './plan-schemas';
 
-export const PLAN_MODEL_CALL_COUNT = 1 + PLAN_DAY_COUNT;
 const MAX_RETRY_COUNT = 2;
 const INVALID_OUTPUT_CODES: AiErrorCode[] = ['invalidJson', 'truncated', 'empty', 'refused'];
 

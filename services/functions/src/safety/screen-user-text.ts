@@ -1,7 +1,8 @@
 import type { CrisisCategory } from '@tendril/domain/records';
 import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
 
-import { buildPromptContext, loadRecentMessages } from '../chat/prompt-context';
+import { loadRecentMessages } from '../chat/context-records';
+import { buildPromptContext } from '../chat/prompt-context';
 import type { UserContext } from '../dependencies';
 import { requireProfile } from '../lib/require-profile';
 import { getProfileRef, getUserCollection } from '../lib/user-refs';
