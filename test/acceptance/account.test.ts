@@ -66,30 +66,6 @@ async function listServerRecords(user: TestUser) {
   return paths;
 }
 
-describe('Home', () => {
-  it('shows no ad banner to a subscriber', async () => {
-    const user = await createTestMember({ isSubscriber: true });
-    const { services } = await renderApp({ user });
-    await screen.findByRole('button', { name: 'Start Day 1' });
-    // A round trip, after which an ad would have loaded.
-    await getProfileRef(user).update({ displayName: 'Alex' });
-    await screen.findByText(/, Alex$/);
-
-    expect(services.billing.getEntitlement).toHaveBeenCalledTimes(1);
-    expect(screen.queryByRole('link', { name: /^Ad: / })).not.toBeOnTheScreen();
-  });
-
-  it('shows a free user an ad banner until a crisis is recorded', async () => {
-    const user = await createTestMember();
-    await renderApp({ user });
-    const banner = await screen.findByRole('link', { name: /^Ad: / });
-
-    await getProfileRef(user).update({ lastCrisisAt: user.clock.getNow() });
-
-    await waitFor(() => expect(banner).not.toBeOnTheScreen());
-  });
-});
-
 describe('preferences', () => {
   it.each([
     ['radio', 'Playful', { tone: 'playful' }],

@@ -1,7 +1,7 @@
 import { getDayId } from '@tendril/domain/ids';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getUserCollection } from '../../services/functions/src/lib/user-refs';
+import { getProfileRef, getUserCollection } from '../../services/functions/src/lib/user-refs';
 import {
   createTestMember,
   renderApp,
@@ -118,6 +118,30 @@ describe('Home', () => {
     await pressButton('Take me back');
 
     expect(await screen.findByRole('button', { name: 'Start Day 1' })).toBeOnTheScreen();
+  });
+});
+
+describe('the ad banner', () => {
+  it('is hidden from a subscriber', async () => {
+    const user = await createTestMember({ isSubscriber: true });
+    const { services } = await renderApp({ user });
+    await screen.findByRole('button', { name: 'Start Day 1' });
+    // A round trip, after which an ad would have loaded.
+    await getProfileRef(user).update({ displayName: 'Alex' });
+    await screen.findByText(/, Alex$/);
+
+    expect(services.billing.getEntitlement).toHaveBeenCalledTimes(1);
+    expect(screen.queryByRole('link', { name: /^Ad: / })).not.toBeOnTheScreen();
+  });
+
+  it('is shown to a free user until a crisis is recorded', async () => {
+    const user = await createTestMember();
+    await renderApp({ user });
+    const banner = await screen.findByRole('link', { name: /^Ad: / });
+
+    await getProfileRef(user).update({ lastCrisisAt: user.clock.getNow() });
+
+    await waitFor(() => expect(banner).not.toBeOnTheScreen());
   });
 });
 
