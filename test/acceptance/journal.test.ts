@@ -12,6 +12,7 @@ import {
   seedRecords,
   setDeviceState,
 } from '../support/acceptance';
+import { buildJournalEntry } from '../support/build-journal-entry';
 import { pressButton } from './conversation-helpers';
 import { readRecords } from './read-records';
 
@@ -22,21 +23,14 @@ async function typeNote(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Your note'), text);
 }
 
-function buildEntry(text: string, index = 0): JournalEntry {
+function buildNote(text: string, index = 0): JournalEntry {
   const createdAt = new Date(2026, 0, 1, 0, index);
-  return {
-    id: `entry-${index}`,
-    text,
-    exerciseId: null,
-    dayId: null,
-    createdAt,
-    updatedAt: createdAt,
-  };
+  return buildJournalEntry({ id: `entry-${index}`, text, createdAt });
 }
 
 async function openJournal(notes: string[] = []) {
   const user = await createTestMember();
-  await seedRecords(user, 'journalEntries', notes.map(buildEntry));
+  await seedRecords(user, 'journalEntries', notes.map(buildNote));
   await renderApp({ user, initialUrl: '/journal' });
   return user;
 }
@@ -159,7 +153,7 @@ describe('days', () => {
     const dayId = getDayId(user.plan.id, 1);
     const createdAt = new Date();
     await seedRecords(user, 'journalEntries', [
-      { ...buildEntry('Gardening'), exerciseId: 'values', dayId },
+      { ...buildNote('Gardening'), exerciseId: 'values', dayId },
     ]);
     await seedRecords(user, 'moodRatings', [
       { id: `${dayId}-after`, dayId, phase: 'after', value: 4, createdAt },
@@ -183,7 +177,7 @@ describe('days', () => {
       { completedDayCount: 10, days: { 10: { reflection: REFLECTION } } },
     );
     await seedPlan(user, { planNumber: 2 });
-    await seedRecords(user, 'journalEntries', [buildEntry(NOTE)]);
+    await seedRecords(user, 'journalEntries', [buildNote(NOTE)]);
     await renderApp({ user });
     await waitFor(async () => {
       const storedText = JSON.stringify(

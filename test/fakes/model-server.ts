@@ -1,7 +1,7 @@
-import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+
+import { listenOnLoopback } from '../support/listen-on-loopback';
 
 export interface ModelRequest {
   path: string;
@@ -32,9 +32,9 @@ export async function startModelServer(handler: ModelHandler) {
       return handler(response, request);
     });
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnLoopback(server);
   return {
-    baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+    baseUrl: `http://127.0.0.1:${port}/v1`,
     requests,
     stopServer: () => {
       server.closeAllConnections();

@@ -1,10 +1,8 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 
-import { z } from 'zod';
-
 import { createAppleTokenRevoker } from '../../../services/functions/src/account/apple-token-revoker';
+import { listenOnLoopback } from '../../support/listen-on-loopback';
 
 /** Revokes a token at a loopback server that answers `status`, and returns the server's requests. */
 async function revokeAtLocalServer(status: number) {
@@ -15,8 +13,7 @@ async function revokeAtLocalServer(status: number) {
       response.writeHead(status, { Connection: 'close' }).end();
     });
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = z.object({ port: z.number() }).parse(server.address());
+  const port = await listenOnLoopback(server);
   const revoker = createAppleTokenRevoker({
     apiKey: 'api-key',
     origin: `http://127.0.0.1:${port}`,

@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
-import { z } from 'zod';
 
 import { requestCode } from '../../../services/functions/src/auth/request-code';
 import { createSmtpMailer } from '../../../services/functions/src/auth/smtp-mailer';
 import { verifyCode } from '../../../services/functions/src/auth/verify-code';
 import type { Dependencies } from '../../../services/functions/src/dependencies';
 import { createTestDependencies } from '../../support/integration';
+import { listenOnLoopback } from '../../support/listen-on-loopback';
 
 let server: SMTPServer;
 let dependencies: Dependencies;
@@ -36,9 +35,7 @@ beforeEach(async () => {
       });
     },
   });
-  const listener = server.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = z.object({ port: z.number() }).parse(listener.address());
+  const port = await listenOnLoopback(server.server);
   const config = { smtpUrl: `smtp://127.0.0.1:${port}`, from: 'Tendril <hello@example.com>' };
   dependencies = { ...createTestDependencies(), mailer: createSmtpMailer(config) };
 });

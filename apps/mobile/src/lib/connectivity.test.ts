@@ -1,13 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import { setDeviceState } from '../../../../test/support/device/set-device-state';
+import { returnFromBackground } from '../../../../test/support/device/return-from-background';
 import { watchConnectivity } from './connectivity';
 
 it('reads the connection again when the app returns from the background', () => {
   const stopWatching = watchConnectivity();
 
-  setDeviceState({ appState: 'background' });
-  setDeviceState({ appState: 'active' });
+  returnFromBackground();
 
   stopWatching();
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);

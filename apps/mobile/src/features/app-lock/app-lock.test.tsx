@@ -8,6 +8,7 @@ import { useSignedInUser } from '@/lib/signed-in-user';
 import { readUserValue, writeUserValue } from '@/lib/user-storage';
 
 import { createFakeDeviceServices } from '../../../../../test/fakes/fake-device-services';
+import { createDeferred } from '../../../../../test/support/create-deferred';
 import { setDeviceState } from '../../../../../test/support/device/set-device-state';
 import { renderWithServices } from '../../../../../test/support/render-with-services';
 import { AppLockGate } from './app-lock-gate';
@@ -150,15 +151,14 @@ describe('in the background', () => {
   });
 
   it('does not prompt again when the prompt itself backgrounded the app', async () => {
-    let answerPrompt: (isConfirmed: boolean) => void = jest.fn();
-    const answer = new Promise<boolean>((resolve) => (answerPrompt = resolve));
-    authenticator.authenticateUser.mockReturnValueOnce(answer);
+    const answer = createDeferred<boolean>();
+    authenticator.authenticateUser.mockReturnValueOnce(answer.promise);
     await launchApp(true);
     await waitFor(() => expect(authenticator.authenticateUser).toHaveBeenCalled());
 
     setDeviceState({ appState: 'background' });
-    answerPrompt(false);
-    await act(() => answer);
+    answer.resolve(false);
+    await act(() => answer.promise);
     setDeviceState({ appState: 'active' });
 
     expect(await screen.findByText(LOCK_TITLE)).toBeVisible();

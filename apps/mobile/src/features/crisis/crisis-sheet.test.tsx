@@ -5,6 +5,7 @@ import { openURL } from 'expo-linking';
 
 import { setDeviceRegion } from '../../../../../test/support/device/set-device-region';
 import { setDeviceState } from '../../../../../test/support/device/set-device-state';
+import { pressButton } from '../../../../../test/support/press-button';
 import { CrisisSheet } from './crisis-sheet';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(() => Promise.resolve(true)) }));
@@ -13,10 +14,6 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resol
 function renderSheet(timeZone: string, category?: CrisisCategory) {
   setDeviceRegion(timeZone, null);
   render(<CrisisSheet category={category} onClose={jest.fn()} />);
-}
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 function queryCallButtons() {

@@ -1,11 +1,12 @@
 import { BOX_BREATHING, LONG_EXHALE } from '@tendril/domain/exercises/breathing-exercises';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import { playHaptic } from '@/lib/haptics';
 import { speakText, stopSpeaking } from '@/lib/speech';
 
+import { advanceSeconds } from '../../../../../test/support/advance-seconds';
 import { setDeviceState } from '../../../../../test/support/device/set-device-state';
 import { BreathingPlayer } from './breathing-player';
 import { LEAD_IN_MS } from './use-breath-clock';
@@ -26,14 +27,6 @@ jest.mock('expo-keep-awake', () => ({
 }));
 
 const onComplete = jest.fn();
-
-function advanceSeconds(secondCount: number) {
-  for (let second = 0; second < secondCount; second += 1) {
-    act(() => {
-      jest.advanceTimersByTime(1000);
-    });
-  }
-}
 
 function buildPlayer(exercise = LONG_EXHALE) {
   return <BreathingPlayer exercise={exercise} onComplete={onComplete} onClose={jest.fn()} />;

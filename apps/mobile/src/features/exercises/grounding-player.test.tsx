@@ -1,6 +1,7 @@
 import { FIVE_SENSES } from '@tendril/domain/exercises/grounding-exercises';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../../test/support/press-button';
 import { GroundingPlayer } from './grounding-player';
 
 jest.mock('expo-router', () => ({}));
@@ -8,27 +9,23 @@ jest.useFakeTimers();
 
 const onComplete = jest.fn();
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function renderPlayer() {
   render(<GroundingPlayer exercise={FIVE_SENSES} onComplete={onComplete} onClose={jest.fn()} />);
 }
 
-it('completes when every step is skipped', () => {
+it('completes when every step is skipped', async () => {
   renderPlayer();
 
-  FIVE_SENSES.steps.forEach(() => pressButton('Skip'));
+  for (let index = 0; index < FIVE_SENSES.steps.length; index++) await pressButton('Skip');
 
   expect(onComplete).toHaveBeenCalledTimes(1);
 });
 
-it('returns to the previous step', () => {
+it('returns to the previous step', async () => {
   renderPlayer();
-  pressButton('Next');
+  await pressButton('Next');
 
-  pressButton('Previous step');
+  await pressButton('Previous step');
 
   expect(screen.getByRole('heading', { name: 'Five things you can see' })).toBeOnTheScreen();
 });
@@ -41,11 +38,11 @@ it('checks every item up to the pressed one', () => {
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
 });
 
-it('starts the next step with no item checked', () => {
+it('starts the next step with no item checked', async () => {
   renderPlayer();
   fireEvent.press(screen.getByRole('checkbox', { name: 'Found 5 of 5' }));
 
-  pressButton('Next');
+  await pressButton('Next');
 
   expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(4);
 });

@@ -1,10 +1,11 @@
 import { MAX_ANSWER_LENGTH } from '@tendril/domain/exercises/written-answers';
 import type { ExerciseId } from '@tendril/domain/records';
-import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { saveJournalEntry } from '@/features/journal/journal-data';
 import { useDraftStore } from '@/lib/drafts';
 
+import { pressButton } from '../../../../../test/support/press-button';
 import { ExercisePlayer } from './exercise-player';
 
 const mockScreenText = jest.fn();
@@ -33,10 +34,6 @@ function renderPlayer(exerciseId: ExerciseId, dayId: string | null = null) {
 
 function typeAnswer(question: string, answer: string) {
   fireEvent.changeText(screen.getByLabelText(question), answer);
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 beforeEach(() => {

@@ -1,5 +1,6 @@
-import type { JournalEntry, Plan, PlanDay } from '@tendril/domain/records';
+import type { Plan, PlanDay } from '@tendril/domain/records';
 
+import { buildJournalEntry } from '../../../../../test/support/build-journal-entry';
 import { buildJournalItems, type JournalRecords } from './journal-items';
 import { getEntryExcerpt } from './journal-labels';
 import { searchJournal } from './search-journal';
@@ -40,19 +41,6 @@ function buildDay(fields: Partial<PlanDay>): PlanDay {
   };
 }
 
-function buildEntry(fields: Partial<JournalEntry>): JournalEntry {
-  const createdAt = getDate(1);
-  return {
-    id: 'entry',
-    text: 'Tea',
-    exerciseId: null,
-    dayId: null,
-    createdAt,
-    updatedAt: createdAt,
-    ...fields,
-  };
-}
-
 function buildItems(records: Partial<JournalRecords>) {
   return buildJournalItems({
     plans: [buildPlan(1, 'active')],
@@ -72,14 +60,14 @@ describe('buildJournalItems', () => {
         buildDay({ id: 'old-day', dayNumber: 10, completedAt: getDate(10) }),
         buildDay({ id: 'new-day', planId: 'plan-2', completedAt: getDate(12) }),
       ],
-      entries: [buildEntry({ createdAt: getDate(11) })],
+      entries: [buildJournalEntry({ createdAt: getDate(11) })],
     });
 
     expect(items.map((item) => item.id)).toEqual(['new-day', 'entry', 'plan-1', 'old-day']);
   });
 
   it('puts a session’s entry on the page of its completed day', () => {
-    const entry = buildEntry({ dayId: 'day' });
+    const entry = buildJournalEntry({ dayId: 'day' });
 
     const items = buildItems({ days: [buildDay({})], entries: [entry] });
 
@@ -87,7 +75,7 @@ describe('buildJournalItems', () => {
   });
 
   it('lists a session’s entry alone while its day is unfinished', () => {
-    const entry = buildEntry({ dayId: 'day' });
+    const entry = buildJournalEntry({ dayId: 'day' });
 
     const items = buildItems({ days: [buildDay({ completedAt: null })], entries: [entry] });
 
@@ -109,8 +97,8 @@ describe('searchJournal', () => {
       },
     ],
     entries: [
-      buildEntry({ text: 'I didn’t go to the Café with Zoë (again) 🌧️' }),
-      buildEntry({ id: 'exercise', text: 'Gardening', exerciseId: 'values', dayId: 'day' }),
+      buildJournalEntry({ text: 'I didn’t go to the Café with Zoë (again) 🌧️' }),
+      buildJournalEntry({ id: 'exercise', text: 'Gardening', exerciseId: 'values', dayId: 'day' }),
     ],
   });
 
@@ -135,6 +123,8 @@ describe('getEntryExcerpt', () => {
   it('quotes the last answer of a reframe', () => {
     const text = 'What’s the thought that stings?\nI fail\n\nWhat’s a fairer way to say it?\nI try';
 
-    expect(getEntryExcerpt(buildEntry({ text, exerciseId: 'thought-record' }))).toBe('I try');
+    expect(getEntryExcerpt(buildJournalEntry({ text, exerciseId: 'thought-record' }))).toBe(
+      'I try',
+    );
   });
 });

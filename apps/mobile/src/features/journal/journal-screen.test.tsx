@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { QueryStatus } from '@/lib/mirror/mirrored-query';
 
+import { buildJournalEntry } from '../../../../../test/support/build-journal-entry';
 import { useJournalRecords } from './journal-data';
 import { JournalScreen } from './journal-screen';
 
@@ -47,11 +48,7 @@ it.each([
   ['offline', /^You’re offline/],
   ['error', /^Some pages didn’t load/],
 ] as const)('shows what it has, with a notice, when the status is %s', (status, expectedNotice) => {
-  const createdAt = new Date();
-
-  renderJournal(status, [
-    { id: 'entry', text: 'Tea', exerciseId: null, dayId: null, createdAt, updatedAt: createdAt },
-  ]);
+  renderJournal(status, [buildJournalEntry({ text: 'Tea' })]);
 
   expect(screen.getByText('Tea')).toBeOnTheScreen();
   expect(screen.getByText(expectedNotice)).toBeOnTheScreen();

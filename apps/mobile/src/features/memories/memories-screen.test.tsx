@@ -1,10 +1,11 @@
 import type { Memory } from '@tendril/domain/records';
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { showToast } from '@/components/toast';
 import { watchConnectivity } from '@/lib/connectivity';
 
 import { setDeviceState } from '../../../../../test/support/device/set-device-state';
+import { pressButton } from '../../../../../test/support/press-button';
 import { MemoriesScreen } from './memories-screen';
 
 const mockUseMemories = jest.fn<object, []>();
@@ -36,10 +37,6 @@ function createMemories(count: number, pinnedCount = 0): Memory[] {
 function renderMemories(memories: Memory[], status = 'ready') {
   mockUseMemories.mockReturnValue({ data: memories, status, retry });
   render(<MemoriesScreen />);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('shows a skeleton while loading', () => {

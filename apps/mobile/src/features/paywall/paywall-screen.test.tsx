@@ -4,6 +4,7 @@ import { watchConnectivity } from '@/lib/connectivity';
 
 import { createFakeDeviceServices } from '../../../../../test/fakes/fake-device-services';
 import { setDeviceState } from '../../../../../test/support/device/set-device-state';
+import { pressButton } from '../../../../../test/support/press-button';
 import { renderWithServices } from '../../../../../test/support/render-with-services';
 import { PaywallScreen } from './paywall-screen';
 
@@ -26,10 +27,6 @@ beforeEach(() => {
 
 function renderPaywall() {
   renderWithServices(<PaywallScreen />, services);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('plans', () => {

@@ -6,7 +6,7 @@ import { navigateHome } from '@/lib/navigate-home';
 import type { NotificationPermission } from '@/lib/services';
 
 import { createFakeDeviceServices } from '../../../../../test/fakes/fake-device-services';
-import { setDeviceState } from '../../../../../test/support/device/set-device-state';
+import { returnFromBackground } from '../../../../../test/support/device/return-from-background';
 import { renderWithServices } from '../../../../../test/support/render-with-services';
 import { usePermissionStore } from './permission-store';
 import { ReminderInvitation } from './reminder-invitation';
@@ -100,15 +100,10 @@ describe('in Settings', () => {
 });
 
 describe('on returning to the foreground', () => {
-  function returnToForeground() {
-    setDeviceState({ appState: 'background' });
-    setDeviceState({ appState: 'active' });
-  }
-
   it('reschedules', async () => {
     const scheduler = await renderReminders(<ReminderSection />, '08:00');
 
-    returnToForeground();
+    returnFromBackground();
 
     await waitFor(() => expect(scheduler.scheduleReminders).toHaveBeenCalledTimes(2));
   });
@@ -117,7 +112,7 @@ describe('on returning to the foreground', () => {
     const scheduler = await renderReminders(<ReminderSection />, '08:00', 'denied');
     scheduler.getPermission.mockResolvedValue('granted');
 
-    returnToForeground();
+    returnFromBackground();
 
     await waitFor(() => expect(scheduler.scheduleReminders).toHaveBeenCalledWith('08:00'));
     expect(screen.queryByRole('button', SETTINGS_BUTTON)).toBeNull();
@@ -127,7 +122,7 @@ describe('on returning to the foreground', () => {
     const scheduler = await renderReminders(<ReminderSection />, null, 'denied');
     scheduler.getPermission.mockResolvedValue('undetermined');
 
-    returnToForeground();
+    returnFromBackground();
 
     await waitFor(() => expect(scheduler.getPermission).toHaveBeenCalledTimes(2));
     expect(screen.getByRole('button', SETTINGS_BUTTON)).toBeOnTheScreen();

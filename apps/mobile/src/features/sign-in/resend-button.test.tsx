@@ -1,15 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { advanceSeconds } from '../../../../../test/support/advance-seconds';
 import { ResendButton } from './resend-button';
 
 const mockRequestCode = jest.fn(() => Promise.resolve());
 jest.mock('./sign-in-data', () => ({ useRequestCode: () => mockRequestCode }));
-
-function advanceSeconds(seconds: number) {
-  act(() => {
-    jest.advanceTimersByTime(seconds * 1000);
-  });
-}
 
 beforeEach(() => {
   jest.useFakeTimers();
