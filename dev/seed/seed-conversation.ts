@@ -4,6 +4,7 @@ import { FREE_CONVERSATION_ID, INTRO_CONVERSATION_ID } from '@tendril/domain/ids
 import type { Conversation, IntroAnswers, Memory, Message } from '@tendril/domain/records';
 import { subSeconds } from 'date-fns/subSeconds';
 
+import { buildFreeConversation } from '../../services/functions/src/account/create-account';
 import {
   getMessagesCollection,
   getUserCollection,
@@ -18,17 +19,7 @@ export async function seedConversation(
   fields: RecordSeed<Conversation, 'id'>,
 ): Promise<void> {
   await writeRecords(getUserCollection(scope, 'conversations'), [
-    {
-      kind: 'free',
-      planId: null,
-      dayId: null,
-      stage: 'open',
-      promptIndex: 0,
-      userMessageCount: 0,
-      needsExtraction: false,
-      createdAt: scope.clock.getNow(),
-      ...fields,
-    },
+    { ...buildFreeConversation(scope.clock.getNow()), ...fields },
   ]);
 }
 

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { FREE_CONVERSATION_ID } from '@tendril/domain/ids';
 import { AI_CONSENT_VERSION } from '@tendril/domain/limits';
-import { DATA_FORMAT_VERSION, type Profile } from '@tendril/domain/records';
+import type { Profile } from '@tendril/domain/records';
 import { addDays } from 'date-fns/addDays';
 
+import { buildNewProfile } from '../../services/functions/src/account/create-account';
 import { getProfileRef } from '../../services/functions/src/lib/user-refs';
 import { seedConversation } from './seed-conversation';
 import type { SeedScope } from './seed-scope';
@@ -23,25 +24,13 @@ const SUBSCRIPTION_DAY_COUNT = 30;
 
 function buildProfile(uid: string, now: Date, fields: Partial<Profile>): Profile {
   return {
-    id: uid,
-    formatVersion: DATA_FORMAT_VERSION,
+    ...buildNewProfile(uid, { timezone: 'America/New_York', country: 'US' }, now),
     displayName: 'Sam',
-    tone: 'gentle',
-    replyLength: 'short',
     voiceEnabled: false,
-    reminderTime: null,
-    country: 'US',
-    timezone: 'America/New_York',
     aiConsentVersion: AI_CONSENT_VERSION,
     aiConsentAt: now,
-    disclaimerAcceptedAt: now,
-    isSubscriber: false,
     subscriptionPlanId: fields.isSubscriber ? 'monthly' : null,
     subscriptionExpiresAt: fields.isSubscriber ? addDays(now, SUBSCRIPTION_DAY_COUNT) : null,
-    currentPlanId: null,
-    contextStartAt: null,
-    lastCrisisAt: null,
-    createdAt: now,
     ...fields,
   };
 }

@@ -1,19 +1,15 @@
 import { FREE_CONVERSATION_ID } from '@tendril/domain/ids';
-import { DATA_FORMAT_VERSION, type Profile } from '@tendril/domain/records';
+import { DATA_FORMAT_VERSION, type Conversation, type Profile } from '@tendril/domain/records';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../dependencies';
 import { getProfileRef, getUserCollection } from '../lib/user-refs';
 
-/** Writes the documents of a new account: the profile and the free conversation. */
-export function createAccount(
-  transaction: Transaction,
-  context: UserContext,
-  location: Pick<Profile, 'timezone' | 'country'>,
-  now: Date,
-): void {
-  transaction.set(getProfileRef(context), {
-    id: context.uid,
+export type Location = Pick<Profile, 'timezone' | 'country'>;
+
+export function buildNewProfile(uid: string, location: Location, now: Date): Profile {
+  return {
+    id: uid,
     formatVersion: DATA_FORMAT_VERSION,
     ...location,
     displayName: '',
@@ -32,8 +28,11 @@ export function createAccount(
     contextStartAt: null,
     lastCrisisAt: null,
     createdAt: now,
-  });
-  transaction.set(getUserCollection(context, 'conversations').doc(FREE_CONVERSATION_ID), {
+  };
+}
+
+export function buildFreeConversation(now: Date): Conversation {
+  return {
     id: FREE_CONVERSATION_ID,
     kind: 'free',
     planId: null,
@@ -43,5 +42,19 @@ export function createAccount(
     userMessageCount: 0,
     needsExtraction: false,
     createdAt: now,
-  });
+  };
+}
+
+/** Writes the documents of a new account: the profile and the free conversation. */
+export function createAccount(
+  transaction: Transaction,
+  context: UserContext,
+  location: Location,
+  now: Date,
+): void {
+  transaction.set(getProfileRef(context), buildNewProfile(context.uid, location, now));
+  transaction.set(
+    getUserCollection(context, 'conversations').doc(FREE_CONVERSATION_ID),
+    buildFreeConversation(now),
+  );
 }

@@ -1,15 +1,12 @@
 import type { CallableRequest, ServerTime } from '@tendril/domain/callables';
-import type { Profile } from '@tendril/domain/records';
 import { getLocalDate, getNextMidnight, isKnownTimeZone } from '@tendril/domain/time';
 
 import { applyAccessRules, readAccessState } from '../days/access-state';
 import type { UserContext } from '../dependencies';
 import { Refusal } from '../lib/refusal';
 import { getProfileRef } from '../lib/user-refs';
-import { createAccount } from './create-account';
+import { createAccount, type Location } from './create-account';
 import { getTombstones } from './tombstones';
-
-type Location = Pick<Profile, 'timezone' | 'country'>;
 
 const DEFAULT_LOCATION: Location = { timezone: 'UTC', country: null };
 
