@@ -5,13 +5,16 @@ import type { Dependencies } from '../dependencies';
 import { createConverter } from '../lib/converter';
 import { logFailure } from '../lib/log-failure';
 import { readPages } from '../lib/read-pages';
+import { splitIntoBatches } from '../lib/split-into-batches';
 import { getProfileRef } from '../lib/user-refs';
 import { applyAccessRules, getNextDayRef } from './access-state';
 
-// A page is one transaction, which locks three documents per plan for three round trips.
-const PAGE_SIZE = 100;
+// A transaction locks three documents per plan for three round trips.
+const PLANS_PER_TRANSACTION = 100;
+// A whole time zone falls due at once, so the transactions of a page run in parallel.
+const PAGE_SIZE = 1000;
 
-async function unlockPage(
+async function unlockPlans(
   firestore: Firestore,
   planRefs: DocumentReference<Plan>[],
   now: Date,
@@ -46,11 +49,13 @@ export async function unlockDays({ firestore, clock }: Dependencies): Promise<vo
     .orderBy('nextUnlockAt');
   for await (const page of readPages(duePlans, PAGE_SIZE)) {
     const planRefs = page.map((snapshot) => snapshot.ref);
-    try {
-      await unlockPage(firestore, planRefs, now);
-    } catch (error) {
-      // The page's plans stay due, so the next run retries them.
-      logFailure('unlockPage', error);
-    }
+    await Promise.all(
+      splitIntoBatches(planRefs, PLANS_PER_TRANSACTION).map((batchRefs) =>
+        // The plans of a failed transaction stay due, so the next run retries them.
+        unlockPlans(firestore, batchRefs, now).catch((error: unknown) =>
+          logFailure('unlockPlans', error),
+        ),
+      ),
+    );
   }
 }
