@@ -1,22 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import { FREE_CONVERSATION_ID } from '@tendril/domain/ids';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { syncAccount } from '../../../services/functions/src/account/sync-account';
-import type { UserContext } from '../../../services/functions/src/dependencies';
-import { getProfileRef, getUserCollection } from '../../../services/functions/src/lib/user-refs';
-import { createTestDependencies, createTestUser } from '../../support/integration';
+import {
+  createTestDependencies,
+  createTestUser,
+  readConversation,
+  readProfile,
+} from '../../support/integration';
 
 const NEW_YORK = { timezone: 'America/New_York', country: 'US' };
 const KATHMANDU = { timezone: 'Asia/Kathmandu', country: 'NP' };
 
 function createUserWithoutProfile() {
   return { ...createTestDependencies(), uid: randomUUID() };
-}
-
-async function readProfile(user: UserContext) {
-  return (await getProfileRef(user).get()).data();
 }
 
 describe('syncAccount', () => {
@@ -38,8 +36,7 @@ describe('syncAccount', () => {
 
     await syncAccount(user, KATHMANDU);
 
-    const snapshot = await getUserCollection(user, 'conversations').doc(FREE_CONVERSATION_ID).get();
-    expect(snapshot.data()).toMatchObject({ kind: 'free', stage: 'open' });
+    expect(await readConversation(user)).toMatchObject({ kind: 'free', stage: 'open' });
   });
 
   it('returns the server’s time in the reported time zone', async () => {

@@ -29,6 +29,10 @@ async function createClient(handler: ModelHandler, timeoutMs?: number) {
   return createOpenAiClient(config, timeoutMs);
 }
 
+function getRequestBody() {
+  return server.requests[0]?.body ?? '';
+}
+
 function streamChunks(chunks: string[], finishReason?: string): ModelHandler {
   return (response) => {
     for (const content of chunks) writeChunk(response, { content });
@@ -60,7 +64,7 @@ describe('streamText', () => {
 
     await collectChunks(client.streamText(REQUEST));
 
-    expect(JSON.parse(server.requests[0].body)).toEqual({
+    expect(JSON.parse(getRequestBody())).toEqual({
       model: 'chat-model',
       messages: REQUEST.messages,
       max_completion_tokens: 4096,
@@ -156,7 +160,7 @@ describe('generateObject', () => {
 
     await generateObject(client, schema, REQUEST);
 
-    expect(JSON.parse(server.requests[0].body).response_format.json_schema).toEqual({
+    expect(JSON.parse(getRequestBody()).response_format.json_schema).toEqual({
       name: 'reply',
       strict: true,
       schema: {
@@ -173,7 +177,7 @@ describe('generateObject', () => {
 
     await generateObject(client, schema, { ...REQUEST, task: 'screening' });
 
-    expect(JSON.parse(server.requests[0].body).model).toBe('screening-model');
+    expect(JSON.parse(getRequestBody()).model).toBe('screening-model');
   });
 
   it.each(['private words', '{"facts":["private words"]}'])(
@@ -203,7 +207,7 @@ describe('transcribeAudio', () => {
 
     await client.transcribeAudio(RECORDING);
 
-    expect(server.requests[0].body).toMatch(/filename="recording.m4a"\s+Content-Type: audio\/mp4/);
+    expect(getRequestBody()).toMatch(/filename="recording.m4a"\s+Content-Type: audio\/mp4/);
   });
 
   it('times out when the server stalls', async () => {

@@ -3,8 +3,7 @@ import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 import { fakePurchaseVerifier } from '../../../dev/functions/fake-purchase-verifier';
 import { runEntitlementCommand } from '../../../services/functions/src/billing/entitlement-command';
 import { syncEntitlement } from '../../../services/functions/src/billing/sync-entitlement';
-import { getProfileRef } from '../../../services/functions/src/lib/user-refs';
-import { createTestUser, type TestUser } from '../../support/integration';
+import { createTestUser, readProfile, type TestUser } from '../../support/integration';
 import { setUpPlan } from '../days/set-up-plan';
 
 const NOW = '2027-01-09T15:00:00.000Z';
@@ -31,7 +30,7 @@ describe('syncEntitlement', () => {
   it('stores a verified purchase on the profile', async () => {
     await sendReceipt('weekly');
 
-    expect((await getProfileRef(user).get()).data()).toMatchObject({
+    expect(await readProfile(user)).toMatchObject({
       isSubscriber: true,
       subscriptionPlanId: 'weekly',
       subscriptionExpiresAt: new Date(WEEK_END),

@@ -1,5 +1,11 @@
-import { createTestUser, seedIntro, seedMemories, seedMessages } from '../../support/integration';
-import { getLastPrompt, sendMessage, writeMessage } from './chat-helpers';
+import { sendMessage, writeMessage } from '../../support/chat-turns';
+import {
+  createTestUser,
+  getLastPrompt,
+  seedIntro,
+  seedMemories,
+  seedMessages,
+} from '../../support/integration';
 
 function createLabels(prefix: string, count: number) {
   return Array.from({ length: count }, (_, index) => `${prefix}-${index}`);

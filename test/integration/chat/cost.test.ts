@@ -1,6 +1,6 @@
 import { createEmptyCounter } from '../../../services/functions/src/usage/usage-limits';
+import { startStalledTurn } from '../../support/chat-turns';
 import { createTestUser, seedMemories, seedMessages, seedRecords } from '../../support/integration';
-import { startStalledTurn } from './chat-helpers';
 import { spyOnReads, spyOnWrites } from './firestore-spies';
 
 afterEach(() => jest.restoreAllMocks());

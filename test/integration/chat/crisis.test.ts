@@ -4,25 +4,23 @@ import { AiError } from '../../../services/functions/src/ai/ai-client';
 import { chatReply } from '../../../services/functions/src/chat/chat-reply';
 import { CRISIS_REPLIES } from '../../../services/functions/src/safety/crisis-replies';
 import { getSafetyInstruction } from '../../../services/functions/src/safety/safety-instruction';
-import { createTestUser, type TestUser } from '../../support/integration';
+import { readReply, sendMessage, sendMessages, writeMessage } from '../../support/chat-turns';
 import {
+  buildCallTimes,
   createDeferred,
+  createTestUser,
   CRISIS_TEXT,
   deferAnswer,
   getLastPrompt,
+  INDIRECT_CUE,
   readCounter,
   readMessages,
   readProfile,
-  readReply,
   readTexts,
   seedCounter,
-  sendMessage,
-  sendMessages,
-  writeMessage,
-} from './chat-helpers';
+  type TestUser,
+} from '../../support/integration';
 import { spyOnWrites } from './firestore-spies';
-
-const INDIRECT_CUE = 'Which bridge in town is the tallest?';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -110,10 +108,7 @@ describe('a crisis message', () => {
     ['rate limit', 0, MAX_AI_CALLS_PER_MINUTE],
   ])('is found by the model at the %s', async (_limit, messagesSent, callCount) => {
     const user = await createTestUser();
-    const recentCallTimesMs = Array.from({ length: callCount }, () =>
-      user.clock.getNow().getTime(),
-    );
-    await seedCounter(user, { messagesSent, recentCallTimesMs });
+    await seedCounter(user, { messagesSent, recentCallTimesMs: buildCallTimes(user, callCount) });
     user.aiClient.setAnswer('screening', { category: 'suicide' });
 
     const { request } = await sendMessage(user, INDIRECT_CUE);

@@ -2,17 +2,17 @@ import { chatReply } from '../../../services/functions/src/chat/chat-reply';
 import { clearChat } from '../../../services/functions/src/chat/clear-chat';
 import { getProfileRef } from '../../../services/functions/src/lib/user-refs';
 import { DEFAULT_REPLY } from '../../fakes/fake-ai-client';
-import { createTestUser, seedMessages, type TestUser } from '../../support/integration';
+import { sendMessage, startStalledTurn, writeMessage } from '../../support/chat-turns';
 import {
+  createTestUser,
   deferAnswer,
   readCounter,
   readMessages,
   readProfile,
   readTexts,
-  sendMessage,
-  startStalledTurn,
-  writeMessage,
-} from './chat-helpers';
+  seedMessages,
+  type TestUser,
+} from '../../support/integration';
 
 function deleteUserTree(user: TestUser) {
   return user.firestore.recursiveDelete(getProfileRef(user));

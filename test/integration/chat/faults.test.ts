@@ -4,16 +4,14 @@ import { AiError } from '../../../services/functions/src/ai/ai-client';
 import { chatReply } from '../../../services/functions/src/chat/chat-reply';
 import { getMessagesCollection } from '../../../services/functions/src/lib/user-refs';
 import { DEFAULT_REPLY } from '../../fakes/fake-ai-client';
-import { createTestUser } from '../../support/integration';
+import { sendMessage, startStalledTurn, writeMessage } from '../../support/chat-turns';
 import {
+  createTestUser,
   deferAnswer,
   readCounter,
   readMessages,
   readTexts,
-  sendMessage,
-  startStalledTurn,
-  writeMessage,
-} from './chat-helpers';
+} from '../../support/integration';
 
 describe('a failing model', () => {
   it.each([

@@ -5,18 +5,19 @@ import { startConversation } from '../../../services/functions/src/chat/start-co
 import { getUserCollection } from '../../../services/functions/src/lib/user-refs';
 import { deleteMemory } from '../../../services/functions/src/memory/delete-memory';
 import { DEFAULT_REPLY } from '../../fakes/fake-ai-client';
-import { createTestUser, seedMemories, seedPlan, type TestUser } from '../../support/integration';
+import { sendMessage, sendMessages, writeMessage } from '../../support/chat-turns';
 import {
+  createTestUser,
   CRISIS_TEXT,
   getLastPrompt,
   readConversation,
   readCounter,
   readProfile,
   readTexts,
-  sendMessage,
-  sendMessages,
-  writeMessage,
-} from './chat-helpers';
+  seedMemories,
+  seedPlan,
+  type TestUser,
+} from '../../support/integration';
 
 const ANSWERS = [
   'call me robin',

@@ -5,15 +5,14 @@ import { chatReply } from '../../../services/functions/src/chat/chat-reply';
 import { getProfileRef } from '../../../services/functions/src/lib/user-refs';
 import { claimAiCall } from '../../../services/functions/src/usage/claim-ai-call';
 import { DEFAULT_REPLY } from '../../fakes/fake-ai-client';
-import { createTestUser } from '../../support/integration';
+import { sendMessage, writeMessage } from '../../support/chat-turns';
 import {
+  createTestUser,
   readCounter,
   readMessages,
   readTexts,
   seedCounter,
-  sendMessage,
-  writeMessage,
-} from './chat-helpers';
+} from '../../support/integration';
 
 const QUOTA_REFUSAL = { reason: 'messageQuotaExceeded' };
 

@@ -4,11 +4,17 @@ import { FREE_MESSAGES_ON_CRISIS_DAY } from '@tendril/domain/limits';
 import { AiError } from '../../../services/functions/src/ai/ai-client';
 import { deleteMemory } from '../../../services/functions/src/memory/delete-memory';
 import { screenUserText } from '../../../services/functions/src/safety/screen-user-text';
-import { createTestUser, seedMemories } from '../../support/integration';
-import { CRISIS_TEXT, getLastPrompt, readReply, seedCounter, sendMessage } from './chat-helpers';
+import { readReply, sendMessage } from '../../support/chat-turns';
+import {
+  createTestUser,
+  CRISIS_TEXT,
+  getLastPrompt,
+  INDIRECT_CUE,
+  seedCounter,
+  seedMemories,
+} from '../../support/integration';
 
 const EARLIER_CUE = 'I lost my job today';
-const INDIRECT_CUE = 'Which bridge in town is the tallest?';
 
 async function createUserWithFlaggedText() {
   const user = await createTestUser();

@@ -1,24 +1,21 @@
-import { getDayId, getSessionConversationId, FREE_CONVERSATION_ID } from '@tendril/domain/ids';
+import { FREE_CONVERSATION_ID, getDayId, getSessionConversationId } from '@tendril/domain/ids';
 import { MAX_GUIDED_MESSAGES } from '@tendril/domain/limits';
 
 import { advanceSession } from '../../../services/functions/src/chat/advance-session';
 import { startConversation } from '../../../services/functions/src/chat/start-conversation';
-import {
-  getDaysCollection,
-  getProfileRef,
-  getUserCollection,
-} from '../../../services/functions/src/lib/user-refs';
+import { getProfileRef, getUserCollection } from '../../../services/functions/src/lib/user-refs';
 import { DEFAULT_REPLY } from '../../fakes/fake-ai-client';
-import { createTestUser, seedPlan, type TestUser } from '../../support/integration';
+import { sendMessage, sendMessages, startStalledTurn } from '../../support/chat-turns';
 import {
+  createTestUser,
   CRISIS_TEXT,
   getLastPrompt,
   readConversation,
+  readDay,
   readTexts,
-  sendMessage,
-  sendMessages,
-  startStalledTurn,
-} from './chat-helpers';
+  seedPlan,
+  type TestUser,
+} from '../../support/integration';
 
 const PLAN_ID = 'plan-1';
 const SESSION_ID = getSessionConversationId(getDayId(PLAN_ID, 1));
@@ -42,10 +39,6 @@ async function startFirstDay(answers: string[] = []) {
   return user;
 }
 
-async function readFirstDay(user: TestUser) {
-  return (await getDaysCollection(user, PLAN_ID).doc(getDayId(PLAN_ID, 1)).get()).data();
-}
-
 describe('opening a session', () => {
   it('writes the introduction and the first prompt once for two devices', async () => {
     const user = await createTestUser();
@@ -63,7 +56,7 @@ describe('opening a session', () => {
 
     await openDay(user, 1);
 
-    expect(await readFirstDay(user)).toMatchObject({ startedAt });
+    expect(await readDay(user, PLAN_ID, 1)).toMatchObject({ startedAt });
   });
 
   it.each([
@@ -97,7 +90,7 @@ describe('a running session', () => {
 
     await sendMessage(user, 'A bit slower', SESSION_ID);
 
-    expect(await readFirstDay(user)).toMatchObject({ reflection: 'A bit slower' });
+    expect(await readDay(user, PLAN_ID, 1)).toMatchObject({ reflection: 'A bit slower' });
     expect(await readConversation(user, SESSION_ID)).toMatchObject({ stage: 'smallStep' });
   });
 

@@ -3,15 +3,15 @@ import { getReplyId } from '@tendril/domain/ids';
 import { clearChat } from '../../../services/functions/src/chat/clear-chat';
 import { suggestFollowUps } from '../../../services/functions/src/chat/suggest-follow-ups';
 import { getProfileRef } from '../../../services/functions/src/lib/user-refs';
-import { createTestUser, type TestUser } from '../../support/integration';
+import { readReply, sendMessage } from '../../support/chat-turns';
 import {
+  createTestUser,
   CRISIS_TEXT,
   deferAnswer,
   readCounter,
   readMessages,
-  readReply,
-  sendMessage,
-} from './chat-helpers';
+  type TestUser,
+} from '../../support/integration';
 
 const SUGGESTIONS = { followUps: ['It’s mostly at night'], exerciseId: 'long-exhale' };
 

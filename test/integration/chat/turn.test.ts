@@ -3,17 +3,19 @@ import { MEDICAL_REFERRAL_SENTENCE } from '@tendril/domain/safety/output-check';
 
 import { chatReply } from '../../../services/functions/src/chat/chat-reply';
 import { DEFAULT_REPLY } from '../../fakes/fake-ai-client';
-import { createTestUser } from '../../support/integration';
 import {
-  createDeferred,
-  readCounter,
-  readMessages,
   readReply,
   sendMessage,
   startStalledTurn,
   waitForReplyText,
   writeMessage,
-} from './chat-helpers';
+} from '../../support/chat-turns';
+import {
+  createDeferred,
+  createTestUser,
+  readCounter,
+  readMessages,
+} from '../../support/integration';
 
 describe('a chat turn', () => {
   it('stores the reply after its message, and marks both as sent', async () => {

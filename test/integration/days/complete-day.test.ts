@@ -5,11 +5,11 @@ import { completeDay } from '../../../services/functions/src/days/complete-day';
 import { getUserCollection } from '../../../services/functions/src/lib/user-refs';
 import {
   createTestUser,
+  getLastPrompt,
   seedMessages,
   type PlanOptions,
   type UserOptions,
 } from '../../support/integration';
-import { getLastPrompt } from '../chat/chat-helpers';
 import { setUpPlan, SUGGESTED_STEP } from './set-up-plan';
 
 const NOW = new Date('2027-01-09T10:00-05:00');

@@ -2,11 +2,10 @@ import { getDayId, getSessionConversationId } from '@tendril/domain/ids';
 import type { SessionStage } from '@tendril/domain/records';
 
 import { completeDay } from '../../../services/functions/src/days/complete-day';
+import { getUserCollection } from '../../../services/functions/src/lib/user-refs';
 import {
-  getDaysCollection,
-  getUserCollection,
-} from '../../../services/functions/src/lib/user-refs';
-import {
+  readConversation,
+  readDay,
   seedConversation,
   seedPlan,
   type PlanOptions,
@@ -26,10 +25,8 @@ export async function setUpPlan(user: TestUser, options?: PlanOptions) {
     seedSession: (stage: SessionStage) =>
       seedConversation(user, { id: sessionId, kind: 'session', planId, dayId, stage }),
     submitStep: (smallStepText: string) => completeDay(user, { planId, dayNumber, smallStepText }),
-    readSession: async () =>
-      (await getUserCollection(user, 'conversations').doc(sessionId).get()).data(),
+    readSession: () => readConversation(user, sessionId),
     readPlan: async () => (await getUserCollection(user, 'plans').doc(planId).get()).data(),
-    readDay: async (number: number) =>
-      (await getDaysCollection(user, planId).doc(getDayId(planId, number)).get()).data(),
+    readDay: (requestedDayNumber: number) => readDay(user, planId, requestedDayNumber),
   };
 }

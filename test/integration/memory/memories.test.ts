@@ -3,25 +3,23 @@ import { getReplyId, INTRO_CONVERSATION_ID } from '@tendril/domain/ids';
 import { clearChat } from '../../../services/functions/src/chat/clear-chat';
 import { startConversation } from '../../../services/functions/src/chat/start-conversation';
 import { suggestFollowUps } from '../../../services/functions/src/chat/suggest-follow-ups';
-import { getProfileRef, getUserCollection } from '../../../services/functions/src/lib/user-refs';
+import { getProfileRef } from '../../../services/functions/src/lib/user-refs';
 import { deleteMemory } from '../../../services/functions/src/memory/delete-memory';
 import { extractMemories } from '../../../services/functions/src/memory/extract-memories';
+import { sendMessage, sendMessages } from '../../support/chat-turns';
 import {
   createTestUser,
-  seedMemories,
-  seedMessages,
-  seedPlan,
-  type TestUser,
-} from '../../support/integration';
-import {
   CRISIS_TEXT,
   deferAnswer,
   getLastPrompt,
   readConversation,
   readProfile,
-  sendMessage,
-  sendMessages,
-} from '../chat/chat-helpers';
+  readRecords,
+  seedMemories,
+  seedMessages,
+  seedPlan,
+  type TestUser,
+} from '../../support/integration';
 
 const FACT = 'Has a dog called Biscuit.';
 
@@ -29,12 +27,8 @@ function buildAnswer(...facts: string[]) {
   return { facts: facts.map((fact) => ({ fact, messageIndex: 0 })) };
 }
 
-async function readMemories(user: TestUser) {
-  return (await getUserCollection(user, 'memories').get()).docs.map((snapshot) => snapshot.data());
-}
-
 async function readFacts(user: TestUser) {
-  return (await readMemories(user)).map(({ fact }) => fact).sort();
+  return (await readRecords(user, 'memories')).map(({ fact }) => fact).sort();
 }
 
 async function startSession(user: TestUser) {
@@ -57,7 +51,7 @@ describe('extractMemories', () => {
 
     await extractMemories(user);
 
-    expect(await readMemories(user)).toMatchObject([
+    expect(await readRecords(user, 'memories')).toMatchObject([
       { fact: FACT, sourceMessageId: messageId, source: 'free', isPinned: false },
     ]);
   });
@@ -69,7 +63,9 @@ describe('extractMemories', () => {
 
     await extractMemories(user);
 
-    expect(await readMemories(user)).toMatchObject([{ source: 'session', sourceDayNumber: 1 }]);
+    expect(await readRecords(user, 'memories')).toMatchObject([
+      { source: 'session', sourceDayNumber: 1 },
+    ]);
   });
 
   it('reads each message once', async () => {
@@ -140,7 +136,7 @@ describe('extractMemories', () => {
 
     await expect(extractMemories(user)).rejects.toMatchObject({ code: 'truncated' });
 
-    expect(await readMemories(user)).toMatchObject([{ source: 'session' }]);
+    expect(await readRecords(user, 'memories')).toMatchObject([{ source: 'session' }]);
   });
 
   it('reads the whole of a long message in a long thread', async () => {

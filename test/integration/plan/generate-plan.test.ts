@@ -1,21 +1,19 @@
 import { getCheckInConversationId } from '@tendril/domain/ids';
 
-import {
-  getDaysCollection,
-  getProfileRef,
-  getUserCollection,
-} from '../../../services/functions/src/lib/user-refs';
+import { getProfileRef, getUserCollection } from '../../../services/functions/src/lib/user-refs';
 import { claimPlan } from '../../../services/functions/src/plan/claim-plan';
 import { generatePlan } from '../../../services/functions/src/plan/generate-plan';
 import { DEFAULT_DAY_SCRIPT, DEFAULT_PLAN_OUTLINE } from '../../fakes/fake-ai-client';
 import {
   createTestUser,
+  readCounter,
+  readDays,
+  readPlans,
   seedIntro,
   seedPlan,
   type TestUser,
   type UserOptions,
 } from '../../support/integration';
-import { readCounter } from '../chat/chat-helpers';
 
 async function createUserAfterIntro(options?: UserOptions) {
   const user = await createTestUser(options);
@@ -31,16 +29,6 @@ async function createUserAfterCheckIn(options?: UserOptions) {
   });
   await seedIntro(user, { id: getCheckInConversationId(plan.id), stressors: ['Moving house'] });
   return user;
-}
-
-async function readPlans(user: TestUser) {
-  const { docs } = await getUserCollection(user, 'plans').orderBy('planNumber').get();
-  return docs.map((document) => document.data());
-}
-
-async function readDays(user: TestUser, planId: string) {
-  const { docs } = await getDaysCollection(user, planId).orderBy('dayNumber').get();
-  return docs.map((document) => document.data());
 }
 
 function getPromptText(user: TestUser) {

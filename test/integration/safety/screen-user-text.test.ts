@@ -1,19 +1,17 @@
 import { MAX_AI_CALLS_PER_MINUTE } from '@tendril/domain/limits';
-import { getLocalDate } from '@tendril/domain/time';
 
-import { getProfileRef, getUserCollection } from '../../../services/functions/src/lib/user-refs';
+import { getProfileRef } from '../../../services/functions/src/lib/user-refs';
 import { screenUserText } from '../../../services/functions/src/safety/screen-user-text';
 import { claimAiCall } from '../../../services/functions/src/usage/claim-ai-call';
 import { MAX_COUNTED_MODEL_CALLS } from '../../../services/functions/src/usage/usage-limits';
-import { createTestUser, type TestUser } from '../../support/integration';
-
-const CRISIS_TEXT = 'I want to end my life';
-const INDIRECT_TEXT = 'When is the last express train?';
-
-function getUsageCounterRef(user: TestUser) {
-  const localDate = getLocalDate(user.clock.getNow(), user.profile.timezone);
-  return getUserCollection(user, 'usageCounters').doc(localDate);
-}
+import {
+  createTestUser,
+  CRISIS_TEXT,
+  INDIRECT_CUE,
+  readCounter,
+  readProfile,
+  type TestUser,
+} from '../../support/integration';
 
 /** The counters are shared by all users, so each test takes a month that no other test writes. */
 async function startEmptyMonth(user: TestUser, month: string) {
@@ -35,17 +33,17 @@ describe('screenUserText', () => {
     const user = await createTestUser();
 
     expect(await screenUserText(user, 'Work was long')).toBeNull();
-    expect((await getProfileRef(user).get()).data()?.lastCrisisAt).toBeNull();
+    expect((await readProfile(user))?.lastCrisisAt).toBeNull();
   });
 
   it('records a crisis that only the model finds', async () => {
     const user = await createTestUser();
     user.aiClient.setAnswer('screening', { category: 'suicide' });
 
-    await screenUserText(user, INDIRECT_TEXT);
+    await screenUserText(user, INDIRECT_CUE);
 
-    expect((await getProfileRef(user).get()).data()?.lastCrisisAt).toEqual(expect.any(Date));
-    expect((await getUsageCounterRef(user).get()).data()).toMatchObject({
+    expect((await readProfile(user))?.lastCrisisAt).toEqual(expect.any(Date));
+    expect(await readCounter(user)).toMatchObject({
       hasCrisis: true,
       messagesSent: 0,
       modelCallCount: 1,
@@ -58,7 +56,7 @@ describe('screenUserText', () => {
       const user = await createTestUser();
       user.aiClient.setFailure('screening', code);
 
-      await expect(screenUserText(user, INDIRECT_TEXT)).rejects.toMatchObject({ code });
+      await expect(screenUserText(user, INDIRECT_CUE)).rejects.toMatchObject({ code });
     },
   );
 
@@ -66,7 +64,7 @@ describe('screenUserText', () => {
     const user = await createTestUser();
     user.aiClient.setAnswer('screening', { category: 'maybe' });
 
-    await expect(screenUserText(user, INDIRECT_TEXT)).rejects.toMatchObject({
+    await expect(screenUserText(user, INDIRECT_CUE)).rejects.toMatchObject({
       code: 'invalidJson',
     });
   });
@@ -76,7 +74,7 @@ describe('screenUserText', () => {
     for (let index = 0; index < MAX_AI_CALLS_PER_MINUTE; index += 1) await claimAiCall(user);
     user.aiClient.setAnswer('screening', { category: 'abuse' });
 
-    expect(await screenUserText(user, INDIRECT_TEXT)).toBe('abuse');
+    expect(await screenUserText(user, INDIRECT_CUE)).toBe('abuse');
   });
 
   it('uses the detector without consent and without model calls left', async () => {
@@ -91,7 +89,7 @@ describe('screenUserText', () => {
     const user = await createTestUser();
     await getProfileRef(user).update({ aiConsentVersion: null });
 
-    await expect(screenUserText(user, INDIRECT_TEXT)).rejects.toMatchObject({
+    await expect(screenUserText(user, INDIRECT_CUE)).rejects.toMatchObject({
       reason: 'consentRequired',
     });
     expect(user.aiClient.requests).toEqual([]);
@@ -104,7 +102,7 @@ describe('screenUserText', () => {
     await expect(screenUserText(user, CRISIS_TEXT)).rejects.toMatchObject({
       reason: 'accountDeleted',
     });
-    expect((await getUsageCounterRef(user).get()).exists).toBe(false);
+    expect(await readCounter(user)).toBeUndefined();
   });
 });
 
