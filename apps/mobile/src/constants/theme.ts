@@ -1,5 +1,4 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 
 import { useDisplayPreferences } from '@/lib/display-preferences';
 
@@ -44,16 +43,8 @@ const MAX_TEXT_SCALE = 2;
 export const MAX_BAR_FONT_SCALE = 1.2;
 const MIN_REGULAR_WIDTH = 340;
 
-function subscribeToAppearance(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
 export function useColorSchemeName(): 'light' | 'dark' {
-  // The browser's `useColorScheme` resubscribes on each render, and so misses changes.
-  const systemScheme = useSyncExternalStore(subscribeToAppearance, () =>
-    Appearance.getColorScheme(),
-  );
+  const systemScheme = useColorScheme();
   const appearance = useDisplayPreferences((state) => state.appearance);
   const scheme = appearance === 'system' ? systemScheme : appearance;
   return scheme === 'dark' ? 'dark' : 'light';
