@@ -30,6 +30,7 @@ export function HomeScreen(): ReactElement {
   const isCompact = useIsCompactLayout();
   const now = useServerNow();
   const currentDay = data?.days.findLast(({ state }) => state !== 'locked');
+  const progressLabel = currentDay && `Day ${currentDay.dayNumber} of ${PLAN_DAY_COUNT}`;
 
   return (
     <Screen
@@ -40,7 +41,8 @@ export function HomeScreen(): ReactElement {
           leading="avatar"
           avatarPose={isOnline ? 'idle' : 'sleeping'}
           title={getGreeting(now, displayName, isCompact)}
-          subtitle={currentDay && `Day ${currentDay.dayNumber} of ${PLAN_DAY_COUNT}`}
+          // In a compact layout, the offline notice starts out of view.
+          subtitle={isCompact && !isOnline ? 'You’re offline' : progressLabel}
         />
       }
       footer={
