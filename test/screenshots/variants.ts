@@ -9,16 +9,16 @@ const MAX_FRAME_COUNT = 30;
 interface Variant {
   name: string;
   phone: typeof REGULAR_PHONE;
-  colorScheme?: 'dark';
-  textSize?: 'largest';
+  appearance?: 'system' | 'dark';
+  textSize?: 'standard' | 'largest';
 }
 
 export const STANDARD_VARIANT: Variant = { name: 'light', phone: REGULAR_PHONE };
 
-/** Neighbors differ in one setting, and the last is the one in which scenes are played. */
+/** Ends with the variant in which scenes are played. */
 export const VARIANTS: Variant[] = [
-  { name: 'dark', phone: REGULAR_PHONE, colorScheme: 'dark' },
-  { name: 'small-dark', phone: SMALL_PHONE, colorScheme: 'dark' },
+  { name: 'dark', phone: REGULAR_PHONE, appearance: 'dark' },
+  { name: 'small-dark', phone: SMALL_PHONE, appearance: 'dark' },
   { name: 'small-light', phone: SMALL_PHONE },
   { name: 'small-largest', phone: SMALL_PHONE, textSize: 'largest' },
   { name: 'largest', phone: REGULAR_PHONE, textSize: 'largest' },
@@ -55,20 +55,20 @@ async function waitForStableLayout(page: Page): Promise<void> {
 
 export async function applyVariant(
   page: Page,
-  { phone, colorScheme, textSize }: Variant,
+  { phone, appearance = 'system', textSize = 'standard' }: Variant,
 ): Promise<void> {
   const session = cdpSessions.get(page) ?? (await page.context().newCDPSession(page));
   cdpSessions.set(page, session);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
   await page.setViewportSize(phone.size);
-  await page.emulateMedia({ colorScheme: colorScheme ?? 'light' });
-  // The preview reloads the display preferences on a storage event.
+  // The preview reloads the display preferences on a storage event. `emulateMedia` is unsuitable:
+  // Chromium can omit its change event while the app renders.
   await page.evaluate(
     (state) => {
       localStorage.setItem('tendril:display-preferences', JSON.stringify({ state }));
       dispatchEvent(new StorageEvent('storage'));
     },
-    { textSize: textSize ?? 'standard' },
+    { appearance, textSize },
   );
   await waitForStableLayout(page);
 }

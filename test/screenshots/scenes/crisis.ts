@@ -4,7 +4,12 @@ export const CRISIS_SEQUENCES: Sequence[] = [
   {
     login: 'subscriber',
     scenes: [
-      ['crisis', 'Call 988', (app) => app.pressControls('Get help')],
+      [
+        'crisis',
+        'Call 988',
+        (app) => app.waitForText('Start Day 4'),
+        (app) => app.pressControls('Get help'),
+      ],
       ['safety-plan', 'Three bad nights', (app) => app.pressControls('My safety plan')],
       ['safety-plan-note', 'Cancel', (app) => app.pressControls('Add a sign')],
       [
