@@ -201,50 +201,30 @@ service cloud.firestore {
         allow create, update: if isOwner() && isReplyReport(request.resource.data);
       }
 
-      match /safetyPlans/{safetyPlanId} {
-        // Rules have no loops, so each of a list's six indexes is checked by itself.
-        function isItemList(items) {
-          let count = items.size();
-          return items is list && count <= 6
-            && (count < 1 || isText(items[0], 200))
-            && (count < 2 || isText(items[1], 200))
-            && (count < 3 || isText(items[2], 200))
-            && (count < 4 || isText(items[3], 200))
-            && (count < 5 || isText(items[4], 200))
-            && (count < 6 || isText(items[5], 200));
+      match /safetyPlanItems/{itemId} {
+        function isSafetyNote(note) {
+          return hasExactFields(note, ['section', 'text', 'createdAt'])
+            && note.section in [
+              'warningSigns', 'copingStrategies', 'placesAndPeople', 'environmentSteps'
+            ]
+            && isNonBlankText(note.text, 200);
         }
 
-        function isContact(contact) {
-          return contact.size() == 2 && isText(contact.name, 40) && isText(contact.phoneNumber, 30);
+        function isSafetyContact(contact) {
+          return hasExactFields(contact, ['section', 'name', 'phoneNumber', 'createdAt'])
+            && contact.section == 'contacts'
+            && isNonBlankText(contact.name, 40)
+            && isNonBlankText(contact.phoneNumber, 30);
         }
 
-        function isContactList(contacts) {
-          let count = contacts.size();
-          return contacts is list && count <= 6
-            && (count < 1 || isContact(contacts[0]))
-            && (count < 2 || isContact(contacts[1]))
-            && (count < 3 || isContact(contacts[2]))
-            && (count < 4 || isContact(contacts[3]))
-            && (count < 5 || isContact(contacts[4]))
-            && (count < 6 || isContact(contacts[5]));
-        }
-
-        function isSafetyPlan(plan) {
-          return safetyPlanId == 'current'
-            && hasExactFields(plan, [
-              'warningSigns', 'copingStrategies', 'placesAndPeople', 'contacts',
-              'environmentSteps', 'updatedAt'
-            ])
-            && isItemList(plan.warningSigns)
-            && isItemList(plan.copingStrategies)
-            && isItemList(plan.placesAndPeople)
-            && isContactList(plan.contacts)
-            && isItemList(plan.environmentSteps)
-            && plan.updatedAt is timestamp;
+        function isSafetyPlanItem(item) {
+          return isDocumentId(itemId)
+            && (isSafetyNote(item) || isSafetyContact(item))
+            && item.createdAt is timestamp;
         }
 
         allow read, delete: if isOwner();
-        allow create, update: if isOwner() && isSafetyPlan(request.resource.data);
+        allow create, update: if isOwner() && isSafetyPlanItem(request.resource.data);
       }
     }
   }

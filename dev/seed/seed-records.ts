@@ -3,7 +3,7 @@ import type {
   ExerciseFeedback,
   JournalEntry,
   MoodRating,
-  SafetyPlan,
+  SafetyPlanItem,
   SmallStep,
   UsageCounter,
 } from '@tendril/domain/records';
@@ -16,7 +16,7 @@ interface UserRecords {
   exerciseFeedback: ExerciseFeedback;
   journalEntries: JournalEntry;
   moodRatings: MoodRating;
-  safetyPlans: SafetyPlan;
+  safetyPlanItems: SafetyPlanItem;
   smallSteps: SmallStep;
   usageCounters: UsageCounter;
 }

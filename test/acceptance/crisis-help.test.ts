@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { SAFETY_PLAN_ID } from '@tendril/domain/ids';
 import { getUserCollectionPath } from '@tendril/domain/paths';
-import type { SafetyPlan } from '@tendril/domain/records';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -26,15 +24,6 @@ jest.mock('@/features/welcome/welcome-screen', () => ({
 }));
 
 const WARNING_SIGN = 'I stop watering the ferns';
-const SAFETY_PLAN: SafetyPlan = {
-  id: SAFETY_PLAN_ID,
-  warningSigns: [WARNING_SIGN],
-  copingStrategies: [],
-  placesAndPeople: [],
-  contacts: [],
-  environmentSteps: [],
-  updatedAt: new Date(),
-};
 
 function findCallButton() {
   return screen.findByRole('button', { name: /^Call 988,/ });
@@ -53,7 +42,9 @@ function waitForStoredText(text: string) {
 
 async function createMemberWithPlan() {
   const user = await createTestMember();
-  await seedRecords(user, 'safetyPlans', [SAFETY_PLAN]);
+  await seedRecords(user, 'safetyPlanItems', [
+    { id: 'sign', section: 'warningSigns', text: WARNING_SIGN, createdAt: new Date() },
+  ]);
   return user;
 }
 
@@ -251,7 +242,7 @@ describe('the safety plan', () => {
     expect(await screen.findByText(WARNING_SIGN)).toBeVisible();
   });
 
-  it('saves an offline edit after a restart', async () => {
+  it('merges an offline edit with another phone’s addition after a restart', async () => {
     const user = await createMemberWithPlan();
     await renderApp({ user, initialUrl: '/safety-plan' });
     await pressButton('Add someone to call');
@@ -259,20 +250,28 @@ describe('the safety plan', () => {
     fireEvent.changeText(screen.getByLabelText('Name'), 'Ana');
     fireEvent.changeText(screen.getByLabelText('Phone number'), '202 555 0143');
     await pressButton('Save');
-    await waitForStoredText('write:safetyPlans');
+    await waitForStoredText('write:safetyPlanItems');
     await killApp();
+    await seedRecords(user, 'safetyPlanItems', [
+      {
+        id: 'other-phone',
+        section: 'copingStrategies',
+        text: 'A hot shower',
+        createdAt: new Date(),
+      },
+    ]);
 
     setDeviceState({ isConnected: true });
     await renderApp();
 
-    const planRef = user.firestore
-      .collection(getUserCollectionPath(user.uid, 'safetyPlans'))
-      .doc(SAFETY_PLAN_ID);
+    const items = user.firestore.collection(getUserCollectionPath(user.uid, 'safetyPlanItems'));
     await waitFor(async () => {
-      expect((await planRef.get()).data()).toMatchObject({
-        warningSigns: [WARNING_SIGN],
-        contacts: [{ name: 'Ana', phoneNumber: '202 555 0143' }],
-      });
+      const { docs } = await items.orderBy('section').get();
+      expect(docs.map((document) => document.data())).toMatchObject([
+        { name: 'Ana', phoneNumber: '202 555 0143' },
+        { text: 'A hot shower' },
+        { text: WARNING_SIGN },
+      ]);
     });
   });
 

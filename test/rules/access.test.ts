@@ -37,7 +37,8 @@ const OWNER_OPERATIONS: [DocumentName, string[]][] = [
   ['moodRating', READ_AND_WRITE],
   ['exerciseFeedback', READ_AND_WRITE],
   ['replyReport', READ_AND_WRITE],
-  ['safetyPlan', READ_AND_WRITE],
+  ['safetyNote', READ_AND_WRITE],
+  ['safetyContact', READ_AND_WRITE],
 ];
 const DOCUMENT_NAMES = OWNER_OPERATIONS.map(([name]) => name);
 

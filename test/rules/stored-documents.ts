@@ -1,4 +1,3 @@
-import { SAFETY_PLAN_ID } from '@tendril/domain/ids';
 import type {
   ExerciseFeedback,
   JournalEntry,
@@ -7,7 +6,8 @@ import type {
   Profile,
   RecordFields,
   ReplyReport,
-  SafetyPlan,
+  SafetyContact,
+  SafetyNote,
   SmallStep,
 } from '@tendril/domain/records';
 import { serverTimestamp } from 'firebase/firestore';
@@ -83,13 +83,17 @@ const replyReport: RecordFields<ReplyReport> = {
   createdAt: INSTANT,
 };
 
-const safetyPlan: RecordFields<SafetyPlan> = {
-  warningSigns: ['I stop answering friends'],
-  copingStrategies: [],
-  placesAndPeople: [],
-  contacts: [{ name: '', phoneNumber: '555 0100' }],
-  environmentSteps: [],
-  updatedAt: INSTANT,
+const safetyNote: RecordFields<SafetyNote> = {
+  section: 'warningSigns',
+  text: 'I stop answering friends',
+  createdAt: INSTANT,
+};
+
+const safetyContact: RecordFields<SafetyContact> = {
+  section: 'contacts',
+  name: 'Ana',
+  phoneNumber: '555 0100',
+  createdAt: INSTANT,
 };
 
 /** A valid document of each collection, with its path relative to `users/{uid}`. */
@@ -112,7 +116,8 @@ export const STORED_DOCUMENTS = {
   moodRating: { path: 'moodRatings/plan-day-1-before', fields: moodRating },
   exerciseFeedback: { path: 'exerciseFeedback/box-breathing', fields: exerciseFeedback },
   replyReport: { path: 'replyReports/message-reply', fields: replyReport },
-  safetyPlan: { path: `safetyPlans/${SAFETY_PLAN_ID}`, fields: safetyPlan },
+  safetyNote: { path: 'safetyPlanItems/note', fields: safetyNote },
+  safetyContact: { path: 'safetyPlanItems/contact', fields: safetyContact },
 };
 
 export type DocumentName = keyof typeof STORED_DOCUMENTS;

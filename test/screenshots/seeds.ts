@@ -1,11 +1,9 @@
-import { SAFETY_PLAN_ID } from '@tendril/domain/ids';
 import { FREE_MESSAGES_PER_DAY } from '@tendril/domain/limits';
 import { getUserCollectionPath } from '@tendril/domain/paths';
 import { getLocalDate } from '@tendril/domain/time';
 import { addDays } from 'date-fns/addDays';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { SAMPLE_SAFETY_PLAN } from '../../dev/seed/history/sample-notes';
 import { seedMemories, seedMessages } from '../../dev/seed/seed-conversation';
 import { seedRecords } from '../../dev/seed/seed-records';
 import type { SeedScope } from '../../dev/seed/seed-scope';
@@ -43,13 +41,16 @@ export const seedLongestTexts: Seed = async (scope) => {
       { ...entry, id: 'longest', text: LONGEST_ENTRY },
       { ...entry, id: 'right-to-left', text: RIGHT_TO_LEFT_TEXT },
     ]),
-    seedRecords(scope, 'safetyPlans', [
+    seedRecords(scope, 'safetyPlanItems', [
+      { id: 'longest', section: 'warningSigns', text: LONGEST_NOTE, createdAt: now },
+      { id: 'right-to-left', section: 'warningSigns', text: RIGHT_TO_LEFT_TEXT, createdAt: now },
       {
-        ...SAMPLE_SAFETY_PLAN,
-        id: SAFETY_PLAN_ID,
-        warningSigns: [LONGEST_NOTE, RIGHT_TO_LEFT_TEXT],
-        contacts: [{ name: LONGEST_NAME, phoneNumber: '+1 202 555 0142' }],
-        updatedAt: now,
+        id: 'longest-contact',
+        section: 'contacts',
+        name: LONGEST_NAME,
+        phoneNumber: '+1 202 555 0142',
+        // The oldest contact heads the plan.
+        createdAt: new Date(0),
       },
     ]),
   ]);

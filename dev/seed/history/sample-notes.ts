@@ -1,4 +1,4 @@
-import type { Memory, SafetyPlan } from '@tendril/domain/records';
+import type { Memory, SafetyPlanItem } from '@tendril/domain/records';
 
 import type { Exchange } from './sample-sessions';
 
@@ -119,11 +119,18 @@ export const SAMPLE_MEMORIES: (Pick<Memory, 'fact' | 'source' | 'isPinned'> & {
   },
 ];
 
-export const SAMPLE_SAFETY_PLAN: Omit<SafetyPlan, 'id' | 'updatedAt'> = {
-  warningSigns: ['Three bad nights in a row', 'I stop answering messages'],
-  copingStrategies: ['A hot shower', 'Long exhales with Miso on my lap'],
-  placesAndPeople: ['The pool', 'The café by the library'],
+const SAMPLE_SAFETY_PLAN = [
+  { section: 'warningSigns', text: 'Three bad nights in a row' },
+  { section: 'warningSigns', text: 'I stop answering messages' },
+  { section: 'copingStrategies', text: 'A hot shower' },
+  { section: 'copingStrategies', text: 'Long exhales with Miso on my lap' },
+  { section: 'placesAndPeople', text: 'The pool' },
+  { section: 'placesAndPeople', text: 'The café by the library' },
   // 555-0100 to 555-0199 are reserved for fiction.
-  contacts: [{ name: 'Jo', phoneNumber: '+1 202 555 0142' }],
-  environmentSteps: ['Stay at Jo’s for the night'],
-};
+  { section: 'contacts', name: 'Jo', phoneNumber: '+1 202 555 0142' },
+  { section: 'environmentSteps', text: 'Stay at Jo’s for the night' },
+] as const;
+
+export function buildSampleSafetyPlan(createdAt: Date): SafetyPlanItem[] {
+  return SAMPLE_SAFETY_PLAN.map((item, index) => ({ ...item, id: `sample-${index}`, createdAt }));
+}

@@ -1,4 +1,3 @@
-import { SAFETY_PLAN_ID } from '@tendril/domain/ids';
 import { min } from 'date-fns/min';
 import { sub } from 'date-fns/sub';
 
@@ -11,10 +10,10 @@ import { seedRecords } from '../seed-records';
 import type { SeedScope } from '../seed-scope';
 import type { SeededUser } from '../seed-user';
 import {
+  buildSampleSafetyPlan,
   SAMPLE_CHATS,
   SAMPLE_JOURNAL_NOTES,
   SAMPLE_MEMORIES,
-  SAMPLE_SAFETY_PLAN,
 } from './sample-notes';
 import { SAMPLE_SESSIONS, type SampleSession } from './sample-sessions';
 import { seedSession } from './seed-session';
@@ -80,9 +79,7 @@ async function seedNotes(scope: SeedScope, completedDayCount: number): Promise<v
     seedMessages(scope, messages),
     seedMemories(scope, memories),
     seedRecords(scope, 'journalEntries', entries),
-    seedRecords(scope, 'safetyPlans', [
-      { ...SAMPLE_SAFETY_PLAN, id: SAFETY_PLAN_ID, updatedAt: endDate },
-    ]),
+    seedRecords(scope, 'safetyPlanItems', buildSampleSafetyPlan(endDate)),
   ]);
 }
 

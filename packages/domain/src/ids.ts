@@ -4,7 +4,6 @@ import type { MoodPhase } from './records';
 
 export const INTRO_CONVERSATION_ID = 'intro';
 export const FREE_CONVERSATION_ID = 'free';
-export const SAFETY_PLAN_ID = 'current';
 
 export function getDayId(planId: string, dayNumber: number): string {
   return `${planId}-day-${dayNumber}`;

@@ -8,7 +8,7 @@ export type UserCollectionName =
   | 'moodRatings'
   | 'plans'
   | 'replyReports'
-  | 'safetyPlans'
+  | 'safetyPlanItems'
   | 'smallSteps'
   | 'usageCounters';
 

@@ -12,7 +12,7 @@ const PATHS_BY_COLLECTION: Record<UserCollectionName | 'unknownCollection', stri
   moodRatings: ['plan-day-1-before'],
   plans: ['plan', 'plan/days/plan-day-1'],
   replyReports: ['first-reply'],
-  safetyPlans: ['current'],
+  safetyPlanItems: ['item'],
   smallSteps: ['plan-day-1'],
   unknownCollection: ['parent', 'parent/children/child'],
   usageCounters: ['2027-01-09'],

@@ -9,17 +9,18 @@ import { TextField } from '@/components/text-field';
 import { EditorActions } from './editor-actions';
 import { SECTIONS } from './sections';
 import { useEditorField } from './use-editor-field';
-import type { ItemEditorProps } from './use-list-editor';
+import type { ItemEditorProps } from './use-item-editor';
 import { findContactNameError, findPhoneNumberError, normalizePhoneNumber } from './validation';
 
 export function ContactEditor({
   item,
+  isNew,
   onSave,
   onRemove,
   onClose,
 }: ItemEditorProps<SafetyContact>): ReactElement {
-  const nameField = useEditorField('contactName', item?.name ?? '');
-  const phoneField = useEditorField('phoneNumber', item?.phoneNumber ?? '');
+  const nameField = useEditorField({ item, isNew }, 'name', item.name);
+  const phoneField = useEditorField({ item, isNew }, 'phoneNumber', item.phoneNumber);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const name = collapseWhitespace(nameField.text);
   const phoneNumber = normalizePhoneNumber(phoneField.text);
@@ -35,7 +36,7 @@ export function ContactEditor({
   function saveContact(): void {
     setIsSubmitted(true);
     if (nameError === null && phoneError === null)
-      finishEditing(() => onSave({ name, phoneNumber }));
+      finishEditing(() => onSave({ ...item, name, phoneNumber }));
   }
 
   return (
@@ -56,7 +57,7 @@ export function ContactEditor({
         onChangeText={phoneField.setText}
       />
       <EditorActions
-        canRemove={item !== undefined}
+        canRemove={!isNew}
         onSave={saveContact}
         onRemove={() => finishEditing(onRemove)}
         onCancel={() => finishEditing(onClose)}

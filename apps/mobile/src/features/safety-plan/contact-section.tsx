@@ -1,30 +1,23 @@
+import type { SafetyContact } from '@tendril/domain/records';
 import type { ReactElement } from 'react';
 
 import { ContactEditor } from './contact-editor';
 import { ContactRow } from './contact-row';
-import { saveSafetyPlan, type SafetyPlanContent } from './safety-plan-data';
 import { SectionCard } from './section-card';
-import { useListEditor } from './use-list-editor';
+import { createItemMetadata, useItemEditor } from './use-item-editor';
 
-export function ContactSection({ plan }: { plan: SafetyPlanContent }): ReactElement {
-  const { contacts } = plan;
-  const { editItem, editorProps } = useListEditor(contacts, (nextContacts) =>
-    saveSafetyPlan({ ...plan, contacts: nextContacts }),
-  );
+export function ContactSection({ contacts }: { contacts: SafetyContact[] }): ReactElement {
+  const { addItem, editItem, editorProps } = useItemEditor<SafetyContact>();
+
+  function addContact(): void {
+    addItem({ ...createItemMetadata(), section: 'contacts', name: '', phoneNumber: '' });
+  }
 
   return (
     <>
-      <SectionCard
-        sectionName="contacts"
-        itemCount={contacts.length}
-        onAdd={() => editItem(contacts.length)}
-      >
-        {contacts.map((contact, index) => (
-          <ContactRow
-            key={`${index}:${contact.phoneNumber}`}
-            contact={contact}
-            onEdit={() => editItem(index)}
-          />
+      <SectionCard sectionName="contacts" itemCount={contacts.length} onAdd={addContact}>
+        {contacts.map((contact) => (
+          <ContactRow key={contact.id} contact={contact} onEdit={() => editItem(contact)} />
         ))}
       </SectionCard>
       {editorProps && <ContactEditor {...editorProps} />}

@@ -1,4 +1,4 @@
-import { MAX_SAFETY_PLAN_ITEM_LENGTH } from '@tendril/domain/records';
+import { MAX_SAFETY_PLAN_ITEM_LENGTH, type SafetyNote } from '@tendril/domain/records';
 import { collapseWhitespace } from '@tendril/domain/text';
 import { useState, type ReactElement } from 'react';
 
@@ -8,26 +8,25 @@ import { Overlay } from '@/components/overlay';
 import { TextField } from '@/components/text-field';
 
 import { EditorActions } from './editor-actions';
-import { SECTIONS, type NoteSectionName } from './sections';
+import { SECTIONS } from './sections';
 import { useEditorField } from './use-editor-field';
-import type { ItemEditorProps } from './use-list-editor';
+import type { ItemEditorProps } from './use-item-editor';
 import { findNoteError } from './validation';
 
-interface NoteEditorProps extends ItemEditorProps<string> {
-  sectionName: NoteSectionName;
+interface NoteEditorProps extends ItemEditorProps<SafetyNote> {
   suggestions: string[];
 }
 
 export function NoteEditor({
-  sectionName,
   suggestions,
   item,
+  isNew,
   onSave,
   onRemove,
   onClose,
 }: NoteEditorProps): ReactElement {
-  const { title, question } = SECTIONS[sectionName];
-  const field = useEditorField(sectionName, item ?? '');
+  const { title, question } = SECTIONS[item.section];
+  const field = useEditorField({ item, isNew }, 'text', item.text);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const note = collapseWhitespace(field.text);
   const error = findNoteError(note);
@@ -39,7 +38,7 @@ export function NoteEditor({
 
   function saveNote(): void {
     setIsSubmitted(true);
-    if (error === null) finishEditing(() => onSave(note));
+    if (error === null) finishEditing(() => onSave({ ...item, text: note }));
   }
 
   return (
@@ -60,7 +59,7 @@ export function NoteEditor({
         </ChipRow>
       )}
       <EditorActions
-        canRemove={item !== undefined}
+        canRemove={!isNew}
         onSave={saveNote}
         onRemove={() => finishEditing(onRemove)}
         onCancel={() => finishEditing(onClose)}

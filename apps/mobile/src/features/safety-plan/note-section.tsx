@@ -1,46 +1,44 @@
+import type { SafetyNote, SafetyNoteSection, SafetyPlanItem } from '@tendril/domain/records';
 import type { ReactElement } from 'react';
 
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 
 import { NoteEditor } from './note-editor';
-import { saveSafetyPlan, type SafetyPlanContent } from './safety-plan-data';
 import { SectionCard } from './section-card';
-import { SUGGESTIONS, type NoteSectionName } from './sections';
-import { useListEditor } from './use-list-editor';
+import { SUGGESTIONS } from './sections';
+import { createItemMetadata, useItemEditor } from './use-item-editor';
 
 interface NoteSectionProps {
-  plan: SafetyPlanContent;
-  sectionName: NoteSectionName;
+  items: SafetyPlanItem[];
+  sectionName: SafetyNoteSection;
 }
 
-export function NoteSection({ plan, sectionName }: NoteSectionProps): ReactElement {
-  const notes = plan[sectionName];
-  const { editItem, editorProps } = useListEditor(notes, (nextNotes) =>
-    saveSafetyPlan({ ...plan, [sectionName]: nextNotes }),
+export function NoteSection({ items, sectionName }: NoteSectionProps): ReactElement {
+  const notes = items.filter((item): item is SafetyNote => item.section === sectionName);
+  const { addItem, editItem, editorProps } = useItemEditor<SafetyNote>();
+  const suggestions = SUGGESTIONS[sectionName].filter((suggestion) =>
+    notes.every((note) => note.text !== suggestion),
   );
-  const suggestions = SUGGESTIONS[sectionName].filter((suggestion) => !notes.includes(suggestion));
 
   return (
     <>
       <SectionCard
         sectionName={sectionName}
         itemCount={notes.length}
-        onAdd={() => editItem(notes.length)}
+        onAdd={() => addItem({ ...createItemMetadata(), section: sectionName, text: '' })}
       >
-        {notes.map((note, index) => (
+        {notes.map((note) => (
           <ListRow
-            key={index}
-            label={note}
-            aria-label={`${note}, edit`}
+            key={note.id}
+            label={note.text}
+            aria-label={`${note.text}, edit`}
             trailing={<Icon name="edit" color="textMuted" size="small" />}
-            onPress={() => editItem(index)}
+            onPress={() => editItem(note)}
           />
         ))}
       </SectionCard>
-      {editorProps && (
-        <NoteEditor sectionName={sectionName} suggestions={suggestions} {...editorProps} />
-      )}
+      {editorProps && <NoteEditor suggestions={suggestions} {...editorProps} />}
     </>
   );
 }

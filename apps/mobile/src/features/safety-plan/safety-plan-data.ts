@@ -1,30 +1,28 @@
-import { SAFETY_PLAN_ID } from '@tendril/domain/ids';
-import { getUserDocumentPath } from '@tendril/domain/paths';
-import type { SafetyPlan } from '@tendril/domain/records';
+import { getUserCollectionPath } from '@tendril/domain/paths';
+import type { SafetyPlanItem } from '@tendril/domain/records';
 
-import { useMirroredDocument, type QueryResult } from '@/lib/mirror/use-mirrored-query';
-import { queueSave, useWithPendingWrites } from '@/lib/pending-writes';
+import { useMirroredQuery, type QueryResult } from '@/lib/mirror/use-mirrored-query';
+import { queueDelete, queueSave, useWithPendingWrites } from '@/lib/pending-writes';
 
-export type SafetyPlanContent = Omit<SafetyPlan, 'id' | 'updatedAt'>;
-
-const EMPTY_CONTENT: SafetyPlanContent = {
-  warningSigns: [],
-  copingStrategies: [],
-  placesAndPeople: [],
-  contacts: [],
-  environmentSteps: [],
-};
-
-/** A save replaces the whole plan, so edit only when the status is `ready`. */
-export function useSafetyPlan(): QueryResult<SafetyPlanContent> {
-  const stored = useMirroredDocument<SafetyPlan>((uid) =>
-    getUserDocumentPath(uid, 'safetyPlans', SAFETY_PLAN_ID),
-  );
-  const [plan] = useWithPendingWrites('safetyPlans', stored.data ? [stored.data] : []);
-  return plan ? { ...stored, data: plan, status: 'ready' } : { ...stored, data: EMPTY_CONTENT };
+/** Every item, the oldest first, with the saves and deletes that are not confirmed yet. */
+export function useSafetyPlan(): QueryResult<SafetyPlanItem[]> {
+  const stored = useMirroredQuery<SafetyPlanItem>((uid) => ({
+    collectionPath: getUserCollectionPath(uid, 'safetyPlanItems'),
+  }));
+  const items = useWithPendingWrites('safetyPlanItems', stored.data);
+  return {
+    ...stored,
+    data: [...items].sort(
+      (first, second) => first.createdAt.getTime() - second.createdAt.getTime(),
+    ),
+    status: items.length > 0 ? 'ready' : stored.status,
+  };
 }
 
-export function saveSafetyPlan(content: SafetyPlanContent): void {
-  const plan: SafetyPlan = { ...content, id: SAFETY_PLAN_ID, updatedAt: new Date() };
-  queueSave('safetyPlans', plan);
+export function saveSafetyPlanItem(item: SafetyPlanItem): void {
+  queueSave('safetyPlanItems', item);
+}
+
+export function deleteSafetyPlanItem(itemId: string): void {
+  queueDelete('safetyPlanItems', itemId);
 }

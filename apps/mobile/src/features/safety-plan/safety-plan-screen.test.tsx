@@ -1,28 +1,44 @@
-import { MAX_SAFETY_PLAN_ITEM_LENGTH, MAX_SAFETY_PLAN_ITEMS } from '@tendril/domain/records';
+import {
+  MAX_SAFETY_PLAN_ITEM_LENGTH,
+  MAX_SAFETY_PLAN_ITEMS,
+  type SafetyContact,
+  type SafetyNote,
+  type SafetyPlanItem,
+} from '@tendril/domain/records';
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { useDraftStore } from '@/lib/drafts';
 import type { QueryStatus } from '@/lib/mirror/mirrored-query';
 
-import { saveSafetyPlan, useSafetyPlan, type SafetyPlanContent } from './safety-plan-data';
+import { deleteSafetyPlanItem, saveSafetyPlanItem, useSafetyPlan } from './safety-plan-data';
 import { SafetyPlanScreen } from './safety-plan-screen';
 
-jest.mock('./safety-plan-data', () => ({ useSafetyPlan: jest.fn(), saveSafetyPlan: jest.fn() }));
+jest.mock('./safety-plan-data', () => ({
+  useSafetyPlan: jest.fn(),
+  saveSafetyPlanItem: jest.fn(),
+  deleteSafetyPlanItem: jest.fn(),
+}));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(() => Promise.resolve(true)) }));
 
-const PLAN: SafetyPlanContent = {
-  warningSigns: ['I skip meals', 'I go quiet'],
-  copingStrategies: [],
-  placesAndPeople: [],
-  contacts: [{ name: 'Ana', phoneNumber: '+44 (0)20 7946 0000' }],
-  environmentSteps: [],
+const createdAt = new Date('2027-01-09T10:00Z');
+const NOTE: SafetyNote = { id: 'note', section: 'warningSigns', text: 'I skip meals', createdAt };
+const CONTACT: SafetyContact = {
+  id: 'contact',
+  section: 'contacts',
+  name: 'Ana',
+  phoneNumber: '+44 (0)20 7946 0000',
+  createdAt,
 };
 
 const retry = jest.fn();
 
-function renderPlan(data = PLAN, status: QueryStatus = 'ready') {
+function mockPlan(data: SafetyPlanItem[], status: QueryStatus) {
   jest.mocked(useSafetyPlan).mockReturnValue({ data, status, isSynced: true, retry });
+}
+
+function renderPlan(items: SafetyPlanItem[] = [NOTE, CONTACT], status: QueryStatus = 'ready') {
+  mockPlan(items, status);
   render(<SafetyPlanScreen />);
 }
 
@@ -44,20 +60,19 @@ describe('notes', () => {
 
     pressButton('Save');
 
-    expect(saveSafetyPlan).toHaveBeenCalledWith({ ...PLAN, copingStrategies: ['A hot shower'] });
+    expect(saveSafetyPlanItem).toHaveBeenCalledWith(
+      expect.objectContaining({ section: 'copingStrategies', text: 'A hot shower' }),
+    );
   });
 
-  it('edits a note at its index', () => {
+  it('edits a note under its id', () => {
     renderPlan();
     pressButton('I skip meals, edit');
     typeText(/getting heavy/, 'I skip lunch');
 
     pressButton('Save');
 
-    expect(saveSafetyPlan).toHaveBeenCalledWith({
-      ...PLAN,
-      warningSigns: ['I skip lunch', 'I go quiet'],
-    });
+    expect(saveSafetyPlanItem).toHaveBeenCalledWith({ ...NOTE, text: 'I skip lunch' });
   });
 
   it('removes a note', () => {
@@ -66,7 +81,19 @@ describe('notes', () => {
 
     pressButton('Remove');
 
-    expect(saveSafetyPlan).toHaveBeenCalledWith({ ...PLAN, warningSigns: ['I go quiet'] });
+    expect(deleteSafetyPlanItem).toHaveBeenCalledWith(NOTE.id);
+  });
+
+  it('saves the open note after another phone removed it', () => {
+    renderPlan();
+    pressButton('I skip meals, edit');
+    typeText(/getting heavy/, 'I skip lunch');
+    mockPlan([{ ...NOTE, id: 'other-note', text: 'I go quiet' }], 'ready');
+    screen.rerender(<SafetyPlanScreen />);
+
+    pressButton('Save');
+
+    expect(saveSafetyPlanItem).toHaveBeenCalledWith({ ...NOTE, text: 'I skip lunch' });
   });
 
   it.each([
@@ -80,7 +107,7 @@ describe('notes', () => {
     pressButton('Save');
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
-    expect(saveSafetyPlan).not.toHaveBeenCalled();
+    expect(saveSafetyPlanItem).not.toHaveBeenCalled();
   });
 
   it('keeps unsaved text when the screen closes', () => {
@@ -106,7 +133,12 @@ describe('notes', () => {
   });
 
   it('offers no further note in a full section', () => {
-    renderPlan({ ...PLAN, warningSigns: Array<string>(MAX_SAFETY_PLAN_ITEMS).fill('A sign') });
+    renderPlan(
+      Array.from({ length: MAX_SAFETY_PLAN_ITEMS }, (_, index) => ({
+        ...NOTE,
+        id: `note-${index}`,
+      })),
+    );
 
     expect(screen.queryByRole('button', { name: 'Add a sign' })).toBeNull();
   });
@@ -122,15 +154,16 @@ describe('contacts', () => {
   });
 
   it('accepts a number pasted from the phone’s contacts', () => {
-    renderPlan({ ...PLAN, contacts: [] });
+    renderPlan([]);
     pressButton('Add someone to call');
     typeText('Name', 'Ben');
     typeText('Phone number', '\u202d+1\u00a0(202) 555\u20110143\u202c');
 
     pressButton('Save');
 
-    const contacts = [{ name: 'Ben', phoneNumber: '+1 (202) 555-0143' }];
-    expect(saveSafetyPlan).toHaveBeenCalledWith({ ...PLAN, contacts });
+    expect(saveSafetyPlanItem).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'Ben', phoneNumber: '+1 (202) 555-0143' }),
+    );
   });
 
   it.each(['', 'ask mum', '12', '1'.repeat(31)])('refuses the number %j', (phoneNumber) => {
@@ -141,22 +174,22 @@ describe('contacts', () => {
     pressButton('Save');
 
     expect(screen.getByText('That doesn’t look like a phone number.')).toBeOnTheScreen();
-    expect(saveSafetyPlan).not.toHaveBeenCalled();
+    expect(saveSafetyPlanItem).not.toHaveBeenCalled();
   });
 });
 
 describe('before the plan is read', () => {
   it.each(['loading', 'offline', 'error'] as const)(
-    'offers no edit that would overwrite it: %s',
+    'does not present it as empty: %s',
     (status) => {
-      renderPlan(PLAN, status);
+      renderPlan([], status);
 
       expect(screen.queryByRole('button', { name: /^Add / })).toBeNull();
     },
   );
 
   it('offers Retry after an error', () => {
-    renderPlan(PLAN, 'error');
+    renderPlan([], 'error');
 
     pressButton('Retry');
 

@@ -11,11 +11,11 @@ import { SafetyPlanSections } from './safety-plan-sections';
 import { SECTIONS } from './sections';
 
 export function SafetyPlanScreen(): ReactElement {
-  const { data: plan, status, retry } = useSafetyPlan();
+  const { data: items, status, retry } = useSafetyPlan();
 
   return (
     <Screen header={<ScreenHeader leading="close" title="My safety plan" />}>
-      {status === 'ready' && <SafetyPlanSections plan={plan} />}
+      {status === 'ready' && <SafetyPlanSections items={items} />}
       {status === 'loading' && (
         <SkeletonGroup label="Loading your safety plan">
           <Skeleton shape="heading" width="70%" />

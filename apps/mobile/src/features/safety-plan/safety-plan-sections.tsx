@@ -1,3 +1,4 @@
+import type { SafetyPlanItem } from '@tendril/domain/records';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -8,11 +9,11 @@ import { useIsOnline } from '@/lib/connectivity';
 import { CallShortcut } from './call-shortcut';
 import { ContactSection } from './contact-section';
 import { NoteSection } from './note-section';
-import type { SafetyPlanContent } from './safety-plan-data';
 
-export function SafetyPlanSections({ plan }: { plan: SafetyPlanContent }): ReactElement {
+export function SafetyPlanSections({ items }: { items: SafetyPlanItem[] }): ReactElement {
   const isOnline = useIsOnline();
-  const [firstContact] = plan.contacts;
+  const contacts = items.filter((item) => item.section === 'contacts');
+  const [firstContact] = contacts;
 
   return (
     <>
@@ -29,11 +30,11 @@ export function SafetyPlanSections({ plan }: { plan: SafetyPlanContent }): React
           message="You’re offline. Changes stay on this phone and sync when you’re back."
         />
       )}
-      <NoteSection plan={plan} sectionName="warningSigns" />
-      <NoteSection plan={plan} sectionName="copingStrategies" />
-      <NoteSection plan={plan} sectionName="placesAndPeople" />
-      <ContactSection plan={plan} />
-      <NoteSection plan={plan} sectionName="environmentSteps" />
+      <NoteSection items={items} sectionName="warningSigns" />
+      <NoteSection items={items} sectionName="copingStrategies" />
+      <NoteSection items={items} sectionName="placesAndPeople" />
+      <ContactSection contacts={contacts} />
+      <NoteSection items={items} sectionName="environmentSteps" />
     </>
   );
 }

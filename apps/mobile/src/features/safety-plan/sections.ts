@@ -1,9 +1,8 @@
+import type { SafetyNoteSection, SafetyPlanItem } from '@tendril/domain/records';
+
 import type { IconName } from '@/components/icon';
 
-import type { SafetyPlanContent } from './safety-plan-data';
-
-export type SectionName = keyof SafetyPlanContent;
-export type NoteSectionName = Exclude<SectionName, 'contacts'>;
+export type SectionName = SafetyPlanItem['section'];
 
 interface Section {
   icon: IconName;
@@ -45,7 +44,7 @@ export const SECTIONS: Record<SectionName, Section> = {
   },
 };
 
-export const SUGGESTIONS: Record<NoteSectionName, string[]> = {
+export const SUGGESTIONS: Record<SafetyNoteSection, string[]> = {
   warningSigns: ['I stop answering messages', 'I can’t sleep', 'I feel like a burden'],
   copingStrategies: ['A walk around the block', 'Cold water on my face', 'Music I know by heart'],
   placesAndPeople: ['A busy café', 'The library', 'Sitting with family'],
