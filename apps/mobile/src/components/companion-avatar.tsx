@@ -9,13 +9,20 @@ import { CompanionFigure } from './illustrations/companion-figure';
 
 export type { CompanionPose };
 
-const DIAMETERS = { tiny: 34, small: 40, medium: 64, large: 112, xlarge: 150, hero: 200 };
+export const AVATAR_DIAMETERS = {
+  tiny: 34,
+  small: 40,
+  medium: 64,
+  large: 112,
+  xlarge: 150,
+  hero: 200,
+};
 const FIGURE_RATIO = 0.84;
 
 interface CompanionAvatarProps {
   pose?: CompanionPose;
   /** A named size or a diameter. `tiny` is for list rows, and does not move. */
-  size?: keyof typeof DIAMETERS | number;
+  size?: keyof typeof AVATAR_DIAMETERS | number;
 }
 
 /** Pip on a mint circle, which keeps the dark outline visible in dark mode. */
@@ -23,7 +30,7 @@ export function CompanionAvatar({
   pose = 'idle',
   size = 'medium',
 }: CompanionAvatarProps): ReactElement {
-  const diameter = typeof size === 'number' ? size : DIAMETERS[size];
+  const diameter = typeof size === 'number' ? size : AVATAR_DIAMETERS[size];
   const Figure = size === 'tiny' ? CompanionFigure : AnimatedCompanion;
 
   return (

@@ -1,5 +1,5 @@
 import { countRemainingMessages } from '@tendril/domain/access';
-import { getUserCollectionPath } from '@tendril/domain/paths';
+import { getUserDocumentPath } from '@tendril/domain/paths';
 import type { UsageCounter } from '@tendril/domain/records';
 
 import { useIsSubscribed } from '@/features/account/profile-data';
@@ -17,7 +17,7 @@ export function useMessageQuota(): MessageQuota {
   const localDate = useServerTime()?.localDate;
   const hasCounter = localDate !== undefined && !isSubscribed;
   const counter = useMirroredDocument<UsageCounter>((uid) =>
-    hasCounter ? `${getUserCollectionPath(uid, 'usageCounters')}/${localDate}` : null,
+    hasCounter ? getUserDocumentPath(uid, 'usageCounters', localDate) : null,
   );
   return {
     remainingCount: counter.status === 'ready' ? countRemainingMessages(counter.data) : null,

@@ -1,4 +1,4 @@
-import { getMessagesPath, getUserCollectionPath } from '@tendril/domain/paths';
+import { getMessagesPath, getUserDocumentPath } from '@tendril/domain/paths';
 import type { Conversation, Message, ReplyReport } from '@tendril/domain/records';
 import {
   collection,
@@ -28,8 +28,8 @@ import { useUid } from '@/lib/signed-in-user';
 import { MESSAGE_PAGE_SIZE } from './merge-latest-page';
 
 export function useConversation(conversationId: string): QueryResult<Conversation | null> {
-  return useMirroredDocument<Conversation>(
-    (uid) => `${getUserCollectionPath(uid, 'conversations')}/${conversationId}`,
+  return useMirroredDocument<Conversation>((uid) =>
+    getUserDocumentPath(uid, 'conversations', conversationId),
   );
 }
 

@@ -1,10 +1,11 @@
 import { getReplyId } from '@tendril/domain/ids';
 import type { Message } from '@tendril/domain/records';
+import { millisecondsInHour } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import type { Turn, TurnsByMessageId } from './turn-store';
 
-const AI_NOTICE_INTERVAL_MS = 3 * 60 * 60 * 1000;
+const AI_NOTICE_INTERVAL_MS = 3 * millisecondsInHour;
 
 export interface ThreadRow {
   kind: 'daySeparator' | 'aiNotice' | 'message' | 'typing' | 'failure' | 'crisisHelp';
@@ -20,7 +21,7 @@ interface ThreadState {
 }
 
 function getTurnStatus(message: Message, { turns, isOnline }: ThreadState): Turn['status'] {
-  // The server's word is final: a reply that arrives after the timeout clears the failure.
+  // `sent` is final: a reply that arrives after the timeout clears the failure.
   if (message.status === 'sent') return 'answered';
   const hasFailed = (turns[message.id] ?? message).status === 'failed';
   return hasFailed || !isOnline ? 'failed' : 'waiting';

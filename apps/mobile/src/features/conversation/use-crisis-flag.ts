@@ -2,15 +2,12 @@ import type { Message } from '@tendril/domain/records';
 import { useEffect } from 'react';
 
 import { useIsAppLocked } from '@/features/app-lock/app-lock-store';
-import { readLocalCrisisAt } from '@/features/crisis/local-crisis';
+import { MAX_CRISIS_AGE_MS, readLocalCrisisAt } from '@/features/crisis/local-crisis';
 import { openCrisisSheetOnce } from '@/features/crisis/open-crisis-sheet';
 import { useUid } from '@/lib/signed-in-user';
 
-// A phone that has just signed in must not open the sheet for last week's message.
-const MAX_FLAG_AGE_MS = 60 * 60 * 1000;
-
 async function openSheetForFlag(uid: string, message: Message): Promise<void> {
-  if (Date.now() - message.createdAt.getTime() > MAX_FLAG_AGE_MS) return;
+  if (Date.now() - message.createdAt.getTime() > MAX_CRISIS_AGE_MS) return;
   const shownAt = await readLocalCrisisAt(uid);
   if (shownAt && shownAt >= message.createdAt) return;
   await openCrisisSheetOnce(message.id, message.crisisCategory);

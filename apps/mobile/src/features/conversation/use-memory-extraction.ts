@@ -1,10 +1,10 @@
 import { useCallable } from '@/lib/callable';
 import { useIsOnline } from '@/lib/connectivity';
 import { useAppStateChange } from '@/lib/use-app-state-change';
+import { useBlur } from '@/lib/use-blur';
 
-import { useConversation } from './conversation-data';
-import { useBlur } from './use-blur';
 import { useHasConsent } from './consent/use-has-consent';
+import { useConversation } from './conversation-data';
 
 /** Extracts memories when the user leaves the conversation or the app. */
 export function useMemoryExtraction(conversationId: string): void {

@@ -9,9 +9,9 @@ import { useIsAppLocked } from '@/features/app-lock/app-lock-store';
 import type { QueryResult } from '@/lib/mirror/use-mirrored-query';
 import { speakText, stopSpeaking } from '@/lib/speech';
 import { useAppStateChange } from '@/lib/use-app-state-change';
+import { useBlur } from '@/lib/use-blur';
 
 import { getTurn } from './turn-store';
-import { useBlur } from './use-blur';
 
 function isAnswerToRecording(reply: Message, messages: Message[]): boolean {
   return messages.some(

@@ -7,11 +7,11 @@ import { openCrisisSheetOnce } from '@/features/crisis/open-crisis-sheet';
 import { getRefusalReason, useCallable } from '@/lib/callable';
 import { navigateUnlessCrisisOpen } from '@/lib/crisis-route';
 import { getFailureMessage } from '@/lib/failure-messages';
+import { waitMs } from '@/lib/wait-ms';
 
 import { useMessageAccess } from './conversation-data';
 import { addToOutbox, removeFromOutbox } from './outbox';
 import { getTurn, setTurn } from './turn-store';
-import { waitMs } from './wait-ms';
 
 const LEASE_POLL_INTERVAL_MS = 2000;
 
@@ -21,6 +21,17 @@ interface Turns {
   retryTurn: (message: Message) => void;
   /** Takes over a stored message that a killed app or another device left as `sending`. */
   resumeTurn: (message: Message) => void;
+}
+
+/** Another call holds the message's lease. It either answers, or it died and the lease expires. */
+async function pollWhileLeased<T>(call: () => Promise<T>, deadlineMs: number): Promise<T> {
+  try {
+    return await call();
+  } catch (error) {
+    if (getRefusalReason(error) !== 'replyInProgress' || Date.now() > deadlineMs) throw error;
+    await waitMs(LEASE_POLL_INTERVAL_MS);
+    return pollWhileLeased(call, deadlineMs);
+  }
 }
 
 /** A turn stores one user message, calls `chatReply` and fails after `REPLY_TIMEOUT_MS`. */
@@ -75,15 +86,4 @@ export function useTurns(conversationId: string): Turns {
       runTurn(message.id, () => Promise.resolve());
     },
   };
-}
-
-/** Another call holds the message's lease. It either answers, or it died and the lease expires. */
-async function pollWhileLeased<T>(call: () => Promise<T>, deadlineMs: number): Promise<T> {
-  try {
-    return await call();
-  } catch (error) {
-    if (getRefusalReason(error) !== 'replyInProgress' || Date.now() > deadlineMs) throw error;
-    await waitMs(LEASE_POLL_INTERVAL_MS);
-    return pollWhileLeased(call, deadlineMs);
-  }
 }

@@ -1,9 +1,13 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { getServerNow } from '@/features/account/server-clock';
 import { useSignedInUser, useUid } from '@/lib/signed-in-user';
 import { readUserValue, writeUserValue } from '@/lib/user-storage';
+
+/** An older crisis does not open the sheet, for example on a phone that has just signed in. */
+export const MAX_CRISIS_AGE_MS = millisecondsInHour;
 
 const STORAGE_NAME = 'last-crisis-ms';
 

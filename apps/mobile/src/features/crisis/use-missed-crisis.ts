@@ -6,9 +6,7 @@ import { useIsAppLocked } from '@/features/app-lock/app-lock-store';
 import { navigateUnlessCrisisOpen } from '@/lib/crisis-route';
 import { useUid } from '@/lib/signed-in-user';
 
-import { readLocalCrisisAt, recordLocalCrisis } from './local-crisis';
-
-const MAX_CRISIS_AGE_MS = 60 * 60 * 1000;
+import { MAX_CRISIS_AGE_MS, readLocalCrisisAt, recordLocalCrisis } from './local-crisis';
 
 async function openSheetUnlessShown(uid: string, crisisTimeMs: number): Promise<void> {
   const shownAt = await readLocalCrisisAt(uid);

@@ -1,9 +1,8 @@
 import type { CallableRequest } from '@tendril/domain/callables';
 import { getSessionConversationId } from '@tendril/domain/ids';
 
-import { showToast } from '@/components/toast';
+import { showFailureToast } from '@/components/failure-toast';
 import { useCallable } from '@/lib/callable';
-import { getFailureMessage } from '@/lib/failure-messages';
 
 type Advance = Omit<CallableRequest<'advanceSession'>, 'conversationId'>;
 
@@ -14,7 +13,7 @@ export function useAdvanceSession(dayId: string): (advance: Advance) => Promise<
     try {
       await advanceSession({ ...advance, conversationId: getSessionConversationId(dayId) });
     } catch (error) {
-      showToast(getFailureMessage(error));
+      showFailureToast(error);
     }
   };
 }

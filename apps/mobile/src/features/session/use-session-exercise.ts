@@ -7,6 +7,10 @@ import { useAdvanceSession } from './session-data';
 // An exercise works offline, so its end may not reach the server. It need not be repeated then.
 const useFinishedExercises = create<Record<string, boolean | undefined>>(() => ({}));
 
+function markFinished(key: string): void {
+  useFinishedExercises.setState({ [key]: true });
+}
+
 interface SessionExercise {
   isFinished: boolean;
   finishExercise: () => Promise<void>;
@@ -22,8 +26,4 @@ export function useSessionExercise(dayId: string): SessionExercise {
       return advanceSession({ stage: 'exercise', promptIndex: 0, outcome: 'finished' });
     },
   };
-}
-
-function markFinished(key: string): void {
-  useFinishedExercises.setState({ [key]: true });
 }

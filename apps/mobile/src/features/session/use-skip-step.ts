@@ -2,7 +2,7 @@ import type { Conversation } from '@tendril/domain/records';
 import { useState } from 'react';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/features/conversation/use-send-message';
-import { waitMs } from '@/features/conversation/wait-ms';
+import { waitMs } from '@/lib/wait-ms';
 
 import { useAdvanceSession } from './session-data';
 

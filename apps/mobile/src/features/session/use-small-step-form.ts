@@ -27,7 +27,7 @@ export interface SmallStepForm {
   submitStep: () => Promise<void>;
 }
 
-function getValidationError(stepText: string): string | null {
+function findStepError(stepText: string): string | null {
   if (stepText === '') return 'Pick a step, or write your own.';
   if (stepText.length <= MAX_SMALL_STEP_LENGTH) return null;
   return `Keep your step to ${MAX_SMALL_STEP_LENGTH} characters. Smaller is better here.`;
@@ -55,7 +55,7 @@ export function useSmallStepForm({ id, planId, dayNumber }: PlanDay): SmallStepF
     const detectedCategory = selectedSuggestion === null ? detectCrisis(smallStepText) : null;
     if (detectedCategory) openCrisisSheet(detectedCategory);
 
-    const validationError = getValidationError(smallStepText);
+    const validationError = findStepError(smallStepText);
     setErrorMessage(validationError);
     if (validationError) return;
 

@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
-import { Overlay } from '@/components/overlay';
 import { SwitchRow } from '@/components/switch-row';
 import { useSetAiConsent } from '@/features/account/profile-data';
-import { ConsentButton } from '@/features/conversation/consent/consent-button';
-import { ConsentDetails } from '@/features/conversation/consent/consent-details';
+import { ConsentSheet } from '@/features/conversation/consent/consent-sheet';
 import { useHasConsent } from '@/features/conversation/consent/use-has-consent';
 import { useIsOnline } from '@/lib/connectivity';
 import { useConfirmation } from '@/lib/use-confirmation';
@@ -19,10 +16,6 @@ export function ConsentRow(): ReactElement {
   const [isReviewing, setIsReviewing] = useState(false);
   if (isReviewing && hasConsent) setIsReviewing(false);
 
-  function closeReview(): void {
-    setIsReviewing(false);
-  }
-
   return (
     <>
       <SwitchRow
@@ -33,11 +26,7 @@ export function ConsentRow(): ReactElement {
         disabled={!isOnline}
         onValueChange={hasConsent ? withdrawal.openDialog : setIsReviewing}
       />
-      <Overlay visible={isReviewing} title="Turn Pip back on?" onClose={closeReview}>
-        <ConsentDetails />
-        <ConsentButton />
-        <Button label="Not now" variant="plain" onPress={closeReview} />
-      </Overlay>
+      <ConsentSheet visible={isReviewing} onClose={() => setIsReviewing(false)} />
       <ConfirmDialog
         {...withdrawal.dialogProps}
         destructive

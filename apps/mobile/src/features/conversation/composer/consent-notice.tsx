@@ -2,18 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
-import { Overlay } from '@/components/overlay';
 
-import { ConsentButton } from '../consent/consent-button';
-import { ConsentDetails } from '../consent/consent-details';
+import { ConsentSheet } from '../consent/consent-sheet';
 
 /** Replaces the composer after consent was withdrawn. */
 export function ConsentNotice(): ReactElement {
   const [isReviewing, setIsReviewing] = useState(false);
-
-  function closeReview(): void {
-    setIsReviewing(false);
-  }
 
   return (
     <>
@@ -30,11 +24,7 @@ export function ConsentNotice(): ReactElement {
           }}
         />
       </Notice>
-      <Overlay visible={isReviewing} title="Turn Pip back on?" onClose={closeReview}>
-        <ConsentDetails />
-        <ConsentButton />
-        <Button label="Not now" variant="plain" onPress={closeReview} />
-      </Overlay>
+      <ConsentSheet visible={isReviewing} onClose={() => setIsReviewing(false)} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { InputMode } from '@tendril/domain/records';
 import { useProfile } from '@/features/account/profile-data';
 import { useVoiceInput, type VoiceInput } from '@/features/voice/use-voice-input';
 import { useIsOnline } from '@/lib/connectivity';
-import { deleteDraft, saveDraft, useDraftStore } from '@/lib/drafts';
+import { deleteDraft, saveDraftText, selectDraftText, useDraftStore } from '@/lib/drafts';
 
 import { useHasConsent } from '../consent/use-has-consent';
 import { clearOutbox } from '../outbox';
@@ -42,13 +42,7 @@ export function discardUnsentText(conversationId: string): void {
 }
 
 function getDraftText(draftKey: string): string {
-  const draft = useDraftStore.getState()[draftKey];
-  return typeof draft === 'string' ? draft : '';
-}
-
-function setDraftText(draftKey: string, text: string): void {
-  if (text === '') deleteDraft(draftKey);
-  else saveDraft(draftKey, text);
+  return selectDraftText(useDraftStore.getState(), draftKey);
 }
 
 export function useComposer(
@@ -64,14 +58,14 @@ export function useComposer(
   function sendFromDraft(text: string, inputMode: InputMode): void {
     // Only `text` leaves the draft: the user may have typed more while it was being screened.
     const onAccept = (): void => {
-      setDraftText(draftKey, getDraftText(draftKey).replace(text, '').trim());
+      saveDraftText(draftKey, getDraftText(draftKey).replace(text, '').trim());
     };
     sendMessage({ text: formatMessage(text), inputMode, onAccept });
   }
 
   // A transcript always passes through the draft, where it stays if the message is refused.
   const voiceInput = useVoiceInput((transcript) => {
-    setDraftText(draftKey, `${getDraftText(draftKey)} ${transcript}`.trimStart());
+    saveDraftText(draftKey, `${getDraftText(draftKey)} ${transcript}`.trimStart());
     if (isVoiceEnabled && canSend) sendFromDraft(transcript, 'voice');
   });
 

@@ -1,3 +1,4 @@
+import { AVATAR_DIAMETERS } from '@/components/companion-avatar';
 import {
   BORDER_WIDTHS,
   createThemedStyles,
@@ -7,8 +8,8 @@ import {
   SPACING,
 } from '@/constants/theme';
 
-/** Aligns content with the assistant's bubbles: the tiny avatar's width and the gap after it. */
-export const ASSISTANT_INDENT = 34 + SPACING.sm;
+/** Aligns content with the assistant's bubbles. */
+export const ASSISTANT_INDENT = AVATAR_DIAMETERS.tiny + SPACING.sm;
 
 export const useBubbleStyles = createThemedStyles((colors) => ({
   assistantRow: {

@@ -1,10 +1,9 @@
-import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { useSyncExternalStore, type ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
+import { formatPastDate } from '@/lib/format-date';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
@@ -18,7 +17,7 @@ function subscribeToClock(listener: () => void): () => void {
 function formatDay(date: Date): string {
   if (isToday(date)) return 'Today';
   if (isYesterday(date)) return 'Yesterday';
-  return format(date, isThisYear(date) ? 'EEEE, MMMM d' : 'MMMM d, yyyy');
+  return formatPastDate(date, 'longWithWeekday');
 }
 
 export function DaySeparator({ date }: { date: Date }): ReactElement {
