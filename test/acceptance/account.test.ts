@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getProfileRef, getUserCollection } from '../../services/functions/src/lib/user-refs';
-import { seedUserTree, USER_TREE_PATHS } from '../integration/account/user-tree';
 import {
   createTestMember,
   renderApp,
@@ -11,6 +10,7 @@ import {
   setDeviceState,
   type TestUser,
 } from '../support/acceptance';
+import { seedUserTree, USER_TREE_PATHS } from '../support/seed-user-tree';
 import {
   createDeferred,
   findReply,

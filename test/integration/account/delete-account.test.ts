@@ -6,8 +6,8 @@ import { purgeDeletedAccounts } from '../../../services/functions/src/account/pu
 import { syncAccount } from '../../../services/functions/src/account/sync-account';
 import { seedUser, type TestUser } from '../../support/integration';
 import { createIsolatedDependencies } from '../../support/isolated-dependencies';
+import { seedUserTree } from '../../support/seed-user-tree';
 import { createSignInFlow } from '../auth/sign-in-flow';
-import { seedUserTree } from './user-tree';
 
 let user: TestUser;
 let tombstonePath: string;

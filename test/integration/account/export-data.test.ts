@@ -3,7 +3,7 @@ import { MAX_MESSAGE_LENGTH } from '@tendril/domain/limits';
 
 import { exportData } from '../../../services/functions/src/account/export-data';
 import { createTestUser, seedMessages, type TestUser } from '../../support/integration';
-import { seedUserTree, USER_TREE_PATHS } from './user-tree';
+import { seedUserTree, USER_TREE_PATHS } from '../../support/seed-user-tree';
 
 async function exportPages(user: TestUser, cursor: string | null): Promise<ExportedDocument[][]> {
   const { documents, nextCursor } = await exportData(user, { cursor });

@@ -1,6 +1,6 @@
 import { getProfilePath, type UserCollectionName } from '@tendril/domain/paths';
 
-import type { TestUser } from '../../support/integration';
+import type { TestUser } from './integration';
 
 // A `Record`, so that a new collection does not compile until it is listed here.
 const PATHS_BY_COLLECTION: Record<UserCollectionName | 'unknownCollection', string[]> = {
