@@ -1,9 +1,7 @@
 import { min } from 'date-fns/min';
 import { sub } from 'date-fns/sub';
 
-import { CLOSING_DAYS } from '../../functions/scripted-ai/closing-days';
-import { GENERAL_DAYS } from '../../functions/scripted-ai/general-days';
-import { TOPIC_DAYS } from '../../functions/scripted-ai/topic-days';
+import { getDayTemplate } from '../../functions/scripted-ai/day-catalog';
 import { seedIntro, seedMemories, seedMessages } from '../seed-conversation';
 import { seedPlan, type DayOptions } from '../seed-plan';
 import { seedRecords } from '../seed-records';
@@ -18,12 +16,8 @@ import {
 import { SAMPLE_SESSIONS, type SampleSession } from './sample-sessions';
 import { seedSession } from './seed-session';
 
-const DAY_TEMPLATES = [...TOPIC_DAYS, ...GENERAL_DAYS, ...CLOSING_DAYS];
-
 function buildDayOptions({ title, reflection }: SampleSession, isCompleted: boolean): DayOptions {
-  const template = DAY_TEMPLATES.find((day) => day.title === title);
-  if (!template) throw new Error(`No scripted day has the title "${title}"`);
-  const { exercise: exerciseId, ...content } = template;
+  const { exercise: exerciseId, ...content } = getDayTemplate(title);
   return { ...content, exerciseId, reflection: isCompleted ? reflection : null };
 }
 

@@ -2,7 +2,7 @@ import { buildSessionScript } from '@tendril/domain/conversation/session-script'
 import { EXERCISES } from '@tendril/domain/exercises/catalog';
 import { isWrittenExercise } from '@tendril/domain/exercises/exercise';
 import { formatAnswers } from '@tendril/domain/exercises/written-answers';
-import { getSessionConversationId } from '@tendril/domain/ids';
+import { getMoodRatingId, getSessionConversationId } from '@tendril/domain/ids';
 import type { JournalEntry, Message, PlanDay } from '@tendril/domain/records';
 import { subMinutes } from 'date-fns/subMinutes';
 
@@ -52,7 +52,7 @@ export async function seedSession(
     createdAt: subMinutes(createdAt, lines.length - index),
   }));
   const moodRatings = (['before', 'after'] as const).map((phase) => ({
-    id: `${dayId}-${phase}`,
+    id: getMoodRatingId(dayId, phase),
     dayId,
     phase,
     value: session.mood[phase],
