@@ -5,12 +5,13 @@ import {
   type SafetyNote,
   type SafetyPlanItem,
 } from '@tendril/domain/records';
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { useDraftStore } from '@/lib/drafts';
 import type { QueryStatus } from '@/lib/mirror/mirrored-query';
 
+import { pressButton } from '../../../../../test/support/press-button';
 import { deleteSafetyPlanItem, saveSafetyPlanItem, useSafetyPlan } from './safety-plan-data';
 import { SafetyPlanScreen } from './safety-plan-screen';
 
@@ -42,10 +43,6 @@ function renderPlan(items: SafetyPlanItem[] = [NOTE, CONTACT], status: QueryStat
   render(<SafetyPlanScreen />);
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function typeText(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
@@ -53,45 +50,45 @@ function typeText(label: string | RegExp, text: string) {
 beforeEach(() => useDraftStore.setState({}, true));
 
 describe('notes', () => {
-  it('adds a note without its extra spaces', () => {
+  it('adds a note without its extra spaces', async () => {
     renderPlan();
-    pressButton('Add what helps');
+    await pressButton('Add what helps');
     typeText(/next ten minutes/, '  A hot \n shower ');
 
-    pressButton('Save');
+    await pressButton('Save');
 
     expect(saveSafetyPlanItem).toHaveBeenCalledWith(
       expect.objectContaining({ section: 'copingStrategies', text: 'A hot shower' }),
     );
   });
 
-  it('edits a note under its id', () => {
+  it('edits a note under its id', async () => {
     renderPlan();
-    pressButton('I skip meals, edit');
+    await pressButton('I skip meals, edit');
     typeText(/getting heavy/, 'I skip lunch');
 
-    pressButton('Save');
+    await pressButton('Save');
 
     expect(saveSafetyPlanItem).toHaveBeenCalledWith({ ...NOTE, text: 'I skip lunch' });
   });
 
-  it('removes a note', () => {
+  it('removes a note', async () => {
     renderPlan();
-    pressButton('I skip meals, edit');
+    await pressButton('I skip meals, edit');
 
-    pressButton('Remove');
+    await pressButton('Remove');
 
     expect(deleteSafetyPlanItem).toHaveBeenCalledWith(NOTE.id);
   });
 
-  it('saves the open note after another phone removed it', () => {
+  it('saves the open note after another phone removed it', async () => {
     renderPlan();
-    pressButton('I skip meals, edit');
+    await pressButton('I skip meals, edit');
     typeText(/getting heavy/, 'I skip lunch');
     mockPlan([{ ...NOTE, id: 'other-note', text: 'I go quiet' }], 'ready');
     screen.rerender(<SafetyPlanScreen />);
 
-    pressButton('Save');
+    await pressButton('Save');
 
     expect(saveSafetyPlanItem).toHaveBeenCalledWith({ ...NOTE, text: 'I skip lunch' });
   });
@@ -99,32 +96,32 @@ describe('notes', () => {
   it.each([
     ['a blank', ' ', /Write a few words/],
     ['an oversized', 'a'.repeat(MAX_SAFETY_PLAN_ITEM_LENGTH + 1), /Keep it to 200/],
-  ])('refuses %s note', (_kind, text, expectedError) => {
+  ])('refuses %s note', async (_kind, text, expectedError) => {
     renderPlan();
-    pressButton('Add a sign');
+    await pressButton('Add a sign');
     typeText(/getting heavy/, text);
 
-    pressButton('Save');
+    await pressButton('Save');
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
     expect(saveSafetyPlanItem).not.toHaveBeenCalled();
   });
 
-  it('keeps unsaved text when the screen closes', () => {
+  it('keeps unsaved text when the screen closes', async () => {
     renderPlan();
-    pressButton('Add a sign');
+    await pressButton('Add a sign');
     typeText(/getting heavy/, 'I cancel plans');
     screen.unmount();
 
     renderPlan();
-    pressButton('Add a sign');
+    await pressButton('Add a sign');
 
     expect(screen.getByLabelText(/getting heavy/)).toHaveDisplayValue('I cancel plans');
   });
 
-  it('keeps no draft of an edit that was undone', () => {
+  it('keeps no draft of an edit that was undone', async () => {
     renderPlan();
-    pressButton('I skip meals, edit');
+    await pressButton('I skip meals, edit');
 
     typeText(/getting heavy/, 'I skip lunch');
     typeText(/getting heavy/, 'I skip meals');
@@ -148,30 +145,30 @@ describe('contacts', () => {
   it('dials a contact', async () => {
     renderPlan();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Call Ana' }));
+    await pressButton('Call Ana');
 
     expect(openURL).toHaveBeenCalledWith('tel:+442079460000');
   });
 
-  it('accepts a number pasted from the phone’s contacts', () => {
+  it('accepts a number pasted from the phone’s contacts', async () => {
     renderPlan([]);
-    pressButton('Add someone to call');
+    await pressButton('Add someone to call');
     typeText('Name', 'Ben');
     typeText('Phone number', '\u202d+1\u00a0(202) 555\u20110143\u202c');
 
-    pressButton('Save');
+    await pressButton('Save');
 
     expect(saveSafetyPlanItem).toHaveBeenCalledWith(
       expect.objectContaining({ name: 'Ben', phoneNumber: '+1 (202) 555-0143' }),
     );
   });
 
-  it.each(['', 'ask mum', '12', '1'.repeat(31)])('refuses the number %j', (phoneNumber) => {
+  it.each(['', 'ask mum', '12', '1'.repeat(31)])('refuses the number %j', async (phoneNumber) => {
     renderPlan();
-    pressButton('Edit Ana');
+    await pressButton('Edit Ana');
     typeText('Phone number', phoneNumber);
 
-    pressButton('Save');
+    await pressButton('Save');
 
     expect(screen.getByText('That doesn’t look like a phone number.')).toBeOnTheScreen();
     expect(saveSafetyPlanItem).not.toHaveBeenCalled();
@@ -188,10 +185,10 @@ describe('before the plan is read', () => {
     },
   );
 
-  it('offers Retry after an error', () => {
+  it('offers Retry after an error', async () => {
     renderPlan([], 'error');
 
-    pressButton('Retry');
+    await pressButton('Retry');
 
     expect(retry).toHaveBeenCalled();
   });
