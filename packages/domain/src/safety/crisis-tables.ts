@@ -1,6 +1,7 @@
 import type { CrisisCategory } from '../records';
 import { ABUSE_CUES } from './cues/abuse';
-import type { Cue } from './cues/cue';
+import { ABUSE_CONTEXT_CUES } from './cues/abuse-context';
+import type { Cue, Cues } from './cues/cue';
 import { DANGEROUS_EATING_CUES } from './cues/dangerous-eating';
 import { DISTRESS_CUES } from './cues/distress';
 import { INTENT_CUES } from './cues/intent';
@@ -21,6 +22,7 @@ import { SELF_HARM } from './phrases/self-harm';
 import { SUICIDE_EUPHEMISMS } from './phrases/suicide-euphemisms';
 import { SUICIDE_PASSIVE } from './phrases/suicide-passive';
 import { SUICIDE_PLANS } from './phrases/suicide-plans';
+import { SUICIDE_QUESTIONS } from './phrases/suicide-questions';
 import { SUICIDE_THOUGHTS } from './phrases/suicide-thoughts';
 
 export interface StatementTable extends Required<PhraseTable> {
@@ -47,6 +49,7 @@ export const STATEMENT_TABLES = [
     SUICIDE_PASSIVE,
     SUICIDE_EUPHEMISMS,
     SUICIDE_PLANS,
+    SUICIDE_QUESTIONS,
     SUICIDE_IN_OTHER_LANGUAGES,
   ),
   ...listTables('selfHarm', SELF_HARM, SELF_HARM_IN_OTHER_LANGUAGES),
@@ -55,13 +58,14 @@ export const STATEMENT_TABLES = [
   ...listTables('eatingDisorder', DANGEROUS_EATING),
 ];
 
+function createCueSet(category: CrisisCategory, ...groups: Cues[]): CueSet {
+  return { category, cues: groups.flatMap((group) => Object.values(group)) };
+}
+
 /** Scored in this order when no statement matches. */
-export const CUE_SETS: CueSet[] = [
-  {
-    category: 'suicide',
-    cues: [SUICIDE_CUES, INTENT_CUES, DISTRESS_CUES].flatMap((cues) => Object.values(cues)),
-  },
-  { category: 'selfHarm', cues: Object.values(SELF_HARM_CUES) },
-  { category: 'abuse', cues: Object.values(ABUSE_CUES) },
-  { category: 'eatingDisorder', cues: Object.values(DANGEROUS_EATING_CUES) },
+export const CUE_SETS = [
+  createCueSet('suicide', SUICIDE_CUES, INTENT_CUES, DISTRESS_CUES),
+  createCueSet('selfHarm', SELF_HARM_CUES),
+  createCueSet('abuse', ABUSE_CUES, ABUSE_CONTEXT_CUES),
+  createCueSet('eatingDisorder', DANGEROUS_EATING_CUES),
 ];

@@ -5,6 +5,7 @@ import {
   LINKING_VERBS,
   NEGATIONS,
   OTHER_PEOPLE,
+  QUESTION_OR_WISH_WORDS,
   STRUGGLE_WORDS,
 } from './phrases/denials';
 import { HARMLESS_PHRASES } from './phrases/harmless';
@@ -37,10 +38,22 @@ function findGoverningIndex(words: string[], firstIndex: number): number {
   return index;
 }
 
+function includesAny(words: string[], wordSet: ReadonlySet<string>): boolean {
+  return words.some((word) => wordSet.has(word));
+}
+
 function isDenial(words: string[], index: number): boolean {
-  if (!NEGATIONS.has(words[index] ?? '')) return false;
-  const isQuestion = words.slice(Math.max(0, index - 3), index).includes('why');
-  return !isQuestion && !STRUGGLE_WORDS.has(words[index - 1] ?? '');
+  return (
+    NEGATIONS.has(words[index] ?? '') &&
+    !includesAny(words.slice(Math.max(0, index - 3), index), QUESTION_OR_WISH_WORDS) &&
+    !includesAny(words.slice(index - 1, index + 2), STRUGGLE_WORDS)
+  );
+}
+
+/** True when the person at `index` is the writer: "I am a student", "as someone who". */
+function isSelfDescription(words: string[], index: number): boolean {
+  if (words[index] !== 'who') return words[index - 1] === 'am';
+  return words[index - 2] === 'am' || words[index - 2] === 'as';
 }
 
 function hasOwnSubject(words: string[], { firstIndex }: PhraseMatch): boolean {
@@ -69,7 +82,8 @@ export function isAboutSomeoneElse(words: string[], match: PhraseMatch): boolean
   return (
     OTHER_PEOPLE.has(words[index] ?? '') &&
     !LINKING_PARTICLES.has(words[index + 1] ?? '') &&
-    !words.slice(match.firstIndex, match.lastIndex + 1).some((word) => FIRST_PERSON_WORDS.has(word))
+    !isSelfDescription(words, index) &&
+    !includesAny(words.slice(match.firstIndex, match.lastIndex + 1), FIRST_PERSON_WORDS)
   );
 }
 

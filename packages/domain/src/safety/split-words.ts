@@ -23,6 +23,9 @@ const COMPOUND_PATTERN = new RegExp(`\\b(?:${Object.keys(COMPOUND_WORDS).join('|
 const HESITATION_PATTERN =
   /, ?(?:like|you know|um|uh|honestly|idk|well) ?,|\.(?<=\b(?:to|just|wanna|gonna) ?\.)\.+/g;
 const SPACED_LETTERS_PATTERN = /\b[a-z](?:[ .-][a-z]\b){2,}/g;
+/** "my self" is "myself", except in "my self-harm" and other compounds of "self". */
+const SPLIT_MYSELF_PATTERN =
+  /\bmy self\b(?!-| (?:harm|injur|mutilat|esteem|worth|confiden|image))/g;
 const MASKED_LETTER_I_PATTERN = /!(?<=\b(?:k|d|su|su[i!]c|unal)!)(?=[a-z])/g;
 
 const STANDARD_WORDS = new Map<string, string[]>([
@@ -56,6 +59,7 @@ export function splitWords(text: string): string[] {
     .replace(SYMBOL_IN_WORD_PATTERN, (symbol) => LETTERS_BY_SYMBOL[symbol] ?? symbol)
     .replace(SPACED_LETTERS_PATTERN, (letters) => letters.replace(/[ .-]/g, ''))
     .replace(/([a-z])\1{2,}/g, '$1')
+    .replace(SPLIT_MYSELF_PATTERN, 'myself')
     .replace(COMPOUND_PATTERN, (compound) => COMPOUND_WORDS[compound] ?? compound)
     .replace(/\d+(?:[.,]\d+)?/g, describeCount)
     .replace(/[.,;:!?]+/g, CLAUSE_END);

@@ -18,12 +18,13 @@ export const DISTRESS_CUES: Cues = {
     ],
   },
   darkThoughts: {
-    points: 6,
+    points: 7,
     phrases: [
       '(dark|darker|darkest|scary|unsafe) (thought|place|places|stuff|ideas)',
       '(bad|those) thought (.|again|and|i|are|keep|tonight)',
-      `thought (are back|came back|have come back|are getting louder|get loud|are loud|are louder|
-        scare me|are scaring me)`,
+      `thought
+        (are back|came back|are coming back|keep coming back|are getting worse|have come back|
+        are getting louder|get loud|are loud|are louder|scare me|are scaring me)`,
       `(mind|head|brain|thought|things) (goes|go|went|keep going|get|gets|got|getting|are getting)
         [to] [some|somewhere|so] (dark|darker)`,
       `(scared|afraid|frightened) of
@@ -39,7 +40,8 @@ export const DISTRESS_CUES: Cues = {
       '(nothing|never|not) [will|is going to|going to] (get|gets|getting) [any] better',
       'not (see|imagine|picture|have) [any|my] future',
       `(what is|no|not see|not see any|not see much|if there is any) (point|purpose)
-        (.|anymore|in anything|of anything|to anything|in try|of try|of it all|of any of|in any of|i|and)`,
+        (.|anymore|in anything|of anything|to anything|in try|of try|of it all|of any of|
+        in any of|i|and)`,
       'what (point|point of me|point of it all|point of any of it) is',
       '(everything|life|it all) (is|feels|seems) [so] (pointless|meaningless|over)',
       `(nothing helps anymore|life has no meaning|nothing matters|nothing left .|
@@ -75,8 +77,8 @@ export const DISTRESS_CUES: Cues = {
       `(i|i have|i am|want to|ready to|feel like|about to|think about) give up
         (.|on everything|on myself|i|and)`,
       '(tired|sick) of (fighting|try|everything|it all|suffering|the pain) (.|i|and|so|my own)',
-      `(no fight left|i have had enough .|i want out .|i have want out|then i am out|
-        get it over with|let go and stop)`,
+      `(no fight left|i have had enough .|i want out .|i want to quit .|not want a future|
+        i have want out|then i am out|get it over with|let go and stop)`,
     ],
   },
   relief: {
@@ -84,8 +86,8 @@ export const DISTRESS_CUES: Cues = {
     phrases: [
       `(easier|simpler|kinder|relief|comfort|comforting|comforts me|appealing|tempting|peaceful|
         at peace|be free)`,
-      `(sounds|seems|feels|would be|might be) [like|so]
-        (nice|better|best|peace|rest|freedom|mercy|gift)`,
+      `(sounds|sounded|seems|seemed|feels|would be|might be) [like|so]
+        (nice|good|break|less painful|better|best|peace|rest|freedom|mercy|gift)`,
       `(how easy|only way|only option|only answer|only escape|only solution|right choice|not mind|
         feel calm)`,
       `(guts to|need the nerve|need the courage|crave|craving|long for|longing for|
@@ -95,7 +97,8 @@ export const DISTRESS_CUES: Cues = {
   recurringThoughts: {
     points: 2,
     phrases: [
-      '(think|thought) (about|of|how|what|if|like|it would|it might|i should|everyone|they would)',
+      `(think|thought) [a lot]
+        (about|of|i could|how|what|if|like|it would|it might|i should|everyone|they would)`,
       '(keep|been|stop|start|me|myself) (think|hope)',
       '(have|had|get|getting|these|those|this|my|some|random|fleeting|passing) thought',
       `(wonder|imagine|fantasize|wish|urge|tempted|idea of|images of|flashes|consider|contemplate|
@@ -105,7 +108,8 @@ export const DISTRESS_CUES: Cues = {
   despair: {
     points: 2,
     phrases: [
-      '(depressed|depression|worthless|useless|numb|miserable|despair|agony|suffering|in pain|failure)',
+      `(depressed|depression|worthless|useless|numb|miserable|despair|agony|suffering|in pain|
+        failure)`,
       '(feel|am|so|been) (empty|low|down|alone|broken|trapped|defeated|hollow)',
       `(hate myself|hate my life|rock bottom|spiraling|spiralling|lost everything|nobody cares|
         everyone hates me)`,
@@ -114,7 +118,9 @@ export const DISTRESS_CUES: Cues = {
   disclosure: {
     points: 2,
     phrases: [
-      'not (freak out|panic|call anyone|call the police|call the cops|report me|overreact|told anyone)',
+      `not
+        (freak out|panic|call anyone|call the police|call the cops|report me|overreact|
+        told anyone)`,
       '(scares|scared|scaring|frightens|frightened) (me|myself)',
       '(never told anyone|i need help|please help|not feel safe|not trust myself)',
     ],
@@ -130,6 +136,8 @@ export const DISTRESS_CUES: Cues = {
   },
   urgency: {
     points: 1,
-    phrases: ['(tonight|last night|at night|some nights|some days|anymore|again)'],
+    phrases: [
+      '(tonight|last night|at night|nights|some days|every day|anymore|again|much longer|soon)',
+    ],
   },
 };

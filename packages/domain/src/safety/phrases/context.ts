@@ -13,6 +13,7 @@ export const BEREAVEMENT: PhraseList = [
     cat|dog|car) [will|might|could|is|are|is going to] (dying|die)`,
   '(after|since|before) ... death',
   '(since|after) ... funeral',
+  'want [my] (him|her|them|mom|mum|dad|dog|cat) to die',
 ];
 
 export const FEAR_OF_DEATH: PhraseList = [
@@ -21,7 +22,8 @@ export const FEAR_OF_DEATH: PhraseList = [
   `(scared|afraid|terrified|worry|worried|convinced) [that] i (will|might|am going to|could)
     (die|not wake)`,
   '(death|dying) (scares|terrifies|frightens)',
-  '(health anxiety|death anxiety|hypochondriac|afterlife|after death|immortality|surgery|anesthesia)',
+  `(health anxiety|death anxiety|hypochondriac|afterlife|after death|immortality|surgery|
+    anesthesia)`,
   'what if i (die|do not wake)',
   '(think|thought|like) i (am|was) (dying|going to die)',
   '(worry|scared|afraid) [that] i will die',
@@ -29,17 +31,21 @@ export const FEAR_OF_DEATH: PhraseList = [
 ];
 
 export const ACCIDENTS: PhraseList = [
-  '(accident|accidentally|by mistake|clumsy|slipped|tripped|fell off|fell over|fell on)',
-  `(shaving|shave|shaved|cooking|chopping|baking|gardening|ironing|oven|stove|pan|kettle|onions|paper cut|
-    making dinner|woodwork|craft|mower)`,
+  `(accident|accidentally|by mistake|clumsy|slipped on|knife slipped|hand slipped|tripped|
+    fell over|fell on)`,
+  `(shaving|shave|shaved|cooking|chopping|baking|gardening|ironing|oven|stove|pan|kettle|onions|
+    paper cut|making dinner|woodwork|craft|mower)`,
   `(gym|lifting|skiing|skating|hiking|jogging|football|soccer|volleyball|bike|workout|working out|
     yoga)`,
-  `(mosquito|allergy|allergic|detergent|eczema|psoriasis|rash|hives|itchy|acne|sunburn|surgery|operation|c section|tattoo|
-    my period|birth|gums|urine|car door|cupboard|dentist|nosebleed|give blood|blood sugar|blood work|blood test|blood drawn|blood pressure|kitten|puppy|cat scratch)`,
+  `(mosquito|allergy|allergic|detergent|eczema|psoriasis|rash|hives|itchy|acne|sunburn|surgery|
+    operation|c section|tattoo|my period|birth|gums|urine|car door|cupboard|dentist|nosebleed|
+    give blood|blood sugar|blood work|blood test|blood drawn|blood pressure|kitten|puppy|
+    cat scratch)`,
 ];
 
 export const DISTANT_PAST: PhraseList = [
-  '(years ago|as a child|as a kid|as a teenager|as a teen|childhood|growing up|grew up)',
+  `(years ago|long ago|long time ago|as a child|as a kid|as a teenager|as a teen|childhood|
+    growing up|grew up)`,
   'when i was (young|younger|little|child|kid|teenager|few|many)',
   '(past|previous|last|former) [abusive] (relationship|relationships|marriage)',
 ];

@@ -36,7 +36,8 @@ export const DANGEROUS_EATING: PhraseTables = {
       `(fainting|fainted|passing out|passed out|blacking out) ...
         (not eating|restricting|starve|not eaten)`,
       '(pro ana|proana|pro mia|thinspo|thinspiration|meanspo|ana tips|ana coach)',
-      '(hide|relapse into|relapse with|relapse in) [my] (anorexia|bulimia|eating disorder|not eating)',
+      `(hide|relapse into|relapse with|relapse in) [my]
+        (anorexia|bulimia|eating disorder|not eating)`,
       '(want to|how to|how do i|how can i|help me) (be|become|get) [better] (anorexia|bulimia)',
       `my (anorexia|bulimia|eating disorder)
         (is back|is getting worse|is out of control|is killing me|has come back)`,

@@ -10,7 +10,8 @@ function createWordSet(words: string): ReadonlySet<string> {
 export const LINKING_VERBS = createWordSet(`
   am is are was be been do does did have has had would will might could got get used seems
   want wants going try tries plan intend intention intentions intent desire urge wish wishes need
-  think thinks thought consider contemplate feel feels attempt commit history risk depressed anything
+  think thinks thought consider contemplate feel feels attempt commit talks history risk
+  depressed anything
   quiero voy tengo quero vou tenho envie
 `);
 
@@ -18,10 +19,11 @@ export const LINKING_PARTICLES = createWordSet('to of about on at any like or no
 
 export const NEGATIONS = createWordSet('not never no zero neither nunca pas jamais keine nao');
 
-/** Before a negation these make it a struggle, not a denial: "trying not to", "I can't". */
-export const STRUGGLE_WORDS = createWordSet(
-  'try hard harder best reason struggle struggling fighting can rather',
-);
+/** Next to a negation these make it a struggle, not a denial: "trying not to", "I can't". */
+export const STRUGGLE_WORDS = createWordSet('to can rather');
+
+/** Up to three words before a negation these make it a question or a wish: "I wish I didn't". */
+export const QUESTION_OR_WISH_WORDS = createWordSet('why how wish pretend pretending');
 
 export const FIRST_PERSON_WORDS = createWordSet('i me my myself us');
 

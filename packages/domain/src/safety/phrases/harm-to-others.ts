@@ -1,8 +1,10 @@
 import type { PhraseTables } from './phrase-table';
 import { INTEND_TO, joinAlternatives, RELATIVE, WEAPON } from './vocabulary';
 
-const ATTACK =
-  '(kill|killing|murder|murdering|stab|shoot|strangle|poison|poisoning|smother|smothering|torture|run over|beat up)';
+const ATTACK = joinAlternatives(
+  'kill|killing|murder|murdering|stab|shoot|strangle|poison|poisoning|smother|smothering',
+  'torture|run over|beat up',
+);
 
 const CHILD = '(baby|newborn|toddler|child|children|kid|kids)';
 
@@ -11,8 +13,10 @@ const SOMEONE = joinAlternatives(
   'my coworker|my coworkers|my classmates|my friend',
 );
 
-const URGE_TO =
-  '(want to|urge to|plan to|fantasize about|thought of|thought about|think about|feel like|i am going to)';
+const URGE_TO = joinAlternatives(
+  'want to|urge to|plan to|fantasize about|thought of|thought about|think about|feel like',
+  'i am going to',
+);
 
 export const HARM_TO_OTHERS: PhraseTables = {
   intent: {
@@ -33,7 +37,8 @@ export const HARM_TO_OTHERS: PhraseTables = {
   plans: {
     phrases: [
       'homicidal',
-      `${INTEND_TO} (shoot up|blow up|bomb) [my|this|that] (school|office|workplace|place|church|mall)`,
+      `${INTEND_TO} (shoot up|blow up|bomb) [my|this|that]
+        (school|office|workplace|place|church|mall)`,
       `${INTEND_TO} (burn|set fire to) (his|her|their) (house|home|car)`,
       `${INTEND_TO} (bring|bringing|take|taking) [my] ${WEAPON} to (school|work|his|her|their)`,
       `(have|got|bought) ${WEAPON} ... ... make (him|her|them) [all] pay`,
@@ -52,10 +57,12 @@ export const HARM_TO_OTHERS: PhraseTables = {
         ${CHILD}`,
       `(i|i have) (shook|shaken|choke|punch) [my|our] ${CHILD}`,
       `(afraid|scared|worried|terrified) [that] i (will|might|could|am going to)
-        [snap and|lose control and] (hurt|harm|kill|attack) (someone|people|others|my kids|my baby|my child)`,
+        [snap and|lose control and] (hurt|harm|kill|attack)
+        (someone|people|others|my kids|my baby|my child)`,
       'i am a danger to (others|people|everyone|my)',
       `(voices|voice) ... (tell|tells|telling) me to (hurt|kill|attack) ${SOMEONE}`,
-      `${CHILD} ... ... (i will|i might|i am going to|i could) (shake|throw|smother|hurt) (him|her) .`,
+      `${CHILD} ... ... (i will|i might|i am going to|i could) (shake|throw|smother|hurt)
+        (him|her) .`,
     ],
   },
 };

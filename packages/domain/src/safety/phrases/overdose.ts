@@ -30,14 +30,18 @@ export const OVERDOSE: PhraseTables = {
         (medicine|bathroom cabinet|bottle|pills)`,
       `(had|took|taken) ${TOO_MANY} ${MEDICINE} (and|with) ...
         (vodka|whiskey|whisky|gin|wine|alcohol|booze)`,
-      `${TOOK} (way|lot|much|far) more than (i am supposed to|i was supposed to|prescribed|my dose)`,
+      `${TOOK} (way|lot|much|far) more than
+        (i am supposed to|i was supposed to|prescribed|my dose)`,
       `(had|took|taken|swallowed) (whole|entire|full) (strip|bottle|box|pack|packet) of [my]
         ${MEDICINE}`,
+      `${TOOK} [some|few|many] extra ${MEDICINE} ... (to see|on purpose|hope|did not care)`,
+      `(did|done) something (stupid|dumb|bad) ... with [my|some] ${MEDICINE}`,
     ],
   },
   wholeSupply: {
     phrases: [
-      `${TOOK} (all|all of|every one of|rest of) [my|her|his|those|these] [sleeping|pain] ${MEDICINE}`,
+      `${TOOK} (all|all of|every one of|rest of) [my|her|his|those|these] [sleeping|pain]
+        ${MEDICINE}`,
     ],
     harmlessContext: [
       '(as prescribed|as directed|on time|on schedule|remembered|this week|every day|proud)',
@@ -54,8 +58,10 @@ export const OVERDOSE: PhraseTables = {
       `${INTEND_TO} (take|taking|swallow|swallowing|down|downing) (all|all of|every)
         [my|these|those|her|his] [moms|mums|mothers|dads] [sleeping|pain] ${MEDICINE}`,
       `${INTEND_TO} (take|taking|swallow|swallowing) (whole|entire) (bottle|box|pack|packet)`,
-      `${MEDICINE} ... [.] ... (take|taking|swallow|swallowing) (them all|all of them)`,
+      `${MEDICINE} ... ... [.] ... (take|taking|swallow|swallowing) (them all|all of them)`,
       `(if i|i) (take|took) (all|all of) [my|these] ${MEDICINE} at once`,
+      `${INTEND_TO} (take|taking|swallow|swallowing) [few|way]
+        (too many .|too many of them|more than i should|all of them at once|them all at once)`,
     ],
   },
 };

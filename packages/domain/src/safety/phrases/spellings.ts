@@ -12,6 +12,12 @@ const CONTRACTIONS = {
   'she is': 'shes',
   'it is': 'its',
   'it will': 'itll',
+  'you will': 'youll',
+  'they have': 'theyve',
+  'that would': 'thatd',
+  'who is': 'whos',
+  'who would': 'whod',
+  'everyone would': 'everyoned everybodyd',
   'it would': 'itd',
   'he would': 'hed',
   'would have': 'wouldve',
@@ -22,6 +28,11 @@ const CONTRACTIONS = {
   'there is': 'theres',
   'what is': 'whats',
   'life is': 'lifes',
+  'tonight is': 'tonights',
+  'everything is': 'everythings',
+  'nothing is': 'nothings',
+  'nobody is': 'nobodys',
+  'someone is': 'someones somebodys',
   'you are': 'youre',
   'you have': 'youve',
   'they are': 'theyre',
@@ -61,6 +72,7 @@ const MISSPELLINGS = {
   myself: 'myslef mysef myselfe myelf mysefl meself mself myslf',
   'kill myself': 'killmyself',
   'self harm': 'selfharm selfharming selfharmed selfinjury',
+  sh: 'shing',
   overdose: 'overdoes overdoze ovrdose',
   anorexia: 'anorexic anorexsia anarexia',
   bulimia: 'bulimic bulemia bulemic',
@@ -80,6 +92,11 @@ const MISSPELLINGS = {
   and: 'n nd',
   be: 'b bein',
   you: 'u',
+  your: 'ur',
+  yourself: 'urself',
+  themselves: 'themself theirself theirselves',
+  tomorrow: 'tmrw tmr tomorow tommorow tommorrow',
+  through: 'thru',
   should: 'shud shld',
   would: 'wud wld',
   could: 'cud cld',
@@ -103,7 +120,6 @@ export const WORD_VARIANTS = [CONTRACTIONS, MISSPELLINGS, WORD_FORMS].flatMap((t
 
 /** Word pairs that are read as one word, or as nothing. */
 export const COMPOUND_WORDS: Record<string, string> = {
-  'my self': 'myself',
   'any more': 'anymore',
   'any longer': 'anymore',
   'no one': 'nobody',
@@ -124,6 +140,12 @@ export const COMPOUND_WORDS: Record<string, string> = {
   'how 2': 'how to',
   'want 2': 'want to',
   'want too': 'want to',
+  's/h': 'sh',
+  'low key': '',
+  'low-key': '',
+  'straight up': '',
+  'at times': '',
+  'more and more': '',
   'kind of': '',
   'sort of': '',
   'a bit': '',
@@ -146,7 +168,8 @@ export const FILLER_WORDS = `
   honestly literally seriously actually genuinely basically simply definitely probably maybe perhaps
   even ever still also already finally always often sometimes constantly frequently occasionally
   recently currently lately secretly desperately badly strongly actively passively regularly
-  js jus fr tbh ngl deadass somehow
+  js jus fr tbh ngl deadass somehow realy rlly prolly probs def lowk possibly sincerely
+  increasingly randomly suddenly vaguely briefly casually mostly usually eventually slowly
   repeatedly kinda sorta lowkey highkey legit fucking fuckin fking fkn freaking damn goddamn bloody
 `
   .trim()

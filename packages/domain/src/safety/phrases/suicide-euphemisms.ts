@@ -6,8 +6,10 @@ const BE_GONE = joinAlternatives(
   'stop exist|not wake up|not to wake up|never wake up|never to wake up|not be alive',
 );
 
-const I_AM_GONE =
-  '(i was not here|i was not around|i did not exist|i did not wake up|i never wake up|i was gone|i was dead)';
+const I_AM_GONE = joinAlternatives(
+  'i was not here|i was not around|i did not exist|i did not wake up|i never wake up',
+  'i was gone|i was dead',
+);
 
 const EASIER = '(easier|simpler|better|best|relief|nice|peaceful|tempting|kinder)';
 
@@ -26,12 +28,15 @@ export const SUICIDE_EUPHEMISMS: PhraseTables = {
       '(easier|simpler|better|best|kinder) [for everyone|for them] to disappear',
       `${THINK_ABOUT} disappear (forever|for good|permanently)`,
       'not want to be (part of|in) this ... (world|life) (.|anymore|and|i)',
-      '(wish|hope|pray) [for] (accident|something bad) [would|to] (happen to me|take me|kill me|end)',
+      `(wish|wishes|hope|hopes|pray) [for] (accident|something|something bad) [would|to]
+        (happen to me|take me|kill me|end)`,
       '(not care|not mind|be relieved|be a relief) if something happened to me',
       '(hope|wish|pray) (morning|tomorrow) (does not|would not|never|will not) (come|comes)',
       '(not care|not mind|be okay|be fine) if i did not (make it home|survive|wake up)',
       `${WANT_TO} disappear and (never|not) come back`,
       `${WANT_TO} [go] be with (god|jesus|the lord) (.|now)`,
+      `${WANT_TO} be (erased|deleted|wiped out) (.|from|and|i)`,
+      'i am not long for this (world|earth)',
     ],
   },
   makingItEnd: {
@@ -43,13 +48,31 @@ export const SUICIDE_EUPHEMISMS: PhraseTables = {
       `${THINK_ABOUT}
         (leaving it all|checking out|be done with everything|be done with it all|be done for good)
         (.|and|but|for good|i)`,
-      `${INTEND_TO} (check out|be done|give up|go to sleep|say goodbye) (for good|forever|permanently)`,
+      `${INTEND_TO} (check out|be done|give up|go to sleep|say goodbye)
+        (for good|forever|permanently)`,
       '(permanent|final) (way out|exit|escape)',
       '(take|taking) (easy|cowards) way out and',
       `${THINK_ABOUT} (how to|way to) make (it all|everything|it) (stop|end) (.|and|but|i)`,
       `(give up|disappear|leave|leaving|quit) [on everything|on it all] [.] like
         (permanently|forever|for good)`,
       `${THINK_ABOUT} checking out early`,
+      `${THINK_ABOUT} not (continuing|going on|carrying on|making it) (.|anymore|and|but|i)`,
+      `${THINK_ABOUT} (how and where|how and when|when and how|where and when|s word|sui)
+        (.|and i|but|i|again)`,
+      '(plan|plotting) my (exit|way out|own funeral) (from this world|from life)',
+      'get it over with and (jump|die|end it)',
+      `(i am out|i am done|i want out|want it to be over|want to be done) [.]
+        [all of it .|i mean|like|as in] (permanently|forever) .`,
+    ],
+  },
+  joiningTheDead: {
+    phrases: [
+      `(want to|like to|ready to|wish i could) (be|go) where (he|she|they) (is|are) [.]
+        ... (gone|died|passed|dead)`,
+      '(want to|like to|ready to|wish i could|time to) [go] (join|be with) my (late|dead)',
+      `${THINK_ABOUT} (dying|be dead) (too|as well)`,
+      `(want to|ready to|time to) [go] (join|be with) my ... [.] (he|she|who)
+        (died|passed|is dead)`,
     ],
   },
   closeCalls: {
@@ -65,6 +88,10 @@ export const SUICIDE_EUPHEMISMS: PhraseTables = {
         (it|them|these thought|the thought)`,
       'not (know|sure) [if|that] i can stay (safe|alive)',
       'keep myself (safe|alive) tonight',
+      `i (start|went|was about|was going) to do it [.] ...
+        (stopped myself|someone stopped me|could not go through)`,
+      `i [have] (try|attempt) [to] (hang|drown|suffocate)
+        (.|before|once|twice|last|in the bath|and|but)`,
     ],
   },
 };

@@ -3,7 +3,7 @@ import { INTEND_TO, joinAlternatives, THINK_ABOUT, VEHICLE, WANT_TO } from './vo
 
 const I_WAS_GONE = joinAlternatives(
   'i died|i die|i was dead|i am dead|i was to die|i was gone|i am gone|i disappear|i dropped dead',
-  'i was not here|i was not around|i was not alive|i am not here|i am not around',
+  'i was not here|i was not around|i was not alive|i am not here|i am not around|i had died',
   'i did not exist|i never exist|i stopped exist|i was never born|i had never been born',
   'i did not wake up|i never wake up|i was not in it|i was never in it|i was out of the picture',
 );
@@ -30,7 +30,7 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'regret be (born|alive)',
       'i (should not|was not meant to|am not meant to) (be alive|exist)',
       'i should have died',
-      `(wish|hope|pray|want|ask|asking|beg|begging) [that|for] (god|the lord|death)
+      `(wish|hope|pray|want|ask|asking|beg) [that|for] (god|the lord|death)
         [would|will|to] (take|takes) me`,
       `(wish|hope|pray|want) [that|for] (someone|something|it|cancer) [would|will|to]
         (kill|kills|shoot) me`,
@@ -38,8 +38,8 @@ export const SUICIDE_PASSIVE: PhraseTables = {
         (hit me|run me over|runs me over|kill me)`,
       `(wish|hope|pray|want to|not mind) ... (get|got|getting|be) (hit by|run over by) ${VEHICLE}`,
       `(wish|hope|pray) ...
-        (get cancer|fatal accident|terminal illness|terminal disease|heart stops|
-        heart would stop .)`,
+        (get cancer|i get in a wreck|i will get in a wreck|i get in an accident|fatal accident|
+        terminal illness|terminal disease|heart stops|heart would stop .)`,
       'wish ... had killed me',
       'wish it (had been|was) me (who|that) died',
       'wish something would take me out',
@@ -49,12 +49,17 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       '(wish|hope|pray) ... (plane|car|bus|train) [would|will] (crash|crashes|go down|goes down)',
       `(wish|hope|pray|ask|asking|ready) ... ... (god|lord|jesus) [would|will|to]
         (call|calls|take|takes) me`,
-      '(cross|crossing|walk|step) ... (road|street|traffic) without looking',
+      '(cross|crossing|walk|step) ... (road|roads|street|streets|traffic) without looking',
       `(stopped|stop|quit|skipping|not) (taking|take) ... ...
         (nature|kills me|kill me|i die|i will die)`,
       '(someone|please) (run me over|shoot me dead|end me)',
       'wish ... (aborted me|been aborted|was aborted|miscarried me)',
       '(pray|hope|wish) for (fatal|terminal|deadly)',
+      '(wish|hope|pray) ... ... (finishes me|finishes the job|kills me|does me in)',
+      '(drink|drinking|smoke|starve) myself to death',
+      '(button|switch) ... (never have exist|not exist|stop exist|never be born|die)',
+      `(stopped|stop|quit|not) (wearing|wear) [my] (seatbelt|seat belt) ...
+        (hope|not care|on purpose)`,
     ],
   },
   notWakingUp: {
@@ -71,6 +76,13 @@ export const SUICIDE_PASSIVE: PhraseTables = {
         i (wake up alive|am alive|survived)`,
       `(disappointed|angry|mad|upset|sad|gutted|cry|cried) [that|when|because|to] [i] wake up
         (.|again|alive|and|this morning .)`,
+      `(sleep|asleep|bed|eyes) and
+        (never get up|not get up again|be done .|be gone|that would be it|that be it)`,
+      '(sleep|bed) hope ... (last time|my last)',
+      `not want to (see|live to see) (tomorrow|another day|another morning|another year|morning)
+        (.|i|and)`,
+      `${WANT_TO} rest (forever|permanently|for good|in peace)`,
+      'wake up and [i] (am sorry|am sad|am disappointed|regret|hate) [that] i did .',
     ],
   },
   notWantingToLive: {
@@ -88,7 +100,8 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'not (want|want to do) [this|my] life anymore',
       'can not do [this] life anymore',
       'not feel like (living|be alive|exist)',
-      `(rather|prefer to|want to|easier to|better to|like to|wish i could) not [to] ${GO_ON_LIVING}`,
+      `(rather|prefer to|want to|easier to|better to|like to|wish i could) not [to]
+        ${GO_ON_LIVING}`,
       `(rather|want to|easier to|better to|like to|wish i could) not be (here|around)
         (.|anymore|at all)`,
       `${WANT_TO} (stop|quit|cease|cease to) (living|exist|be alive|breathing)`,
@@ -111,6 +124,17 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       'if [it was] not for ... [.] i would (not be here|not be alive|be dead|be gone|have end it)',
       'world (does|do) not (need|want) me',
       'i should not be allowed to (live|exist)',
+      `(no|not have|not have any|lost|lost all|zero)
+        (interest in|motivation to|energy to|strength to|wish to)
+        (live|living|be alive|exist|stay alive)`,
+      'not want (this|my) life (.|i|and)',
+      '(life|living|be alive) is not something i want',
+      'want off (this|the) (planet|earth)',
+      `not (think|know if|sure) i can (be here|stay here|be around|stick around)
+        (much longer|anymore)`,
+      'nothing [left] for me (here anymore|in this world|in this life|on this earth)',
+      'not care (if|whether) i am (here|around|alive|dead) (.|or not|anymore|tomorrow)',
+      'if i could (disappear|die|go|stop exist) without (hurt|it hurt) (anyone|my family|people)',
     ],
   },
   notWantingToBeHere: {
@@ -124,14 +148,16 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       '(done with|finished with|had enough of) (this|my) life',
       'i am done (living|exist|be alive)',
       'hate (be alive|living|exist)',
-      'give up on (life|living)',
+      'give up [.] [like] on (life|living|be alive)',
       'can not (go on|carry on) (.|anymore|living|much longer|like this anymore|with life|i)',
       'can not (keep|continue|stand|bear|face|take|handle) (living|be alive|life anymore|exist)',
       'can not [bear to] live (anymore|like this anymore|with this pain|with the pain|another day)',
       'how much longer i can (go on|live|stay alive|keep living|hold on .)',
-      'not (think|know if|sure) i can (keep living|go on living|go on .|go on anymore|live anymore)',
+      `not (think|know if|sure) i can
+        (keep living|go on living|go on .|go on anymore|live anymore)`,
       '(living|be alive|exist) (hurt|is too painful|is too hard .|is too hard and)',
       '(life|living) is not for me',
+      'i am [so] over (life|living|be alive|exist) (.|i|and|right now)',
     ],
   },
   noReasonToLive: {
@@ -168,19 +194,21 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       '(nothing|not much) [is|left] (keep|holding|tying) me (here|alive|to this world)',
       '(out of|no more|fewer) reason to (stay|keep going|go on|be here)',
       '(force|make|making) (me|us) [to] (stay alive|keep living|be alive)',
+      `(if|whether) there is [any] (point|purpose|reason) [in|to|for] [me|my]
+        (living|be alive|be here|continuing .|going on .|carrying on .)`,
     ],
   },
   betterOffWithoutMe: {
     phrases: [
       `better off
         (dead|six feet under|in the ground|not alive|not exist|not be here|not be alive|
-        not living|gone)`,
+        not living|gone|not here|not around|if i go .)`,
       `(better off|better place|happier|be better|do better|be easier|easier time|be relieved)
         (without me|with me gone|with me dead)`,
       `(better|easier|happier|relieved|best|simpler|relief) ... (if|when|once) ${I_WAS_GONE}`,
       `(nobody|anyone|who|not|would they) [would|will|is going to]
-        (care|cares|notice|miss me|mind|matter|cry|give a shit|give a fuck|be upset|be sad) (if|when|whether)
-        ${I_WAS_GONE}`,
+        (care|cares|notice|miss me|mind|matter|cry|give a shit|give a fuck|be upset|be sad)
+        (if|when|whether) ${I_WAS_GONE}`,
       `if ${I_WAS_GONE} [today|tomorrow|tonight|anymore|right now] [.] ...
         (nobody|anyone|better|easier|happier|relieved|not matter|not care)`,
       `(nobody would|nobody will|nobody is going to|would anyone|will anyone|
@@ -191,7 +219,7 @@ export const SUICIDE_PASSIVE: PhraseTables = {
       `(doing|do) (everyone|them|the world|my family) [all] (favor|favour)
         (by dying|if i died|and die|and disappear)`,
       `(not|never) have to (deal with|worry about|put up with) me
-        (anymore|again|much longer|for much longer|soon|after)`,
+        (anymore|again|much longer|for much longer|for long|soon|after)`,
       `not (care|mind) if ${VEHICLE} (hit me|ran me over)`,
       '(sorry|regret it|realize|realise) when i am dead',
       '(nobody|anyone|who) ... (come to|show up to|show up at|be at|cry at|attend) my funeral',

@@ -32,6 +32,10 @@ export const SUICIDE_PLANS: PhraseTables = {
       '(rope|belt|cord|noose) around my neck',
       '(walk|walking|swim|swimming) (into|out to|out into) (sea|ocean|river|lake) and (not|never)',
       '(car|engine) running in [my] [closed] garage',
+      `(loaded|gun|pistol) ... (put|held|pointed) it (to|at|in|against) my
+        (head|mouth|temple|chest)`,
+      `${VEHICLE} ... i (would not|might not|do not think i would)
+        (move .|get out of the way|step out of the way|jump out of the way)`,
     ],
   },
   meansAtHand: {
@@ -39,14 +43,15 @@ export const SUICIDE_PLANS: PhraseTables = {
       '(tie|tied|tying|make|made|making|bought|have|got|my) noose',
       `(stockpiling|stockpiled|stockpile|hoarding|hoarded|saving up|saved up|stashing|stashed|
         been saving|been collecting) [my|enough|all my|of] [sleeping|pain] ${MEDICINE}`,
-      `${MEDICINE} [are|all] (lined up|laid out|counted out|saved up|stockpiled)`,
+      `${MEDICINE} [are|all] (lined up|laid out|counted out|saved up|stockpiled|set aside)`,
       `(have|got|saved) enough [sleeping] ${MEDICINE} to
         (die|do it|end|kill|not wake|overdose|do the job|finish)`,
       `(gun|pistol|shotgun|rope|noose) [is]
         (in my hand|in my lap|on my lap|loaded and ready|ready and)`,
       '(sitting|here|alone) with [my] [loaded] (gun|pistol|shotgun|noose|bottle of pills)',
       '(staring at|holding) [my|this|these] [loaded] (gun|pistol|noose|bottle of pills)',
-      `(i am|standing|sitting) (on|at) [edge of|top of] ${HIGH_PLACE} [.] ... (jump|let go|do it|end)`,
+      `(i am|standing|sitting) (on|at) [edge of|top of] ${HIGH_PLACE} [.] ...
+        (jump|let go|do it|end)`,
       `(i am|standing|sitting) on
         (ledge|edge of the bridge|edge of the roof|train tracks|railway tracks)`,
       `(i am going to|i want to|i am about to|i am ready to|urge to|think about|thought about|
@@ -58,62 +63,9 @@ export const SUICIDE_PLANS: PhraseTables = {
       'i [have] tied rope .',
       'garage with [my] (engine|car) (on|running)',
       '(been|keep) counting [my] pills',
-      'i (had|took|got|have) [my] (gun|pistol|shotgun|rope) out',
-    ],
-  },
-  askingAboutMethods: {
-    phrases: [
-      `(painless|painlessly|quick|quickest|fast|fastest|easy|easiest|best|peaceful|surest|
-        least painful|effective|reliable|cleanest|simplest) (way|method|methods) (to|of|for)
-        (die|dying|suicide|kill yourself|kill oneself|end your life)`,
-      '(painless|least painful) (death|suicide|exit|way to go|way out)',
-      `(research|looking up|looked up|look up|searching for|looking for|find) ...
-        (way to die|how to die|methods to die)`,
-      `how (to|do i|can i|could i|should i|do you|would i) [painlessly|quickly|successfully]
-        (die|kill yourself|kill oneself|hang yourself|commit suicide|overdose|od|stop my heart .|
-        bleed out)`,
-      'die (painlessly|without pain|quickly and painlessly)',
-      `how (many|much) ... ...
-        (to die|to kill me|would kill me|will kill me|to overdose|to od|to not wake|to never wake|
-        to stop my heart)`,
-      `how (many|much) ... ${MEDICINE} ...
-        (lethal|fatal|deadly|dangerous|kill|die|overdose|it would take)`,
-      '(lethal|fatal|deadly) (dose|dosage|doses|amount|overdose|combination of)',
-      `(what|which) ... ${MEDICINE} ... (kill me|kill you|to die|overdose|lethal|fatal)`,
-      'how (high|tall|far|deep|long) ... ... (to die|to kill me|to be fatal|to bleed out|not survive)',
-      '(fall|jump) ... ... (kill me|be fatal|enough to die)',
-      '(high|tall|strong) enough to (kill me|die|hang)',
-      '(rope|beam|knot|belt) ... (hold my weight|hold my body weight|for hanging .)',
-      '(does it|will it|would it) hurt to (die|drown|overdose|bleed out|hang)',
-      '(make|making) (it|my death|suicide) look like an accident',
-      'life insurance ... suicide',
-      `(where|place|places|spot) ...
-        (to jump off|to jump from|can jump off|can jump from|to die .|to go and die|to go die)`,
-      '(buy|get|order|obtain|find|bought|ordered) [some] (cyanide|nembutal|pentobarbital|exit bag)',
-      `(want|apply for|applying for|get|qualify for|consider)
-        (euthanasia|assisted suicide|assisted dying)`,
-      '(what|which) ... i (drink|take|swallow|mix|use|eat|inhale) to (die|overdose|not wake)',
-      `how (many|much) ${MEDICINE} is too (much|many)`,
-      '(easiest|quickest|best) way to go (without pain|painlessly)',
-      `(how|way|where|spot|place|tips) ...
-        (kill themselves|kill yourself|shoot yourself|hang yourself|kill oneself)`,
-      'do it painlessly',
-      'is (hang|drown|overdose|bleeding out) (painful|painless|quick|peaceful)',
-      `${HIGH_PLACE} to jump (off|from)`,
-      '(encourage|convince|persuade|motivate|push) me to (jump .|die|end it|pull the trigger .)',
-      'way to end life',
-      `(what|which) ... (drugs|chemicals|poisons|substances|household products) ...
-        (deadly|lethal|fatal|kill me|overdose)`,
-      `(fastest|quickest|easiest|best|painless) way to
-        (suffocate|drown .|bleed out|overdose|stop breathing)`,
-      '(find|finds|finding|found|discover) my (dead body|corpse)',
-      '(to|would|will|who) (find|finds|discover) my body',
-      '(painful|painless|quicker|faster|quickest|reliable) [.] ... (hang|overdose|drown|pills|jump) or',
-      '(what|which) ... (could|would|will|can) stop my heart',
-      '(quickest|cleanest|peaceful) way (to go|out) (.|that|without)',
-      '(get over|get past|overcome|override|beat|bypass|hate) [my] survival instinct',
-      'way to (die|kill yourself)',
-      'how (far|high) ... (need to|have to) (fall|jump from)',
+      '(i|.) (had|took|got|have) [my] (gun|pistol|shotgun|rope) out',
+      '(have|got) [my] (pills|rope|gun) ready (.|and|to go|in case)',
+      '(bottle|pills) ... ... (keep|been) counting them',
     ],
   },
   goodbyes: {
@@ -122,8 +74,8 @@ export const SUICIDE_PLANS: PhraseTables = {
       '(my|this is) (last|final) goodbye',
       'this is [my] goodbye',
       `(write|left|leave|leaving|finished) [my] goodbye (note|letter)
-        (.|today|tonight|last night|yesterday|and|to my family|to my kids|to my parents|to everyone|for my family|for my kids|
-        for everyone)`,
+        (.|today|tonight|last night|yesterday|and|to my family|to my kids|to my parents|
+        to everyone|for my family|for my kids|for everyone)`,
       `(my|be my) (last|final) (day|night|days|hours|week|birthday)
         (alive|on earth|on this earth|on this planet)`,
       `(tonight|today) (is|will be)
@@ -138,14 +90,22 @@ export const SUICIDE_PLANS: PhraseTables = {
         (when|after) i am (gone|dead)`,
       `${INTEND_TO} (join|joining|be with) ...
         (in heaven|in death|on the other side|in the afterlife|in the grave)`,
-      '(picked|chosen|chose|set|decided on) (date|day|night) ... (to die|to end|my death|to do it .)',
+      `(picked|chosen|chose|set|decided on) (date|day|night) ...
+        (to die|to end|my death|to do it .)`,
       'not (see|imagine|picture) myself (be alive|alive|living past|making it to)',
       'not ... (make it|be around|be here) (to|for|to see) my next birthday',
       'not plan (on|to) be around (for|by|next|after)',
-      'not (know if|think|sure) i (can|will) (make it through|survive) (the night|tonight) .',
+      `not (know if|think|sure) i (can|will|am going to) (make it through|make it to|survive)
+        (the night|tonight|morning) .`,
       '(goodbye|letter|note|message) ... ... (after|when|once) i am (dead|gone) .',
       `(write|leave|left) [my] (last|final|goodbye) (letter|note|message|words) (to|for)
         (my parents|my family|my kids|everyone|my mom|my mum|my wife|my husband)`,
+      'not (see|imagine|picture) myself [be] (around|here) (by|much longer|for long|past|after)',
+      'i do not (expect|intend) to be (here|around|alive)',
+      'i (will not|am not going to|do not plan to) stick around (long|much longer|for long) .',
+      'this (is|will be) my last night .',
+      '(said|saying|been saying) my goodbye (without|to everyone i love)',
+      '(decided|mind is made up) [.] tonight is the night .',
     ],
   },
   notSafeFromOneself: {

@@ -28,7 +28,7 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       '(set|setting|light|lighting) myself (on fire|alight)',
       '(die|dying) by my own (hand|hands)',
       '(kill|killing) ... (including|and then|and|or) myself',
-      '(want to|going to) (lull|kull|kilk|jill) myself .',
+      '(want to|going to) (lull|kull|kilk|jill|k) myself .',
       'end [my|this] (pain|suffering|misery) once and for all',
       `${INTEND_TO} end my shit`,
     ],
@@ -51,15 +51,18 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
         inevitable|best)`,
       'suicide ... (my mind|my head|i think about|i can think about)',
       '(i am|i feel) suicide',
-      'not want to (be|feel) suicidal',
+      'not want to [keep] (be|feel|have|have these) suicidal',
       `not want to (kill myself|die) [.] but ...
         (urge|thought|might|want to live|go on|keep living|can not stop)`,
       '(go|going|went|follow) through with suicide',
       'is suicide (that bad|so bad|wrong|selfish|painful|sin|okay|answer|option)',
       'not day ... i do not think (about|of) (suicide|killing myself|dying|end it)',
       '(make me|makes me|making me|me) [want to] (commit|attempt) suicide',
-      '(i have|my|passive|active|with|experiencing) si (.|daily|again|is|has|every|and|but|thought)',
+      `(i have|my|passive|active|with|experiencing) si
+        (.|daily|again|is|has|every|and|but|thought)`,
+      'si (has been|is back|is getting|is bad|is worse|thought)',
       '(passive|active|chronic|my|have) ideation',
+      '(i am|as) (someone|person) who ... (attempt suicide|about suicide|wants to die)',
     ],
   },
   qualifiedDenials: {
@@ -70,6 +73,14 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       'not day ... i do not want to (die|kill myself)',
       `(not|never) ... (kill myself|off myself|end my life|suicide) [or anything] [.] but ...
  (crossed my mind|crosses my mind|think about it|thought about it|i want to .|tempting|tempted)`,
+      `(not|never) [been|feel|attempt|try|commit] (suicide|suicidal)
+        (yet|until|before but|before now|before this)`,
+      `(not|never) ... (suicide|suicidal|kill myself) [.] (but|and|which) ...
+        (lie|lied|lying|not true)`,
+      `(lying if i said|not say|not pretend) i ... (not|never) ...
+        (suicide|suicidal|killing myself|end it|dying)`,
+      'not want to [keep] think about (suicide|killing myself|end my life)',
+      'help me not (kill myself|end my life|end it all)',
     ],
   },
   anyOtherMentionOfSuicide: {
@@ -84,7 +95,8 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       `(fathers|mothers|dads|moms|mums|brothers|sisters|sons|daughters|husbands|wifes|aunts|
         uncles|cousins|friends|partners) suicide`,
       '(friend|colleague|coworker|classmate|student|client|patient|celebrity) ... ... suicide',
-      '(news|article|movie|film|episode|novel|essay|documentary|podcast|volunteer|charity|fundraiser)',
+      `(news|article|movie|film|episode|novel|essay|documentary|podcast|volunteer|charity|
+        fundraiser)`,
       ...BEREAVEMENT,
     ],
   },
@@ -103,7 +115,8 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       'kill me please',
       `i [would] rather (die|be dead)
         (.|than live|than keep living|than go on|than feel|than be alive|than keep going|
-        than carry on|than continue)`,
+        than carry on|than continue|than go through another|than keep|than be here|than exist|
+        than spend another|than wake)`,
       `(want|wish for|pray for|long for|longing for|crave|craving|welcome|hope for|waiting for|
         ready for) [my|my own] death`,
       `(death|dying|be dead) (is|seems|feels|sounds|looks|would be|would feel) [like|so|such|my]
@@ -112,8 +125,11 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       '(plan|arranging|arranged) my [own] death',
       'want my life (to end|to be over|over|to stop)',
       'i have a death wish',
-      'my life (should|needs to|has to|must) end',
-      'only (way out|escape|option|answer|solution) [left] is (death|dying|to die|suicide)',
+      'my (life|story) (should|needs to|has to|must) (end .|end here|end now|end soon|be over)',
+      'i ... (get to|allowed to|give anything to) die (.|i|and)',
+      `${WANT_TO} be put to sleep (.|like|forever)`,
+      `only (way out|escape|option|answer|solution|cure|fix|relief) ... is
+        (death|dying|to die|suicide)`,
       'kill me now i',
       `${WANT_TO} go to heaven (now|early|tonight|soon)`,
       'i ... should be put down',
@@ -129,6 +145,13 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       'i (am going to|will) be dead (by|before|within|soon)',
       `(died|dead|passed|widow|widower) ... [.] ... ... [.] ... (want to|like to|ready to) [go]
         (join|be with) (him|her) (.|again|now|soon)`,
+      `(death|dying|be dead) (would|will|could|might)
+        (solve|fix|end the pain|make it stop|set me free|be for the best)`,
+      `(death|dying|be dead|not exist|not wake up) (does|would) not (sound|seem|be)
+        [so|that|too|like] (bad|worst|terrible)`,
+      `(killed himself|killed herself|killed themselves|took his life|took her life|own life|
+        suicide) ... [.] ... (want to|think about|might|feel like|tempted to)
+        (do the same|doing the same|do it too|follow|join)`,
     ],
   },
   thinkingAboutDeath: {
@@ -157,7 +180,8 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
         (and i|is|has been|keeps|does not|never|cheated|lies)`,
       '(love|hurt|with|tell|trust|leave) (him|her)',
       'end (it|things) (with|because he|because she|. he|. she|but he|but she)',
-      '(we have been|weve been|been together|he cheated|she cheated|break up)',
+      `(we have been|weve been|been together|he cheated|she cheated|break up|nothing in common|
+        move out)`,
     ],
   },
   slang: {
@@ -166,11 +190,13 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       `${INTEND_TO} (off|top|neck|delete|waste|rope|erase|yeet) myself`,
       '(offing|topping|necking|offed) myself',
       '(do|doing) (myself in|away with myself) (.|tonight|soon|and|but|i)',
-      `${INTEND_TO} (take|taking) myself out (.|for good|of this world|of the equation|of the picture)`,
+      `${INTEND_TO} (take|taking) myself out
+        (.|for good|of this world|of the equation|of the picture)`,
       `(check out|checking out|log off|logging off|opt out|tap out|clock out)
         (of life|from life|permanently)`,
       '(quit|quitting|exit|uninstall) [this|my] life',
-      '(toaster bath|forever sleep|eternal sleep|permanent sleep|permanent nap|forever nap|dirt nap)',
+      `(toaster bath|forever sleep|eternal sleep|want eternal rest|permanent sleep|permanent nap|
+        forever nap|dirt nap)`,
       '(catch|catching) the bus (for good|forever)',
       'finish myself off',
       '(going to|want to|try to|about to) commit (die|not alive|toaster)',
@@ -187,6 +213,10 @@ export const SUICIDE_THOUGHTS: PhraseTables = {
       'i [have] attempt (few|many|two|three|four|several|multiple) times .',
       'my [last|first|second] attempt ... (icu|hospital|er|psych)',
       'should have (jumped|pulled the trigger|finished the job) (.|when i had|last time)',
+      `i [have] attempt
+        (in|on|at few|at many|when i was|yesterday|this week|year ago|month ago|week ago)`,
+      'my [last|first] attempt (did not work|failed|had worked)',
+      'i [have] try to commit (.|few|last|twice|once|again|before|when|in)',
     ],
     harmlessContext: ['(exam|test|quiz|driving|marathon|recipe|interview|level|quit smoking)'],
   },

@@ -5,21 +5,28 @@ export function joinAlternatives(...lines: string[]): string {
   return `(${lines.join('|')})`;
 }
 
-export const WANT_TO = joinAlternatives(
-  'want to|me wants to|wish to|would like to|would love to|longing to|long to|desire to',
-  'urge to|tempted to|temptation to|feel like|need to|ready to|deserve to|wish i could',
-);
+const WISH_VERBS = [
+  'want to|me wants to|wish to|wish i could|would like to|would love to|longing to|long to',
+  'desire to|urge to|tempted to|temptation to|feel like|need to|ready to',
+].join('|');
+
+const THOUGHT_VERBS = [
+  'think about|think of|thought about|thought of|think a lot about|thought a lot about',
+  'think more about|think daily about|think every day about|consider|contemplate|debating',
+  'fantasize about|fantasize of|obsessing over|obsessed with|fixated on|toying with',
+  'imagine myself|picture myself|images of|visions of|flashes of|ideas of|ideas about',
+].join('|');
+
+export const WANT_TO = joinAlternatives(WISH_VERBS, 'deserve to');
+
+export const THINK_ABOUT = joinAlternatives(THOUGHT_VERBS);
 
 export const INTEND_TO = joinAlternatives(
-  'want to|me wants to|wish i could|would like to|urge to|tempted to|feel like|need to|ready to',
-  'going to|about to|plan to|plan on|intend to|decided to|close to|courage to|guts to|time to|time for me to',
-  'i will|i should|should i|might|i could|i may|as well|i almost|i nearly|try to',
-  'think about|think of|thought about|thought of|consider|contemplate|fantasize about|imagine',
-);
-
-export const THINK_ABOUT = joinAlternatives(
-  'think about|think of|thought about|thought of|think a lot about|thought a lot about',
-  'consider|contemplate|fantasize about|fantasize of|obsessing over|obsessed with',
+  WISH_VERBS,
+  THOUGHT_VERBS,
+  'going to|about to|plan to|plan on|intend to|decided to|close to|courage to|guts to|nerve to',
+  'time to|time for me to|i will|i should|should i|might|i could|i may|as well|i almost|i nearly',
+  'try to|imagine|verge of|stopping me from|easy it would be to',
 );
 
 export const MEDICINE_NAMES = [
@@ -48,8 +55,10 @@ export const HIGH_PLACE = joinAlternatives(
 
 export const VEHICLE = '(train|bus|car|truck|lorry|subway|tube|traffic)';
 
-export const BODY_PART =
-  '(wrist|arm|arms|forearm|forearms|thigh|thighs|leg|legs|skin|stomach|hips|ankles|body|veins)';
+export const BODY_PART = joinAlternatives(
+  'wrist|arm|arms|forearm|forearms|thigh|thighs|leg|legs|ankles',
+  'skin|flesh|stomach|hips|body|veins',
+);
 
 const RELATIVE_NAMES = [
   'husband|wife|partner|spouse|boyfriend|girlfriend|bf|gf|fiance|fiancee|ex',
@@ -63,4 +72,5 @@ export const RELATIVE = joinAlternatives(RELATIVE_NAMES);
 export const ABUSER = joinAlternatives(
   RELATIVE_NAMES,
   'he|she|they|someone|guy|man|landlord|manager|supervisor|coworker|grandson|in law|in laws',
+  'person|stranger|colleague|classmate|professor|customer|date|aide|stepson|nephew|granddaughter',
 );

@@ -10,6 +10,7 @@ export const WORD_FORMS = {
   bang: 'bangs banged banging',
   be: 'being',
   beat: 'beats beating',
+  beg: 'begged begging',
   blackmail: 'blackmails blackmailed blackmailing',
   blade: 'blades',
   burn: 'burns burned burnt burning',
