@@ -1,6 +1,6 @@
 import { ACCIDENTS } from './context';
 import type { PhraseTables } from './phrase-table';
-import { BODY_PART, INTEND_TO, WANT_TO } from './vocabulary';
+import { BODY_PART, INTEND_TO, joinAlternatives, WANT_TO } from './vocabulary';
 
 const INJURE =
   '(hurt|harm|cut|burn|injure|hit|punch|slap|scratch|stab|slit|choke|bite|biting|bruise|bruising)';
