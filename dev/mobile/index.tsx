@@ -16,6 +16,7 @@ import { DEV_STACK, E2E_STACK } from '../stack/stacks';
 import { DevMenu } from './dev-menu/dev-menu';
 import { createEmulatorClient } from './emulator-client';
 import { createFakeBilling } from './fake-billing';
+import { correctPreviewConnectivity } from './preview-connectivity';
 import { createConsoleCrashReporter } from './stand-ins/console-crash-reporter';
 import { createEmulatorIdentityProviders } from './stand-ins/emulator-identity-providers';
 import { createPreviewDeviceAuthenticator } from './stand-ins/preview-device-authenticator';
@@ -46,6 +47,7 @@ function createPhoneServices(): PlatformServices {
 }
 
 function createPreviewServices(): PlatformServices {
+  correctPreviewConnectivity();
   return {
     firebase: createEmulatorClient({ ...stack, host: location.hostname }, browserLocalPersistence),
     reminderScheduler: createPreviewReminderScheduler(),
