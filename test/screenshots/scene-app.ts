@@ -45,6 +45,12 @@ export class SceneApp extends AppPage {
     await this.pressControls(...names);
   }
 
+  /** Waits for the fade, after which the returning focus can scroll the screen under a press. */
+  async closeDialog(buttonName: string): Promise<void> {
+    await this.pressButton(buttonName);
+    await expect(this.page.locator('[aria-modal]')).toHaveCount(0);
+  }
+
   async waitForText(text: string): Promise<void> {
     await expect(this.getText(text)).toBeVisible();
   }

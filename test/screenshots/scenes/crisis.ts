@@ -15,7 +15,8 @@ export const CRISIS_SEQUENCES: Sequence[] = [
       [
         'safety-plan-contact',
         'Phone number',
-        (app) => app.pressControls('Cancel', 'Add someone to call', /^Save$/),
+        (app) => app.closeDialog('Cancel'),
+        (app) => app.pressControls('Add someone to call', /^Save$/),
       ],
     ],
   },

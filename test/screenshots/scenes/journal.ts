@@ -15,7 +15,12 @@ export const JOURNAL_SEQUENCES: Sequence[] = [
       ['journal-search-empty', 'Nothing with those words', (app) => app.enterText('volcano')],
       ['journal-entry', 'Delete', (app) => app.enterText('woke', 'Miso')],
       ['journal-delete', 'Delete this page?', (app) => app.pressControls('Delete')],
-      ['journal-edit', 'Your note', (app) => app.pressControls('Keep it', /^Edit$/)],
+      [
+        'journal-edit',
+        'Your note',
+        (app) => app.closeDialog('Keep it'),
+        (app) => app.pressControls(/^Edit$/),
+      ],
       ['journal-new', 'A new note', (app) => app.openRoute('/journal/new')],
       [
         'journal-discard',

@@ -32,8 +32,9 @@ export const LONGEST_TEXT_SEQUENCES: Sequence[] = [
       [
         'chat-empty-longest',
         'on your mind',
-        (app) =>
-          app.pressControls('Back to Home', 'Settings', 'Clear chat', 'Delete messages', /^Chat$/),
+        (app) => app.pressControls('Back to Home', 'Settings', 'Clear chat'),
+        (app) => app.closeDialog('Delete messages'),
+        (app) => app.home.openTab('Chat'),
       ],
     ],
   },

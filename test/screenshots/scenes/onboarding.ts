@@ -37,6 +37,7 @@ export const ONBOARDING_SEQUENCES: Sequence[] = [
         (app) => app.conversation.sendMessage(FEELINGS),
         (app) => app.pressControls(/^Work$/, /^Sleep$/),
       ],
+      ['account', 'Delete account', (app) => app.pressControls('Close')],
     ],
   },
   {
