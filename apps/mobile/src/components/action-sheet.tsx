@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from './button';
 import type { IconName } from './icon';
+import { ListGroup } from './list-group';
 import { ListRow } from './list-row';
 import { Overlay } from './overlay';
 import type { PressHandler } from './touchable';
@@ -26,11 +26,11 @@ interface ActionSheetProps {
 export function ActionSheet({ visible, title, actions, onClose }: ActionSheetProps): ReactElement {
   return (
     <Overlay visible={visible} title={title} onClose={onClose}>
-      <View>
+      <ListGroup>
         {actions.map((action) => (
           <ListRow key={action.label} {...action} trailing={null} />
         ))}
-      </View>
+      </ListGroup>
       <Button label="Cancel" variant="tinted" onPress={onClose} />
     </Overlay>
   );

@@ -9,7 +9,6 @@ import {
   BORDER_WIDTHS,
   createThemedStyles,
   RADII,
-  SIZES,
   SPACING,
   useTypography,
 } from '@/constants/theme';
@@ -19,6 +18,8 @@ import { SubmitButton } from './submit-button';
 import type { ComposerControls } from './use-composer';
 
 const MAX_VISIBLE_LINES = 4;
+// With one 22-point line, the field is a 48-point target.
+const VERTICAL_PADDING = 13;
 
 export interface MessageInputProps {
   composer: ComposerControls;
@@ -83,6 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
-  text: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.md },
-  sizer: { minHeight: SIZES.touchTarget, opacity: 0 },
+  text: { paddingHorizontal: SPACING.md, paddingVertical: VERTICAL_PADDING },
+  sizer: { opacity: 0 },
 }));

@@ -55,6 +55,8 @@ export function MessageList({ thread, leading, trailing }: MessageListProps): Re
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   });
 
+  // `leading` replaces the first date, which would push it out of view on a small phone.
+  const listRows = leading && rows[0]?.kind === 'daySeparator' ? rows.slice(1) : rows;
   const lastUserMessageId = rows.findLast((row) => row.message.role === 'user')?.message.id;
   const showSentMessage = useEffectEvent(resumeFollowing);
   useEffect(() => {
@@ -68,7 +70,7 @@ export function MessageList({ thread, leading, trailing }: MessageListProps): Re
         // A new width, as on a foldable, changes each row's height. The list restarts at its end.
         key={width}
         ref={listRef}
-        data={trailing ? [...rows, { kind: 'trailing', content: trailing }] : rows}
+        data={trailing ? [...listRows, { kind: 'trailing', content: trailing }] : listRows}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         renderItem={({ item }) => (
