@@ -7,7 +7,7 @@ export default defineConfig({
   testDir: '.',
   // Each sequence has an account of its own, and none changes the server's state.
   fullyParallel: true,
-  workers: '50%',
+  workers: '75%',
   timeout: 600_000,
   use: { ...e2eConfig.use, deviceScaleFactor: 2 },
 });

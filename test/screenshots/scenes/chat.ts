@@ -54,7 +54,15 @@ export const CHAT_SEQUENCES: Sequence[] = [
   {
     login: 'free',
     seed: exhaustMessageQuota,
-    scenes: [['chat-limit', 'No free messages', (app) => app.home.openTab('Chat')]],
+    scenes: [
+      ['chat-limit', 'No free messages', (app) => app.home.openTab('Chat')],
+      [
+        'storage-full',
+        'out of space',
+        (app) => app.failStorageWrites(),
+        (app) => app.enterText('One more thing'),
+      ],
+    ],
   },
   {
     login: 'free',
