@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { getRefusalReason, useCallable } from '@/lib/callable';
 import { getDeviceCountry, getDeviceTimeZone } from '@/lib/device-region';
-import { restartFailedQueries } from '@/lib/mirror/query-registry';
+import { restartFailedQueries, restartQueriesIfAllEmpty } from '@/lib/mirror/query-registry';
 import { useServices } from '@/lib/services';
 
 import { setServerTime } from './server-clock';
@@ -27,6 +27,8 @@ export function useSyncAccount(): () => Promise<void> {
       );
       // The rules refuse a listener that started before the profile existed.
       restartFailedQueries();
+      // The profile exists now. A listener that started while it was being created can miss it.
+      restartQueriesIfAllEmpty();
     } catch (error) {
       if (getRefusalReason(error) === 'accountDeleted') await signOut();
       else useSyncState.setState({ hasFailed: true });

@@ -61,6 +61,12 @@ export class MirroredQuery {
     });
   };
 
+  restartListener(): void {
+    this.stopListener?.();
+    this.stopListener = null;
+    this.startListener();
+  }
+
   private receiveRecords(records: StoredRecord[], metadata: SnapshotMetadata): void {
     // Before the server has answered, Firestore's memory cache is empty or partial.
     if (metadata.fromCache && !this.state.isSynced) {

@@ -19,6 +19,13 @@ export function restartFailedQueries(): void {
   for (const mirroredQuery of queriesByKey.values()) mirroredQuery.startListener();
 }
 
+/** Listens again from the start, unless some query already has a record. */
+export function restartQueriesIfAllEmpty(): void {
+  const queries = [...queriesByKey.values()];
+  if (queries.some((mirroredQuery) => mirroredQuery.getState().records.length > 0)) return;
+  for (const mirroredQuery of queries) mirroredQuery.restartListener();
+}
+
 export function clearMirroredQueries(): void {
   queriesByKey.clear();
 }
