@@ -54,7 +54,7 @@ export async function runWithBackend(
     await prepareFunctionsBundle(entryPath, path.join(directory, 'functions')),
   );
   await bundler.rebuild();
-  if (shouldWatchFunctions) await bundler.watch();
+  await (shouldWatchFunctions ? bundler.watch() : bundler.dispose());
 
   const state = new DevStateStore(path.resolve(directory, 'state'));
   state.resetValues();
