@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, FadeOut, ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -19,10 +19,14 @@ export function showToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Mounted once, after the root navigator. */
+export function useToastPosition(): ViewStyle {
+  const insets = useSafeAreaInsets();
+  return { position: 'absolute', top: insets.top + HEADER_OFFSET, start: GUTTER, end: GUTTER };
+}
+
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const position = useToastPosition();
   const toast = useToast((state) => state.toast);
 
   useEffect(() => {
@@ -36,7 +40,7 @@ export function ToastHost(): ReactElement | null {
     <Animated.View
       entering={FadeIn.reduceMotion(ReduceMotion.Never)}
       exiting={FadeOut.reduceMotion(ReduceMotion.Never)}
-      style={[styles.toast, { top: insets.top + HEADER_OFFSET }]}
+      style={[styles.toast, position]}
     >
       <AppText role="status" variant="labelSmall" color="background" align="center">
         {toast.message}
@@ -47,9 +51,6 @@ export function ToastHost(): ReactElement | null {
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
-    position: 'absolute',
-    start: GUTTER,
-    end: GUTTER,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.md,

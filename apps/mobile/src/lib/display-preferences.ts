@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { preferenceStorage } from './preference-storage';
 
 interface DisplayPreferences {
   appearance: 'system' | 'light' | 'dark';
@@ -18,7 +19,7 @@ export const DEFAULT_DISPLAY_PREFERENCES: DisplayPreferences = {
 export const useDisplayPreferences = create<DisplayPreferences>()(
   persist(() => DEFAULT_DISPLAY_PREFERENCES, {
     name: 'tendril:display-preferences',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => preferenceStorage),
   }),
 );
 

@@ -1,7 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-import { deleteDraft, loadDrafts, saveDraft, useDraftStore } from './drafts';
+import {
+  deleteDraft,
+  loadDrafts,
+  retryUnstoredDrafts,
+  saveDraft,
+  useDraftStore,
+  useStorageWarning,
+} from './drafts';
 import { writeMirror } from './mirror/mirror-storage';
 import { useSignedInUser } from './signed-in-user';
 
@@ -46,4 +53,15 @@ it('gives up the mirror for a draft when storage is full', async () => {
   saveDraft('chat', 'Half a thought');
 
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([`${KEY_PREFIX}chat`]));
+});
+
+it('stores a draft on a retry after storage was full', async () => {
+  const error = new Error('database or disk is full');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+  saveDraft('chat', 'Half a thought');
+  await waitFor(() => expect(useStorageWarning.getState().status).toBe('open'));
+
+  retryUnstoredDrafts();
+
+  expect(await AsyncStorage.getItem(`${KEY_PREFIX}chat`)).toBe('"Half a thought"');
 });

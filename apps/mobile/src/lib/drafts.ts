@@ -12,6 +12,14 @@ const NAME_PREFIX = 'draft:';
  */
 export const useDraftStore = create<Record<string, unknown>>(() => ({}));
 
+/** `open` from the first draft that cannot be stored until the user dismisses the warning. */
+export const useStorageWarning = create<{ status: 'none' | 'open' | 'dismissed' }>(() => ({
+  status: 'none',
+}));
+
+/** The drafts whose latest change is in memory only. */
+const unstoredKeys = new Set<string>();
+
 /** Replaces the drafts in memory with the stored drafts of `uid`. Null unloads them. */
 export async function loadDrafts(uid: string | null): Promise<void> {
   const drafts: Record<string, unknown> = {};
@@ -20,6 +28,8 @@ export async function loadDrafts(uid: string | null): Promise<void> {
     if (value !== null) drafts[key] = value;
   }
   useDraftStore.setState(drafts, true);
+  unstoredKeys.clear();
+  useStorageWarning.setState({ status: 'none' });
 }
 
 async function storeDraft(uid: string, key: string): Promise<void> {
@@ -31,13 +41,21 @@ async function storeDraft(uid: string, key: string): Promise<void> {
 async function persistDraft(key: string): Promise<void> {
   const { uid } = useSignedInUser.getState();
   if (!uid) return;
+  unstoredKeys.delete(key);
   try {
-    await storeDraft(uid, key);
+    await storeDraft(uid, key).catch(async () => {
+      // Storage is full. The mirror can be downloaded again and a draft cannot.
+      await clearMirror(uid);
+      await storeDraft(uid, key);
+    });
   } catch {
-    // Storage is full. The mirror can be downloaded again and a draft cannot.
-    await clearMirror(uid);
-    await storeDraft(uid, key);
+    unstoredKeys.add(key);
+    useStorageWarning.setState(({ status }) => ({ status: status === 'none' ? 'open' : status }));
   }
+}
+
+export function retryUnstoredDrafts(): void {
+  for (const key of [...unstoredKeys]) void persistDraft(key);
 }
 
 /** `value` must survive JSON; fields named `…At` may be Dates. */

@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useState } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { CRISIS_REGIONS } from '@/data/crisis-regions';
 import { getDeviceCountry, getDeviceTimeZone } from '@/lib/device-region';
+import { preferenceStorage } from '@/lib/preference-storage';
 import { useAppStateChange } from '@/lib/use-app-state-change';
 
 interface CountryInZone {
@@ -23,7 +23,7 @@ interface CrisisCountry {
 const useCountryChoice = create<{ choice: CountryInZone | null }>()(
   persist((): { choice: CountryInZone | null } => ({ choice: null }), {
     name: 'tendril:crisis-country',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => preferenceStorage),
   }),
 );
 

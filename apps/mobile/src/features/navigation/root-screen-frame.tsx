@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ScreenFocusContext } from '@/components/overlay';
+import { StorageWarning } from '@/components/storage-warning';
 import { ToastHost } from '@/components/toast';
 import { AccountLoadingScreen } from '@/features/account/account-loading-screen';
 import { AppLockGate } from '@/features/app-lock/app-lock-gate';
@@ -38,6 +39,7 @@ export function RootScreenFrame({
         )}
       </ScreenFocusContext>
       {isFocused && <ToastHost />}
+      {isFocused && routeName !== 'crisis' && <StorageWarning />}
     </Container>
   );
 }

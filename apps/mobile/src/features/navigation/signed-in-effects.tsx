@@ -7,7 +7,9 @@ import { useMissedCrisis } from '@/features/crisis/use-missed-crisis';
 import { useEntitlementCheck } from '@/features/paywall/use-entitlement-check';
 import { useReminderSync } from '@/features/reminders/use-reminder-sync';
 import { useSafetyPlan } from '@/features/safety-plan/safety-plan-data';
+import { retryUnstoredDrafts } from '@/lib/drafts';
 import { usePendingWriteSync } from '@/lib/pending-writes';
+import { useForeground } from '@/lib/use-foreground';
 
 /** Everything that runs for a signed-in user whichever screen is open. */
 export function SignedInEffects(): null {
@@ -17,6 +19,7 @@ export function SignedInEffects(): null {
   useSignOutOnDeletion();
   useEntitlementCheck();
   usePendingWriteSync();
+  useForeground(retryUnstoredDrafts);
   useReminderSync();
   useMissedExtraction();
   useMissedCrisis();
