@@ -58,6 +58,19 @@ describe('the intro', () => {
     expect(await screen.findByLabelText('You: Tired, Low since March')).toBeVisible();
   });
 
+  it('lets the user stop and delete the account', async () => {
+    await renderApp({ user: await createTestUser() });
+
+    await pressButton('Close');
+    await pressButton('Delete account');
+    await screen.findByText('Delete your account');
+    await pressButton('Delete account');
+    await pressButton('Delete everything');
+
+    expect(await screen.findByRole('checkbox', { name: 'I understand' })).toBeVisible();
+    expect(await screen.findByText(/Your account has been deleted/)).toBeOnTheScreen();
+  });
+
   it('offers Retry when it cannot be started', async () => {
     setDeviceState({ areFunctionsReachable: false });
     await renderApp({ user: await createTestUser() });

@@ -18,7 +18,7 @@ import { QuestionsScreen } from './questions-screen';
 function CheckIn({ conversationId }: { conversationId: string }): ReactElement {
   const hasConsent = useHasConsent();
   const stage = useConversation(conversationId).data?.stage;
-  if (!hasConsent) return <ConsentScreen declineLabel="Not now" onDecline={navigateBack} />;
+  if (!hasConsent) return <ConsentScreen onDecline={navigateBack} />;
   if (stage === 'done') return <Redirect href="/creating-plan" />;
   return <QuestionsScreen kind="checkIn" conversationId={conversationId} />;
 }

@@ -12,12 +12,7 @@ import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import { ConsentButton } from '@/features/conversation/consent/consent-button';
 import { ConsentDetails } from '@/features/conversation/consent/consent-details';
 
-interface ConsentScreenProps {
-  declineLabel: string;
-  onDecline: () => unknown;
-}
-
-export function ConsentScreen({ declineLabel, onDecline }: ConsentScreenProps): ReactElement {
+export function ConsentScreen({ onDecline }: { onDecline: () => void }): ReactElement {
   const isCompact = useIsCompactLayout();
   return (
     <Screen header={<ScreenHeader />} footer={<ConsentButton />} contentStyle={styles.content}>
@@ -39,7 +34,7 @@ export function ConsentScreen({ declineLabel, onDecline }: ConsentScreenProps): 
             router.navigate('/privacy');
           }}
         />
-        <Button label={declineLabel} variant="plain" size="small" onPress={onDecline} />
+        <Button label="Not now" variant="plain" size="small" onPress={onDecline} />
       </View>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { INTRO_CONVERSATION_ID } from '@tendril/domain/ids';
 import type { ReactElement } from 'react';
 
-import { useSignOut } from '@/features/account/use-sign-out';
+import { openAccount } from '@/features/account/open-account';
 import { useHasConsent } from '@/features/conversation/consent/use-has-consent';
 
 import { ConsentScreen } from './consent-screen';
@@ -9,10 +9,9 @@ import { QuestionsScreen } from './questions-screen';
 
 export function IntroScreen(): ReactElement {
   const hasConsent = useHasConsent();
-  const signOut = useSignOut();
   return hasConsent ? (
-    <QuestionsScreen kind="intro" conversationId={INTRO_CONVERSATION_ID} />
+    <QuestionsScreen kind="intro" conversationId={INTRO_CONVERSATION_ID} onClose={openAccount} />
   ) : (
-    <ConsentScreen declineLabel="Sign out" onDecline={signOut} />
+    <ConsentScreen onDecline={openAccount} />
   );
 }

@@ -15,13 +15,11 @@ import { QuestionsOpening } from './questions-opening';
 const SCRIPTS = {
   intro: {
     title: 'Getting to know you',
-    leading: 'avatar',
     caption: 'come as you are',
     stages: INTRO_STAGES,
   },
   checkIn: {
     title: 'Checking in',
-    leading: 'close',
     caption: 'look how far you’ve come',
     stages: CHECK_IN_STAGES,
   },
@@ -30,15 +28,20 @@ const SCRIPTS = {
 interface QuestionsScreenProps {
   kind: keyof typeof SCRIPTS;
   conversationId: string;
+  onClose?: () => void;
 }
 
 /** The conversation that precedes a plan. Its stage is stored, so it resumes on any device. */
-export function QuestionsScreen({ kind, conversationId }: QuestionsScreenProps): ReactElement {
+export function QuestionsScreen({
+  kind,
+  conversationId,
+  onClose,
+}: QuestionsScreenProps): ReactElement {
   const conversation = useConversation(conversationId).data;
   const thread = useThread(conversationId);
   const isCompact = useIsCompactLayout();
 
-  const { title, leading, caption } = SCRIPTS[kind];
+  const { title, caption } = SCRIPTS[kind];
   const stages: readonly IntroStage[] = SCRIPTS[kind].stages;
   const stageIndex = conversation ? stages.findIndex((stage) => stage === conversation.stage) : 0;
   const stepNumber = stageIndex === -1 ? stages.length : stageIndex + 1;
@@ -48,7 +51,7 @@ export function QuestionsScreen({ kind, conversationId }: QuestionsScreenProps):
       scroll={false}
       header={
         <GuidedHeader
-          leading={leading}
+          onClose={onClose}
           title={title}
           subtitle={`Step ${stepNumber} of ${stages.length}`}
           stepNumber={stepNumber}

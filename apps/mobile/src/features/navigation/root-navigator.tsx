@@ -56,6 +56,9 @@ export function RootNavigator(): ReactElement {
       </Stack.Protected>
       <Stack.Protected guard={stage !== 'signedOut'}>
         <Stack.Screen name="safety-plan" options={MODAL_OPTIONS} />
+        <Stack.Screen name="account" />
+        <Stack.Screen name="delete-account" />
+        <Stack.Screen name="export" />
       </Stack.Protected>
       <Stack.Screen name="exercise/[exerciseId]" />
       <Stack.Screen name="crisis" options={MODAL_OPTIONS} />

@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StateView } from '@/components/state-view';
 import { SPACING } from '@/constants/theme';
+import { openAccount } from '@/features/account/open-account';
 import { navigateHome } from '@/lib/navigate-home';
 
 import { GenerationFailure } from './generation-failure';
@@ -31,7 +32,7 @@ export function CreatingPlanScreen(): ReactElement {
   return (
     <Screen
       header={
-        <ScreenHeader leading={isFirstPlan ? undefined : 'close'} onLeadingPress={navigateHome} />
+        <ScreenHeader leading="close" onLeadingPress={isFirstPlan ? openAccount : navigateHome} />
       }
     >
       {status === 'failed' && (

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { StateView } from '@/components/state-view';
-import { useSignOut } from '@/features/account/use-sign-out';
 import { getRefusalReason } from '@/lib/callable';
 import { getFailureMessage } from '@/lib/failure-messages';
 import { useAnnouncement } from '@/lib/use-announcement';
@@ -29,7 +28,6 @@ export function GenerationFailure({
   isFirstPlan,
   onRetry,
 }: GenerationFailureProps): ReactElement {
-  const signOut = useSignOut();
   const reason = getRefusalReason(error);
   const recoveryLink = reason && !isFirstPlan ? RECOVERY_LINKS[reason] : undefined;
   const message =
@@ -47,7 +45,6 @@ export function GenerationFailure({
           onPress={() => router.dismissTo(recoveryLink.href)}
         />
       )}
-      {isFirstPlan && <Button label="Sign out" variant="plain" onPress={signOut} />}
     </StateView>
   );
 }

@@ -17,7 +17,6 @@ export function SessionHeader({ day, conversation }: SessionHeaderProps): ReactE
   const isCompleted = day.state === 'completed' || remainingCount === 0;
   return (
     <GuidedHeader
-      leading="close"
       title={day.title}
       subtitle={`Day ${day.dayNumber}`}
       stepNumber={isCompleted ? stepCount : stepCount - remainingCount + 1}

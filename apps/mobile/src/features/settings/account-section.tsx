@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/section-label';
 import { useIsSubscribed } from '@/features/account/profile-data';
 import { formatDate } from '@/lib/format-date';
 
-import { SignOutRow } from './sign-out-row';
+import { AccountActions } from './account-actions';
 
 function describeSubscription(isSubscribed: boolean, expiresAt: Date | null): string {
   if (isSubscribed) return 'Active';
@@ -34,15 +34,7 @@ export function AccountSection({ profile }: { profile: Profile }): ReactElement 
           onPress={() => router.navigate('/settings/about')}
         />
       </ListGroup>
-      <ListGroup>
-        <SignOutRow />
-        <ListRow
-          destructive
-          icon="trash"
-          label="Delete account"
-          onPress={() => router.navigate('/settings/delete-account')}
-        />
-      </ListGroup>
+      <AccountActions />
     </>
   );
 }

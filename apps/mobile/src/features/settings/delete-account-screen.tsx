@@ -63,7 +63,7 @@ export function DeleteAccountScreen(): ReactElement {
         <ListRow
           icon="share"
           label="Export my data first"
-          onPress={() => router.navigate('/settings/export')}
+          onPress={() => router.navigate('/export')}
         />
       </ListGroup>
       <ConfirmDialog

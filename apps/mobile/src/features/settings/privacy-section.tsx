@@ -24,11 +24,7 @@ export function PrivacySection(): ReactElement {
         />
         <AppLockRow />
         <ConsentRow />
-        <ListRow
-          icon="share"
-          label="Export my data"
-          onPress={() => router.navigate('/settings/export')}
-        />
+        <ListRow icon="share" label="Export my data" onPress={() => router.navigate('/export')} />
         <ClearChatRow />
       </ListGroup>
     </>

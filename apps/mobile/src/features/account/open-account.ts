@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openAccount(): void {
+  router.navigate('/account');
+}
