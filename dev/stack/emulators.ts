@@ -5,7 +5,7 @@ import path from 'node:path';
 import productionConfig from '../../firebase.json';
 import type { Stack } from './stacks';
 
-export interface EmulatorOptions {
+interface EmulatorOptions {
   stack: Stack;
   host: string;
   /** Holds the functions bundle in `functions`, and receives the generated firebase.json. */

@@ -22,7 +22,7 @@ interface BackendOptions {
   entryPath?: string;
 }
 
-export interface Backend {
+interface Backend {
   logPath: string;
   state: DevStateStore;
   /** Aborted on Ctrl-C, on termination and when the emulators exit. */

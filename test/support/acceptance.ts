@@ -13,7 +13,7 @@ export { setDeviceState } from './device/set-device-state';
 export * from './seeds';
 export type { TestUser };
 
-export type TestMember = TestUser & SeededPlan;
+type TestMember = TestUser & SeededPlan;
 
 /** What the functions run with. Each test gets new fakes. */
 export function getBackend(): TestDependencies {

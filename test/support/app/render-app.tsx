@@ -24,7 +24,7 @@ interface RenderOptions {
   services?: FakeDeviceServices;
 }
 
-export interface RenderedApp {
+interface RenderedApp {
   services: FakeDeviceServices;
   firebase: FirebaseClient;
 }
