@@ -25,7 +25,7 @@ export function ThreadView({ emptyState, ...listProps }: ThreadViewProps): React
       {latestPage.status === 'ready' ? (
         emptyState
       ) : (
-        <ConversationPlaceholder status={latestPage.status} onRetry={latestPage.retry} />
+        <ConversationPlaceholder status={latestPage.status} onRetry={latestPage.retryQuery} />
       )}
     </ScrollView>
   );

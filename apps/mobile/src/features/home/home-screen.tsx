@@ -24,7 +24,7 @@ const SKELETON_CARD_HEIGHT = 196;
 
 export function HomeScreen(): ReactElement {
   const displayName = useProfile().data?.displayName;
-  const { data, status, retry } = usePlanWithDays();
+  const { data, status, retryQuery } = usePlanWithDays();
   const isSubscribed = useIsSubscribed();
   const isOnline = useIsOnline();
   const isCompact = useIsCompactLayout();
@@ -57,7 +57,7 @@ export function HomeScreen(): ReactElement {
       {data ? (
         <TodaySection {...data} />
       ) : (
-        <PlanPlaceholder status={status} onRetry={retry}>
+        <PlanPlaceholder status={status} onRetry={retryQuery}>
           <Skeleton shape="heading" width="80%" />
           <Skeleton shape="heading" />
           <Skeleton height={SKELETON_CARD_HEIGHT} />

@@ -2,6 +2,8 @@ import { getCheckInConversationId } from '@tendril/domain/ids';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
 import { useIsSubscribed } from '@/features/account/profile-data';
 import { useHasConsent } from '@/features/conversation/consent/use-has-consent';
 import { useConversation } from '@/features/conversation/conversation-data';
@@ -9,8 +11,6 @@ import { ConversationPlaceholder } from '@/features/conversation/conversation-pl
 import { SubscriptionPrompt } from '@/features/conversation/subscription-prompt';
 import { useCurrentPlan } from '@/features/plan/plan-data';
 import { navigateBack } from '@/lib/navigate-back';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
 
 import { ConsentScreen } from './consent-screen';
 import { QuestionsScreen } from './questions-screen';
@@ -24,7 +24,7 @@ function CheckIn({ conversationId }: { conversationId: string }): ReactElement {
 }
 
 export function CheckInScreen(): ReactElement {
-  const { data: plan, status, retry } = useCurrentPlan();
+  const { data: plan, status, retryQuery } = useCurrentPlan();
   const isSubscribed = useIsSubscribed();
 
   if (status === 'ready' && plan?.status !== 'finished') return <Redirect href="/plan" />;
@@ -34,7 +34,7 @@ export function CheckInScreen(): ReactElement {
       {status === 'ready' ? (
         <SubscriptionPrompt title="Your next ten days need a subscription" />
       ) : (
-        <ConversationPlaceholder status={status} onRetry={retry} />
+        <ConversationPlaceholder status={status} onRetry={retryQuery} />
       )}
     </Screen>
   );

@@ -25,9 +25,9 @@ const ILLUSTRATION_SIZE = 140;
 
 export function DayPageScreen(): ReactElement {
   const { dayId } = useLocalSearchParams<{ dayId: string }>();
-  const { data: records, status, retry } = useJournalRecords();
+  const { data: records, status, retryQuery } = useJournalRecords();
   const item = buildDayItems(records).find(({ id }) => id === dayId);
-  if (!item) return <JournalStatusScreen status={status} onRetry={retry} />;
+  if (!item) return <JournalStatusScreen status={status} onRetry={retryQuery} />;
   const { day, mood, entries, smallStep } = item;
 
   return (

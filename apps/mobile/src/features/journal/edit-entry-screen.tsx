@@ -7,12 +7,12 @@ import { JournalStatusScreen } from './journal-status-screen';
 
 export function EditEntryScreen(): ReactElement {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  const { data: entries, status, retry } = useJournalEntries();
+  const { data: entries, status, retryQuery } = useJournalEntries();
   const entry = entries.find(({ id }) => id === entryId);
 
   return entry ? (
     <EntryEditor entry={entry} />
   ) : (
-    <JournalStatusScreen status={status} onRetry={retry} />
+    <JournalStatusScreen status={status} onRetry={retryQuery} />
   );
 }

@@ -23,7 +23,7 @@ import { JournalStatusScreen } from './journal-status-screen';
 
 export function EntryScreen(): ReactElement | null {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  const { data: entries, status, retry } = useJournalEntries();
+  const { data: entries, status, retryQuery } = useJournalEntries();
   const [draft] = useDraft(getEntryDraftKey(entryId));
   const [deletion, setDeletion] = useState<'idle' | 'confirming' | 'done'>('idle');
   const entry = entries.find(({ id }) => id === entryId);
@@ -36,7 +36,7 @@ export function EntryScreen(): ReactElement | null {
   }
 
   if (deletion === 'done') return null;
-  if (!entry) return <JournalStatusScreen status={status} onRetry={retry} />;
+  if (!entry) return <JournalStatusScreen status={status} onRetry={retryQuery} />;
 
   return (
     <Screen

@@ -47,7 +47,7 @@ export function useJournalRecords(): QueryResult<JournalRecords> {
     },
     status: combineStatuses(results),
     isSynced: results.every((result) => result.isSynced),
-    retry: entries.retry,
+    retryQuery: entries.retryQuery,
   };
 }
 

@@ -15,11 +15,11 @@ jest.mock('./journal-data', () => ({
 }));
 jest.useFakeTimers();
 
-const retry = jest.fn();
+const retryQuery = jest.fn();
 
 function renderJournal(status: QueryStatus, entries: JournalEntry[] = []) {
   const data = { plans: [], days: [], smallSteps: [], moodRatings: [], entries };
-  jest.mocked(useJournalRecords).mockReturnValue({ data, status, isSynced: false, retry });
+  jest.mocked(useJournalRecords).mockReturnValue({ data, status, isSynced: false, retryQuery });
   render(<JournalScreen />);
 }
 

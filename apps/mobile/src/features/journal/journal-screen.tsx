@@ -47,7 +47,7 @@ export function JournalScreen(): ReactElement {
     >
       {hasItems && <JournalList items={items} header={<JournalSummary journal={journal} />} />}
       {!hasItems && journal.status !== 'ready' && (
-        <JournalStatusView status={journal.status} onRetry={journal.retry} />
+        <JournalStatusView status={journal.status} onRetry={journal.retryQuery} />
       )}
       {!hasItems && journal.status === 'ready' && (
         <StateView

@@ -17,7 +17,7 @@ import { JournalStatusView } from './journal-status-view';
 import { searchJournal } from './search-journal';
 
 export function JournalSearchScreen(): ReactElement {
-  const { data: records, status, retry } = useJournalRecords();
+  const { data: records, status, retryQuery } = useJournalRecords();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   // `searchJournal` caches by item, so the items must outlive a change of the query.
@@ -61,7 +61,9 @@ export function JournalSearchScreen(): ReactElement {
           }
         />
       )}
-      {!hasResults && status !== 'ready' && <JournalStatusView status={status} onRetry={retry} />}
+      {!hasResults && status !== 'ready' && (
+        <JournalStatusView status={status} onRetry={retryQuery} />
+      )}
       {!hasResults && status === 'ready' && (
         <StateView
           kind="empty"

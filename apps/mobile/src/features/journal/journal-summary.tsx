@@ -47,7 +47,7 @@ export function JournalSummary({
       )}
       {!isOffline && journal.status === 'error' && (
         <Notice kind="error" message="Some pages didn’t load.">
-          <Button label="Retry" size="small" variant="surface" onPress={journal.retry} />
+          <Button label="Retry" size="small" variant="surface" onPress={journal.retryQuery} />
         </Notice>
       )}
       <MoodChart sessions={dayItems} />

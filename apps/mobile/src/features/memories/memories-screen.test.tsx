@@ -18,7 +18,7 @@ jest.mock('./memories-data', () => ({
 }));
 jest.mock('@/components/toast', () => ({ showToast: jest.fn() }));
 
-const retry = jest.fn();
+const retryQuery = jest.fn();
 watchConnectivity();
 
 /** The newest first. The oldest `pinnedCount` are pinned. */
@@ -35,7 +35,7 @@ function createMemories(count: number, pinnedCount = 0): Memory[] {
 }
 
 function renderMemories(memories: Memory[], status = 'ready') {
-  mockUseMemories.mockReturnValue({ data: memories, status, retry });
+  mockUseMemories.mockReturnValue({ data: memories, status, retryQuery });
   render(<MemoriesScreen />);
 }
 

@@ -9,7 +9,7 @@ import { MemoriesPlaceholder } from './memories-placeholder';
 import { MemoryBrowser } from './memory-browser';
 
 export function MemoriesScreen(): ReactElement {
-  const { data: memories, status, retry } = useMemories();
+  const { data: memories, status, retryQuery } = useMemories();
   const hasMemories = memories.length > 0;
   return (
     <Screen header={<ScreenHeader leading="back" />} scroll={!hasMemories}>
@@ -18,7 +18,7 @@ export function MemoriesScreen(): ReactElement {
       ) : (
         <>
           <MemoriesHeading />
-          <MemoriesPlaceholder status={status} onRetry={retry} />
+          <MemoriesPlaceholder status={status} onRetry={retryQuery} />
         </>
       )}
     </Screen>

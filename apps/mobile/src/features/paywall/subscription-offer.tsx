@@ -20,7 +20,7 @@ import { useBillingPlans } from './use-billing-plans';
 import type { Purchase } from './use-purchase';
 
 export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactElement {
-  const { plans, status, retry } = useBillingPlans();
+  const { plans, status, reloadPlans } = useBillingPlans();
   const [preferredPlanId, setPreferredPlanId] = useState<BillingPlanId>('monthly');
   const plan = plans.find(({ id }) => id === preferredPlanId) ?? plans[0];
   const isCompact = useIsCompactLayout();
@@ -47,7 +47,7 @@ export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactEl
           onPress={() => purchase.purchasePlan(plan.id)}
         />
       )}
-      {status === 'error' && <Button label="Retry" icon="retry" onPress={retry} />}
+      {status === 'error' && <Button label="Retry" icon="retry" onPress={reloadPlans} />}
       {(status === 'unavailable' || status === 'offline') && (
         <Button label="Not now" variant="tinted" onPress={navigateBack} />
       )}

@@ -6,7 +6,7 @@ import { useServices, type BillingPlan } from '@/lib/services';
 export interface BillingPlans {
   plans: BillingPlan[];
   status: 'loading' | 'ready' | 'unavailable' | 'error' | 'offline';
-  retry: () => void;
+  reloadPlans: () => void;
 }
 
 export function useBillingPlans(): BillingPlans {
@@ -23,11 +23,11 @@ export function useBillingPlans(): BillingPlans {
     });
   }, [billing, crashReporter, shouldLoad]);
 
-  function retry(): void {
+  function reloadPlans(): void {
     setResult('loading');
   }
 
-  if (!isOnline) return { plans: [], status: 'offline', retry };
-  if (typeof result === 'string') return { plans: [], status: result, retry };
-  return { plans: result, status: result.length > 0 ? 'ready' : 'unavailable', retry };
+  if (!isOnline) return { plans: [], status: 'offline', reloadPlans };
+  if (typeof result === 'string') return { plans: [], status: result, reloadPlans };
+  return { plans: result, status: result.length > 0 ? 'ready' : 'unavailable', reloadPlans };
 }

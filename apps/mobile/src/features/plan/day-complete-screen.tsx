@@ -22,13 +22,13 @@ import { usePlanWithDays } from './use-plan-with-days';
 const SKELETON_CARD_HEIGHT = 420;
 
 function DayCompleteContent({ dayNumber }: { dayNumber: number }): ReactElement {
-  const { data, status, retry } = usePlanWithDays();
+  const { data, status, retryQuery } = usePlanWithDays();
   const day = data?.days.find((candidate) => candidate.dayNumber === dayNumber);
   const smallStep = useSmallSteps().data.find(({ dayId }) => dayId === day?.id);
 
   if (!data) {
     return (
-      <PlanPlaceholder status={status} onRetry={retry}>
+      <PlanPlaceholder status={status} onRetry={retryQuery}>
         <Skeleton height={SKELETON_CARD_HEIGHT} />
         <Skeleton />
       </PlanPlaceholder>

@@ -62,14 +62,14 @@ function PlanOverview({ plan, days }: PlanWithDays): ReactElement {
 }
 
 export function PlanScreen(): ReactElement {
-  const { data, status, retry } = usePlanWithDays();
+  const { data, status, retryQuery } = usePlanWithDays();
 
   return (
     <Screen header={<ScreenHeader leading="back" />}>
       {data ? (
         <PlanOverview {...data} />
       ) : (
-        <PlanPlaceholder status={status} onRetry={retry}>
+        <PlanPlaceholder status={status} onRetry={retryQuery}>
           <Skeleton shape="line" width="35%" />
           <Skeleton shape="heading" width="85%" />
           {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (

@@ -28,7 +28,7 @@ function formatDateRange(dayItems: DayItem[]): string {
 /** Shows the plan of the `planId` parameter, or else the newest finished plan. */
 export function RecapScreen(): ReactElement {
   const { planId } = useLocalSearchParams<{ planId?: string }>();
-  const { data: records, status, retry } = useJournalRecords();
+  const { data: records, status, retryQuery } = useJournalRecords();
   const isSubscribed = useIsSubscribed();
   const plan = records.plans.find(
     (item) => item.status === 'finished' && (!planId || item.id === planId),
@@ -36,7 +36,7 @@ export function RecapScreen(): ReactElement {
   const dayItems = buildDayItems(records).filter((item) => item.day.planId === plan?.id);
 
   if (status !== 'ready' && dayItems.length < PLAN_DAY_COUNT) {
-    return <JournalStatusScreen status={status} onRetry={retry} />;
+    return <JournalStatusScreen status={status} onRetry={retryQuery} />;
   }
   if (!plan) {
     return (

@@ -32,10 +32,10 @@ const CONTACT: SafetyContact = {
   createdAt,
 };
 
-const retry = jest.fn();
+const retryQuery = jest.fn();
 
 function mockPlan(data: SafetyPlanItem[], status: QueryStatus) {
-  jest.mocked(useSafetyPlan).mockReturnValue({ data, status, isSynced: true, retry });
+  jest.mocked(useSafetyPlan).mockReturnValue({ data, status, isSynced: true, retryQuery });
 }
 
 function renderPlan(items: SafetyPlanItem[] = [NOTE, CONTACT], status: QueryStatus = 'ready') {

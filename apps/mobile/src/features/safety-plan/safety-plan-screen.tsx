@@ -11,7 +11,7 @@ import { SafetyPlanSections } from './safety-plan-sections';
 import { SECTIONS } from './sections';
 
 export function SafetyPlanScreen(): ReactElement {
-  const { data: items, status, retry } = useSafetyPlan();
+  const { data: items, status, retryQuery } = useSafetyPlan();
 
   return (
     <Screen header={<ScreenHeader leading="close" title="My safety plan" />}>
@@ -37,7 +37,7 @@ export function SafetyPlanScreen(): ReactElement {
           kind="error"
           title="We couldn’t open your plan"
           message="Try again. If you need someone now, tap Get help."
-          onRetry={retry}
+          onRetry={retryQuery}
         />
       )}
     </Screen>

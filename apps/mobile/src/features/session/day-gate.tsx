@@ -32,14 +32,14 @@ function UnavailableDay(texts: { title: string; message: string }): ReactElement
 /** Renders the route's day of the current plan, or the reason why it cannot be opened. */
 export function DayGate({ children }: { children: (day: PlanDay) => ReactElement }): ReactElement {
   const dayNumber = Number(useLocalSearchParams().dayNumber);
-  const { data, status, retry } = usePlanWithDays();
+  const { data, status, retryQuery } = usePlanWithDays();
   const isSubscribed = useIsSubscribed();
   const now = useServerNow();
 
   if (status !== 'ready') {
     return (
       <GateScreen>
-        <ConversationPlaceholder status={status} onRetry={retry} />
+        <ConversationPlaceholder status={status} onRetry={retryQuery} />
       </GateScreen>
     );
   }

@@ -49,6 +49,6 @@ export function useMirroredQueries<T extends StoredRecord>(
     data: states.flatMap((state) => state.records) as T[],
     status: status === 'loading' && !isOnline ? 'offline' : status,
     isSynced: states.every((state) => state.isSynced),
-    retry: restartFailedQueries,
+    retryQuery: restartFailedQueries,
   };
 }

@@ -13,7 +13,7 @@ export interface QueryResult<Data> {
   status: QueryStatus;
   /** False while `data` comes from the mirror and may be out of date. */
   isSynced: boolean;
-  retry: () => void;
+  retryQuery: () => void;
 }
 
 const IDLE_QUERY = {
@@ -36,7 +36,7 @@ function useTarget<T extends StoredRecord>(
     data: records as T[],
     status: status === 'loading' && !isOnline ? 'offline' : status,
     isSynced,
-    retry: restartFailedQueries,
+    retryQuery: restartFailedQueries,
   };
 }
 

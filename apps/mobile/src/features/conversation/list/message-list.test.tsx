@@ -33,7 +33,7 @@ function createList(replyText: string) {
   ];
   const thread: Thread = {
     conversationId: 'free',
-    latestPage: { data: messages, status: 'ready', isSynced: true, retry: jest.fn() },
+    latestPage: { data: messages, status: 'ready', isSynced: true, retryQuery: jest.fn() },
     history: { messages, status: 'complete', loadOlderPage: jest.fn() },
     rows: buildThreadRows(messages, { turns: {}, isOnline: true, isHistoryComplete: true }),
     isReplyPending: true,
