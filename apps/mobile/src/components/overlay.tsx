@@ -21,6 +21,7 @@ import {
   useIsCompactLayout,
 } from '@/constants/theme';
 
+import { DoubleTapGuard } from './double-tap-guard';
 import { Heading } from './heading';
 
 /** Set by the app lock, which cannot cover a native modal. `blank` leaves the modal presented. */
@@ -64,6 +65,7 @@ function Panel({ title, position = 'bottom', onClose, children }: PanelProps): R
           {children}
         </ScrollView>
       </Animated.View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }

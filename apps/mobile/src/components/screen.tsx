@@ -9,6 +9,8 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { BORDER_WIDTHS, createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
 
+import { DoubleTapGuard } from './double-tap-guard';
+
 // Keeps the error or counter under a focused field above the keyboard too.
 const FOCUSED_FIELD_MARGIN = 56;
 const CONTENT_END_PADDING = SPACING.lg;
@@ -112,6 +114,7 @@ export function Screen({
       ) : (
         <FixedBody {...bodyProps} />
       )}
+      <DoubleTapGuard />
     </SafeAreaView>
   );
 }

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { IconButton } from '@/components/icon-button';
 import { SPACING } from '@/constants/theme';
 
@@ -29,6 +30,7 @@ export function StepControls({
       {Children.map(children, (child) => (
         <View style={styles.button}>{child}</View>
       ))}
+      <DoubleTapGuard key={stepIndex} />
     </View>
   );
 }
