@@ -1,4 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { getDayId } from '@tendril/domain/ids';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { saveDraft, useDraftStore } from '@/lib/drafts';
 
 import { createTestMember, createTestUser, renderApp, setDeviceState } from '../support/acceptance';
 import { findReply, openSmallStepStage, pressButton, sendMessage } from './conversation-helpers';
@@ -194,4 +197,25 @@ describe('a session', () => {
       expect(await screen.findByText(expectedText)).toBeVisible();
     },
   );
+});
+
+it('keeps only exercise answers from the drafts of finished conversations', async () => {
+  const user = await createTestMember(
+    {},
+    { completedDayCount: 1, days: { 1: { exerciseId: 'values' } } },
+  );
+  const dayId = getDayId(user.plan.id, 1);
+  await renderApp({ user });
+  await screen.findByRole('tab', { name: 'Home' });
+  act(() => {
+    saveDraft('composer:intro', 'Unsent');
+    saveDraft(`composer:session-${dayId}`, 'Unsent');
+    saveDraft(`small-step:${dayId}`, 'Unsent');
+    saveDraft(`exercise:${dayId}:values:0`, 'Kindness');
+  });
+
+  await renderApp();
+
+  const expectedDrafts = { 'exercise:library:values:0': 'Kindness' };
+  await waitFor(() => expect(useDraftStore.getState()).toEqual(expectedDrafts));
 });

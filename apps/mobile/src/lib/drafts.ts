@@ -65,6 +65,7 @@ export function saveDraft(key: string, value: unknown): void {
 }
 
 export function deleteDraft(key: string): void {
+  if (!(key in useDraftStore.getState())) return;
   useDraftStore.setState(({ [key]: _deleted, ...otherDrafts }) => otherDrafts, true);
   void persistDraft(key);
 }

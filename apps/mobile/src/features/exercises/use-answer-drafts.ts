@@ -2,7 +2,7 @@ import type { WrittenExercise } from '@tendril/domain/exercises/exercise';
 import { MAX_ANSWER_LENGTH } from '@tendril/domain/exercises/written-answers';
 import { useShallow } from 'zustand/react/shallow';
 
-import { deleteDraft, selectDraftText, useDraftStore } from '@/lib/drafts';
+import { deleteDraft, saveDraftText, selectDraftText, useDraftStore } from '@/lib/drafts';
 
 export interface AnswerDrafts {
   /** Indexed by step. */
@@ -13,10 +13,26 @@ export interface AnswerDrafts {
   deleteDrafts: () => void;
 }
 
+function getAnswerKey(exercise: WrittenExercise, dayId: string | null, stepIndex: number): string {
+  return `exercise:${dayId ?? 'library'}:${exercise.id}:${stepIndex}`;
+}
+
+/** Appends a session's unsaved answers to those of the same exercise in the library. */
+export function moveAnswersToLibrary(exercise: WrittenExercise, dayId: string): void {
+  exercise.steps.forEach((_, stepIndex) => {
+    const drafts = useDraftStore.getState();
+    const sessionKey = getAnswerKey(exercise, dayId, stepIndex);
+    const libraryKey = getAnswerKey(exercise, null, stepIndex);
+    const answer = selectDraftText(drafts, sessionKey);
+    if (answer === '') return;
+    saveDraftText(libraryKey, `${selectDraftText(drafts, libraryKey)}\n${answer}`.trim());
+    deleteDraft(sessionKey);
+  });
+}
+
 /** A session's answers are kept apart from those of the same exercise in the library. */
 export function useAnswerDrafts(exercise: WrittenExercise, dayId: string | null): AnswerDrafts {
-  const getDraftKey = (stepIndex: number): string =>
-    `exercise:${dayId ?? 'library'}:${exercise.id}:${stepIndex}`;
+  const getDraftKey = (stepIndex: number): string => getAnswerKey(exercise, dayId, stepIndex);
   const draftKeys = exercise.steps.map((_, stepIndex) => getDraftKey(stepIndex));
   const answers = useDraftStore(
     useShallow((drafts) => draftKeys.map((key) => selectDraftText(drafts, key))),

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { JournalMirror } from '@/features/journal/journal-mirror';
+import { DraftCleanup } from '@/features/session/draft-cleanup';
 
 import { useStackOptions } from './use-stack-options';
 
@@ -11,6 +12,7 @@ export function MemberNavigator(): ReactElement {
     <>
       <Stack screenOptions={screenOptions} />
       <JournalMirror />
+      <DraftCleanup />
     </>
   );
 }

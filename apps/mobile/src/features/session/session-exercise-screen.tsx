@@ -1,5 +1,5 @@
 import type { PlanDay } from '@tendril/domain/records';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ExercisePlayer } from '@/features/exercises/exercise-player';
@@ -14,6 +14,7 @@ function SessionExercise({ day }: { day: PlanDay }): ReactElement {
     router.dismissTo(`/session/${day.dayNumber}`);
   }
 
+  if (day.state === 'completed') return <Redirect href={`/session/${day.dayNumber}`} />;
   return (
     <ExercisePlayer
       exerciseId={day.exercise.exerciseId}

@@ -1,11 +1,9 @@
-import { getSessionConversationId } from '@tendril/domain/ids';
 import { MAX_SMALL_STEP_LENGTH } from '@tendril/domain/limits';
 import type { PlanDay } from '@tendril/domain/records';
 import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
 import { collapseWhitespace } from '@tendril/domain/text';
 import { useState } from 'react';
 
-import { discardUnsentText } from '@/features/conversation/composer/use-composer';
 import { openCrisisSheet } from '@/features/crisis/open-crisis-sheet';
 import { useCallable } from '@/lib/callable';
 import { useDraft } from '@/lib/drafts';
@@ -27,6 +25,10 @@ export interface SmallStepForm {
   submitStep: () => Promise<void>;
 }
 
+export function getStepDraftKey(dayId: string): string {
+  return `small-step:${dayId}`;
+}
+
 function findStepError(stepText: string): string | null {
   if (stepText === '') return 'Pick a step, or write your own.';
   if (stepText.length <= MAX_SMALL_STEP_LENGTH) return null;
@@ -35,7 +37,7 @@ function findStepError(stepText: string): string | null {
 
 export function useSmallStepForm({ id, planId, dayNumber }: PlanDay): SmallStepForm {
   const completeDay = useCallable('completeDay');
-  const [customText, setCustomText] = useDraft(`small-step:${id}`);
+  const [customText, setCustomText] = useDraft(getStepDraftKey(id));
   const [selectedSuggestion, setSelectedSuggestion] = useState<string | null>(null);
   const [status, setStatus] = useState<'editing' | 'submitted' | 'rejected'>('editing');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -63,13 +65,9 @@ export function useSmallStepForm({ id, planId, dayNumber }: PlanDay): SmallStepF
     setStatus('submitted');
     await completeDay({ planId, dayNumber, smallStepText }).then(
       ({ crisisCategory }) => {
-        if (crisisCategory) {
-          if (!detectedCategory) openCrisisSheet(crisisCategory);
-          rejectStep(CRISIS_MESSAGE);
-        } else {
-          setCustomText('');
-          discardUnsentText(getSessionConversationId(id));
-        }
+        if (!crisisCategory) return;
+        if (!detectedCategory) openCrisisSheet(crisisCategory);
+        rejectStep(CRISIS_MESSAGE);
       },
       (error: unknown) => {
         rejectStep(detectedCategory ? CRISIS_MESSAGE : getFailureMessage(error));
