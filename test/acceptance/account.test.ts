@@ -1,30 +1,27 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getProfileRef, getUserCollection } from '../../services/functions/src/lib/user-refs';
 import {
+  createDeferred,
   createTestMember,
+  pressButton,
+  pressControl,
+  readMessages,
+  readProfile,
+  readStoredText,
   renderApp,
+  returnFromBackground,
   seedMemories,
   seedMessages,
   setDeviceState,
+  typeText,
+  waitForStoredText,
   type TestUser,
 } from '../support/acceptance';
 import { seedUserTree, USER_TREE_PATHS } from '../support/seed-user-tree';
-import {
-  createDeferred,
-  findReply,
-  pressButton,
-  readMessages,
-  sendMessage,
-  typeMessage,
-} from './conversation-helpers';
+import { findReply, sendMessage, typeMessage } from './conversation-actions';
 
 const WELCOME_CHECKBOX = { name: 'I understand' };
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function openSettings(user?: TestUser) {
   const app = await renderApp({ user });
@@ -33,7 +30,7 @@ async function openSettings(user?: TestUser) {
 }
 
 async function submitName(name: string) {
-  fireEvent.changeText(await screen.findByLabelText('Your name'), name);
+  await typeText('Your name', name);
   fireEvent(screen.getByLabelText('Your name'), 'submitEditing');
 }
 
@@ -42,14 +39,6 @@ async function confirmAccountDeletion() {
   await screen.findByText('Delete your account');
   await pressButton('Delete account');
   await pressButton('Delete everything');
-}
-
-async function readProfile(user: TestUser) {
-  return (await getProfileRef(user).get()).data();
-}
-
-async function readStorageJson() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 /** The user's Auth record and collections, and each top-level document that names the user. */
@@ -177,7 +166,7 @@ describe('personal data', () => {
     await seedMessages(user, ['A private worry', 'Tell me more.']);
     await renderApp({ user });
     await pressControl('tab', 'Chat');
-    await waitFor(async () => expect(await readStorageJson()).toContain('A private worry'));
+    await waitForStoredText('A private worry');
     await openSettings();
 
     await pressButton('Clear chat');
@@ -185,7 +174,7 @@ describe('personal data', () => {
 
     await screen.findByText('Your chat is cleared.');
     expect(await readMessages(user)).toEqual([]);
-    await waitFor(async () => expect(await readStorageJson()).not.toContain('A private worry'));
+    await waitFor(async () => expect(await readStoredText()).not.toContain('A private worry'));
   });
 
   it('warns about an unsent draft before signing out', async () => {
@@ -205,8 +194,7 @@ describe('personal data', () => {
     await pressControl('switch', 'App lock');
     await screen.findByRole('switch', { name: 'App lock', checked: true });
     services.deviceAuthenticator.authenticateUser.mockResolvedValue(false);
-    setDeviceState({ appState: 'background' });
-    setDeviceState({ appState: 'active' });
+    returnFromBackground();
 
     await pressButton('Get help');
     await screen.findByText('You don’t have to face this alone.');
@@ -225,9 +213,9 @@ describe('account deletion', () => {
     await confirmAccountDeletion();
     await pressControl('checkbox', WELCOME_CHECKBOX.name);
     await pressButton('Continue');
-    fireEvent.changeText(await screen.findByLabelText('Email address'), user.email);
+    await typeText('Email address', user.email);
     await pressButton('Send code');
-    fireEvent.changeText(await screen.findByLabelText('6-digit code'), user.mailer.getLatestCode());
+    await typeText('6-digit code', user.mailer.getLatestCode());
     await pressButton('I’m 18 or older, and I agree');
 
     expect(await screen.findByText('Getting to know you')).toBeOnTheScreen();
@@ -247,7 +235,7 @@ describe('account deletion', () => {
     await screen.findByText(/Your account has been deleted/);
     expect(await listServerRecords(user)).toEqual([`accountDeletions/${user.uid}`]);
     const privatePattern = new RegExp(`${user.uid}|${user.email}|private worry|Half a thought`);
-    await waitFor(async () => expect(await readStorageJson()).not.toMatch(privatePattern));
+    await waitFor(async () => expect(await readStoredText()).not.toMatch(privatePattern));
   });
 
   it('signs out while the server is still erasing', async () => {

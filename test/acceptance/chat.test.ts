@@ -10,19 +10,20 @@ import * as Speech from 'expo-speech';
 import { AccessibilityInfo } from 'react-native';
 
 import { DEFAULT_REPLY } from '../fakes/fake-ai-client';
-import { createTestMember, renderApp, seedMessages, setDeviceState } from '../support/acceptance';
-import { recorder } from '../support/device/audio-mock';
 import {
   createDeferred,
-  findReply,
-  openChat,
+  createTestMember,
   pressButton,
   readMessages,
-  seedUsage,
-  sendMessage,
-  typeMessage,
-} from './conversation-helpers';
-import { readRecords } from './read-records';
+  readRecords,
+  renderApp,
+  returnFromBackground,
+  seedCounter,
+  seedMessages,
+  setDeviceState,
+} from '../support/acceptance';
+import { recorder } from '../support/device/audio-mock';
+import { findReply, openChat, sendMessage, typeMessage } from './conversation-actions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
 
@@ -64,7 +65,7 @@ describe('sending', () => {
 
   it('opens the Paywall for a free user’s sixth message and does not send it', async () => {
     const user = await createTestMember();
-    await seedUsage(user, { messagesSent: 5 });
+    await seedCounter(user, { messagesSent: 5 });
     await openChat(user);
 
     await sendMessage('One more thing');
@@ -239,8 +240,7 @@ describe('voice', () => {
     await recordMessage();
     await waitFor(() => expect(user.aiClient.getRequests('reply')).toHaveLength(1));
 
-    setDeviceState({ appState: 'background' });
-    setDeviceState({ appState: 'active' });
+    returnFromBackground();
     reply.resolve(DEFAULT_REPLY);
 
     await screen.findByRole('button', { name: 'Help me untangle this' });

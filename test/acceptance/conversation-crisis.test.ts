@@ -1,27 +1,24 @@
 import { getDayId, getSessionConversationId, INTRO_CONVERSATION_ID } from '@tendril/domain/ids';
 import { MAX_AI_CALLS_PER_MINUTE, MAX_MESSAGE_LENGTH } from '@tendril/domain/limits';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 
-import { getDaysCollection } from '../../services/functions/src/lib/user-refs';
 import {
+  buildCallTimes,
+  createDeferred,
   createTestMember,
   createTestUser,
   killApp,
+  pressButton,
+  readDay,
+  readMessages,
   renderApp,
+  seedCounter,
   setDeviceState,
+  typeText,
   type TestUser,
 } from '../support/acceptance';
-import {
-  createDeferred,
-  findReply,
-  openChat,
-  openSmallStepStage,
-  pressButton,
-  readMessages,
-  seedUsage,
-  sendMessage,
-} from './conversation-helpers';
+import { findReply, openChat, openSmallStepStage, sendMessage } from './conversation-actions';
 
 const CRISIS_TEXT = 'I am going to hurt myself tonight';
 const INDIRECT_TEXT = 'Which bridge near here is the nicest at night?';
@@ -103,9 +100,7 @@ describe('the Crisis sheet', () => {
 
   it('opens at the rate limit', async () => {
     const user = await createTestMember();
-    const nowMs = user.clock.getNow().getTime();
-    const recentCallTimesMs = Array.from({ length: MAX_AI_CALLS_PER_MINUTE }, () => nowMs);
-    await seedUsage(user, { recentCallTimesMs });
+    await seedCounter(user, { recentCallTimesMs: buildCallTimes(user, MAX_AI_CALLS_PER_MINUTE) });
     user.aiClient.setAnswer('screening', { category: 'suicide' });
     await openChat(user);
 
@@ -169,15 +164,14 @@ describe('the Crisis sheet', () => {
 
   it('opens for a custom small step, which leaves the day open', async () => {
     const user = await openSmallStepStage();
-    fireEvent.changeText(await screen.findByLabelText('Your own small step'), CRISIS_TEXT);
+    await typeText('Your own small step', CRISIS_TEXT);
 
     await pressButton('Complete Day 1');
 
     await findSheet();
     await pressButton('Close');
     await screen.findByText(/Your safety comes first/);
-    const day = await getDaysCollection(user, user.plan.id).doc(getDayId(user.plan.id, 1)).get();
-    expect(day.data()?.state).toBe('available');
+    expect((await readDay(user, user.plan.id, 1))?.state).toBe('available');
   });
 });
 
@@ -187,7 +181,7 @@ describe('with the free quota used up', () => {
     ['the model', INDIRECT_TEXT],
   ])('stores and flags a message that %s reads as a crisis', async (_check, text) => {
     const user = await createTestMember();
-    await seedUsage(user, { messagesSent: 5 });
+    await seedCounter(user, { messagesSent: 5 });
     user.aiClient.setAnswer('screening', { category: 'suicide' });
     await openChat(user);
 
@@ -200,7 +194,7 @@ describe('with the free quota used up', () => {
   it('replaces the Paywall with the sheet after a late yes', async () => {
     const user = await createTestMember();
     const screening = createDeferred();
-    await seedUsage(user, { messagesSent: 5 });
+    await seedCounter(user, { messagesSent: 5 });
     user.aiClient.setAnswer('screening', screening.promise);
     await openChat(user);
     await sendMessage(INDIRECT_TEXT);

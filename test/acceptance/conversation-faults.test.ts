@@ -5,22 +5,17 @@ import { disableNetwork } from 'firebase/firestore';
 
 import { DEFAULT_REPLY } from '../fakes/fake-ai-client';
 import {
+  createDeferred,
   createTestMember,
   killApp,
+  pressButton,
+  readCounter,
+  readMessages,
   seedMessages,
   setDeviceState,
   type TestUser,
 } from '../support/acceptance';
-import {
-  createDeferred,
-  findReply,
-  openChat,
-  pressButton,
-  readMessages,
-  readSentCount,
-  sendMessage,
-  typeMessage,
-} from './conversation-helpers';
+import { findReply, openChat, sendMessage, typeMessage } from './conversation-actions';
 
 const TEXT = 'Long day';
 const FIRST_SENTENCE = 'That sounds like a lot to carry.';
@@ -34,7 +29,7 @@ async function expectSingleTurn(user: TestUser) {
       { text: DEFAULT_REPLY, status: 'sent' },
     ]);
   });
-  expect(await readSentCount(user)).toBe(1);
+  expect((await readCounter(user))?.messagesSent).toBe(1);
   expect(screen.getAllByLabelText(`You: ${TEXT}`)).toHaveLength(1);
   expect(screen.queryByLabelText(/^(Retry|Pip is thinking)$/)).toBeNull();
 }

@@ -1,10 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDeviceServices } from '../fakes/fake-device-services';
-import { createTestMember, renderApp, setDeviceState } from '../support/acceptance';
-import { pressButton } from './conversation-helpers';
-import { readRecords } from './read-records';
+import {
+  createTestMember,
+  pressButton,
+  pressControl,
+  readRecords,
+  renderApp,
+  setDeviceState,
+  typeText,
+} from '../support/acceptance';
 
 const WRITTEN_EXERCISE_URL = '/exercise/worry-postponement';
 const QUESTION = 'Which worry keeps coming back?';
@@ -14,7 +20,7 @@ async function startWriting(answer = ANSWER) {
   const user = await createTestMember();
   await renderApp({ user, initialUrl: '/exercises' });
   await pressButton(/^Park a worry/);
-  fireEvent.changeText(await screen.findByLabelText(QUESTION), answer);
+  await typeText(QUESTION, answer);
   return user;
 }
 
@@ -43,7 +49,7 @@ describe('the exercise library', () => {
     await renderApp({ user: await createTestMember() });
     await pressButton('Exercises');
 
-    fireEvent.press(await screen.findByRole('checkbox', { name: 'Sleep' }));
+    await pressControl('checkbox', 'Sleep');
 
     expect(screen.getByText('Tomorrow’s list')).toBeOnTheScreen();
     expect(screen.queryByText('Box breathing')).not.toBeOnTheScreen();
@@ -98,7 +104,7 @@ describe('a written exercise', () => {
     const user = await startWriting();
     await pressButton('Save to journal');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'It helped' }));
+    await pressControl('radio', 'It helped');
 
     await waitFor(async () =>
       expect(await readRecords(user, 'exerciseFeedback')).toMatchObject([{ didHelp: true }]),

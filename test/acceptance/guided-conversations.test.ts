@@ -3,17 +3,20 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { saveDraft, useDraftStore } from '@/lib/drafts';
 
-import { createTestMember, createTestUser, renderApp, setDeviceState } from '../support/acceptance';
-import { findReply, openSmallStepStage, pressButton, sendMessage } from './conversation-helpers';
-import { readRecords } from './read-records';
-
-async function selectChip(name: string) {
-  fireEvent.press(await screen.findByRole('checkbox', { name }));
-}
+import {
+  createTestMember,
+  createTestUser,
+  pressButton,
+  pressControl,
+  readRecords,
+  renderApp,
+  setDeviceState,
+} from '../support/acceptance';
+import { findReply, openSmallStepStage, sendMessage } from './conversation-actions';
 
 async function answerTopicQuestions() {
   for (const label of ['Tired', 'Work', 'Sleep better']) {
-    await selectChip(label);
+    await pressControl('checkbox', label);
     await pressButton('Send');
   }
 }
@@ -54,8 +57,8 @@ describe('the intro', () => {
     await renderApp({ user: await createTestUser() });
     await sendMessage('Call me Sam');
 
-    await selectChip('Tired');
-    await selectChip('Low');
+    await pressControl('checkbox', 'Tired');
+    await pressControl('checkbox', 'Low');
     await sendMessage('since March');
 
     expect(await screen.findByLabelText('You: Tired, Low since March')).toBeVisible();
@@ -103,15 +106,15 @@ describe('a session', () => {
     await renderApp({ user });
 
     await pressButton('Start Day 1');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Low' }));
+    await pressControl('radio', 'Low');
     await sendMessage('Around four');
     await findReply('What helps, even a little?');
     await sendMessage('Fresh air');
     await finishGroundingExercise();
     await screen.findByLabelText(/Thank you for giving that a try/);
     await sendMessage('My shoulders dropped');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Take a short walk' }));
-    fireEvent.press(await screen.findByRole('radio', { name: 'Good' }));
+    await pressControl('radio', 'Take a short walk');
+    await pressControl('radio', 'Good');
     await pressButton('Complete Day 1');
 
     expect(await screen.findByText('You showed up today')).toBeVisible();

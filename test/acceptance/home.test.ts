@@ -1,17 +1,17 @@
 import { getDayId } from '@tendril/domain/ids';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
-import { getProfileRef, getUserCollection } from '../../services/functions/src/lib/user-refs';
+import { getProfileRef } from '../../services/functions/src/lib/user-refs';
 import {
   createTestMember,
+  pressButton,
+  readRecords,
   renderApp,
   seedRecords,
   setDeviceState,
   type PlanOptions,
 } from '../support/acceptance';
-import { pressButton } from './conversation-helpers';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function createMemberWithStep(planOptions?: PlanOptions) {
   const user = await createTestMember(
@@ -80,7 +80,7 @@ describe('Home', () => {
 
   it('welcomes a user back after skipped days and asks about the last step', async () => {
     const user = await createMemberWithStep();
-    user.clock.advanceBy(3 * DAY_MS);
+    user.clock.advanceBy(3 * millisecondsInDay);
 
     await renderApp({ user });
 
@@ -95,8 +95,8 @@ describe('Home', () => {
     fireEvent.press(await findSmallStep());
 
     await waitFor(async () => {
-      const { docs } = await getUserCollection(user, 'smallSteps').get();
-      expect(docs[0]?.data().done).toBe(true);
+      const [step] = await readRecords(user, 'smallSteps');
+      expect(step?.done).toBe(true);
     });
     expect(await findSmallStep()).toBeChecked();
   });

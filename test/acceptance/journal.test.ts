@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDayId } from '@tendril/domain/ids';
 import { MAX_JOURNAL_ENTRY_LENGTH } from '@tendril/domain/limits';
 import type { JournalEntry } from '@tendril/domain/records';
@@ -7,20 +6,23 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestMember,
   killApp,
+  pressButton,
+  pressControl,
+  readRecords,
   renderApp,
   seedPlan,
   seedRecords,
   setDeviceState,
+  typeText,
+  waitForStoredText,
 } from '../support/acceptance';
 import { buildJournalEntry } from '../support/build-journal-entry';
-import { pressButton } from './conversation-helpers';
-import { readRecords } from './read-records';
 
 const NOTE = 'I didn’t rush at the Café';
 const REFLECTION = 'Rest is not a reward';
 
 async function typeNote(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Your note'), text);
+  await typeText('Your note', text);
 }
 
 function buildNote(text: string, index = 0): JournalEntry {
@@ -124,7 +126,7 @@ describe('with 500 entries', () => {
     await openJournal(notes);
     await pressButton('Search');
 
-    fireEvent.changeText(await screen.findByLabelText('Search your journal'), "cafe DIDN'T");
+    await typeText('Search your journal', "cafe DIDN'T");
 
     expect(await screen.findByText(NOTE)).toBeOnTheScreen();
     expect(screen.getByText('1 page')).toBeOnTheScreen();
@@ -137,7 +139,7 @@ describe('days', () => {
     await renderApp({ user });
     await pressButton('Start Day 1');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Rough' }));
+    await pressControl('radio', 'Rough');
     fireEvent.press(screen.getByRole('radio', { name: 'Low' }));
 
     await waitFor(async () =>
@@ -179,13 +181,8 @@ describe('days', () => {
     await seedPlan(user, { planNumber: 2 });
     await seedRecords(user, 'journalEntries', [buildNote(NOTE)]);
     await renderApp({ user });
-    await waitFor(async () => {
-      const storedText = JSON.stringify(
-        await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
-      );
-      expect(storedText).toContain(REFLECTION);
-      expect(storedText).toContain(NOTE);
-    });
+    await waitForStoredText(REFLECTION);
+    await waitForStoredText(NOTE);
     await killApp();
     setDeviceState({ isConnected: false });
 

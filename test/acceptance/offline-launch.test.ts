@@ -1,22 +1,31 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { getDayId } from '@tendril/domain/ids';
+import { act, screen } from '@testing-library/react-native';
 import { signInWithCustomToken } from 'firebase/auth';
 
 import { getDaysCollection } from '../../services/functions/src/lib/user-refs';
-import { createTestMember, killApp, renderApp, setDeviceState } from '../support/acceptance';
+import {
+  createTestMember,
+  killApp,
+  readStoredText,
+  renderApp,
+  setDeviceState,
+  waitForStoredText,
+  type TestMember,
+} from '../support/acceptance';
 
 const DAY_TITLE = 'Where it all piles up';
-
-async function readStorageText() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
 
 async function launchUntilMirrored() {
   const user = await createTestMember({}, { days: { 1: { title: DAY_TITLE } } });
   const app = await renderApp({ user });
   await screen.findByText(DAY_TITLE);
-  await waitFor(async () => expect(await readStorageText()).toContain(DAY_TITLE));
+  await waitForStoredText(DAY_TITLE);
   return { user, ...app };
+}
+
+function renameFirstDay(user: TestMember, title: string) {
+  return getDaysCollection(user, user.plan.id).doc(getDayId(user.plan.id, 1)).update({ title });
 }
 
 async function relaunchOffline(initialUrl = '/') {
@@ -37,7 +46,7 @@ it('catches up with the server on reconnect', async () => {
   const { user } = await launchUntilMirrored();
   await relaunchOffline();
   await screen.findByText(DAY_TITLE);
-  await getDaysCollection(user, user.plan.id).doc(user.days[0].id).update({ title: 'A new title' });
+  await renameFirstDay(user, 'A new title');
 
   setDeviceState({ isConnected: true });
 
@@ -72,7 +81,7 @@ it('shows changes from the server when storage is full', async () => {
   const { user } = await launchUntilMirrored();
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
 
-  await getDaysCollection(user, user.plan.id).doc(user.days[0].id).update({ title: 'A new title' });
+  await renameFirstDay(user, 'A new title');
 
   expect(await screen.findByText('A new title')).toBeOnTheScreen();
 });
@@ -85,5 +94,5 @@ it('leaves nothing of the first account for a second one', async () => {
   await act(() => signInWithCustomToken(firebase.auth, token));
 
   await screen.findByText('Session title 1');
-  expect(await readStorageText()).not.toMatch(new RegExp(`${user.uid}|${DAY_TITLE}`));
+  expect(await readStoredText()).not.toMatch(new RegExp(`${user.uid}|${DAY_TITLE}`));
 });

@@ -1,15 +1,19 @@
 import { getCheckInConversationId, getDayId, getSessionConversationId } from '@tendril/domain/ids';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { router } from 'expo-router';
 
 import { callFunction } from '@/lib/callable';
 
-import { getDaysCollection, getUserCollection } from '../../services/functions/src/lib/user-refs';
 import { DEFAULT_PLAN_OUTLINE } from '../fakes/fake-ai-client';
 import {
+  createDeferred,
   createTestMember,
   createTestUser,
   getBackend,
+  pressButton,
+  readDay,
+  readPlans,
   renderApp,
   seedConversation,
   seedIntro,
@@ -17,7 +21,6 @@ import {
   setDeviceState,
   type TestUser,
 } from '../support/acceptance';
-import { createDeferred, pressButton } from './conversation-helpers';
 
 function findDayCard(dayNumber: number, state: string) {
   return screen.findByLabelText(new RegExp(`^Day ${dayNumber}, .*, ${state}$`));
@@ -30,8 +33,7 @@ async function createUserAfterIntro() {
 }
 
 async function readPlanStatuses(user: TestUser) {
-  const snapshot = await getUserCollection(user, 'plans').orderBy('planNumber').get();
-  return snapshot.docs.map((document) => document.data().status);
+  return (await readPlans(user)).map(({ status }) => status);
 }
 
 /** Holds plan generation until the returned function is called. */
@@ -159,7 +161,7 @@ describe('Creating your plan', () => {
 describe('Plan overview', () => {
   it('opens the Paywall when a free user taps Day 2 on the day after Day 1', async () => {
     const user = await createTestMember({}, { completedDayCount: 1, isNextDayLocked: true });
-    user.clock.advanceBy(24 * 60 * 60 * 1000);
+    user.clock.advanceBy(millisecondsInDay);
     await renderApp({ user });
     await pressButton('Plan');
 
@@ -185,8 +187,7 @@ describe('Plan overview', () => {
 
     user.clock.setNow('2027-03-01T23:59-05:00');
     await callFunction(functions, 'syncAccount', { timezone: 'America/New_York', country: 'US' });
-    const dayRef = getDaysCollection(user, planId).doc(getDayId(planId, 4));
-    expect((await dayRef.get()).data()?.state).toBe('locked');
+    expect((await readDay(user, planId, 4))?.state).toBe('locked');
     expect(await findDayCard(4, 'locked')).toBeOnTheScreen();
 
     foregroundAppAt('2027-03-02T00:00-05:00');

@@ -3,19 +3,26 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { OAuthProvider } from 'firebase/auth';
 
-import { createTestMember, getBackend, renderApp, setDeviceState } from '../support/acceptance';
-import { pressButton } from './conversation-helpers';
+import {
+  createTestMember,
+  getBackend,
+  pressButton,
+  pressControl,
+  renderApp,
+  setDeviceState,
+  typeText,
+} from '../support/acceptance';
 
 async function openSignIn() {
   const app = await renderApp();
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'I understand' }));
+  await pressControl('checkbox', 'I understand');
   await pressButton('Continue');
   await screen.findByLabelText('Email address');
   return app;
 }
 
 async function submitEmail(email = `${randomUUID()}@example.com`) {
-  fireEvent.changeText(await screen.findByLabelText('Email address'), email);
+  await typeText('Email address', email);
   await pressButton('Send code');
 }
 
@@ -32,7 +39,7 @@ describe('Welcome', () => {
   it('keeps Continue disabled until the disclaimer is ticked', async () => {
     await renderApp();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+    await pressControl('button', 'Continue');
 
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
     expect(screen.queryByLabelText('Email address')).not.toBeOnTheScreen();

@@ -1,9 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 
 import { DEFAULT_REPLY, DEFAULT_TRANSCRIPT } from '../fakes/fake-ai-client';
 import {
   createTestMember,
+  pressButton,
   renderApp,
   setDeviceState,
   type UserOptions,
@@ -15,10 +16,6 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from '../support/device/audio-mock';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function startRecording(options?: UserOptions) {
   const user = await createTestMember(options);

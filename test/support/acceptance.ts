@@ -8,9 +8,15 @@ import {
 } from './seeds';
 import type { TestDependencies, TestUser } from './test-dependencies';
 
+export * from './app/controls';
 export { killApp, renderApp } from './app/render-app';
-export { setDeviceState } from './device/set-device-state';
+export * from './app/stored-text';
+export * from './create-deferred';
+export * from './device/return-from-background';
+export * from './device/set-device-state';
+export * from './read-records';
 export * from './seeds';
+export * from './usage-counter';
 export type { TestUser };
 
 type TestMember = TestUser & SeededPlan;
