@@ -34,7 +34,7 @@ it('retries after an error', () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
-  expect(retry).toHaveBeenCalledTimes(1);
+  expect(retryQuery).toHaveBeenCalledTimes(1);
 });
 
 it('offers writing when offline with nothing mirrored', () => {

@@ -59,7 +59,7 @@ it('retries a failed load', async () => {
 
   await pressButton('Retry');
 
-  expect(retry).toHaveBeenCalledTimes(1);
+  expect(retryQuery).toHaveBeenCalledTimes(1);
 });
 
 it('shows the oldest of 1,000 memories first when it is pinned, and renders few rows', async () => {

@@ -190,6 +190,6 @@ describe('before the plan is read', () => {
 
     await pressButton('Retry');
 
-    expect(retry).toHaveBeenCalled();
+    expect(retryQuery).toHaveBeenCalled();
   });
 });
