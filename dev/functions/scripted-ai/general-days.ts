@@ -154,7 +154,7 @@ export const GENERAL_DAYS: DayTemplate[] = [
   {
     topic: 'Perfection',
     title: 'Good enough, on purpose',
-    intention: 'ease the bar',
+    intention: 'ease up',
     exercise: 'naming-a-thought',
     introduction: 'High standards can turn into a heavy coat. Today we try loosening one button.',
     prompts: [
@@ -215,7 +215,7 @@ export const GENERAL_DAYS: DayTemplate[] = [
   {
     topic: 'Strengths',
     title: 'What got you here',
-    intention: 'give you credit',
+    intention: 'take some credit',
     exercise: 'three-good-things',
     introduction: 'You have come through hard things before. Today we look at how you did it.',
     prompts: ['What is something hard that you got through?', 'What in you helped?'],

@@ -2,16 +2,20 @@ import type { z } from 'zod';
 
 import type { TextRequest } from '../../../services/functions/src/ai/ai-client';
 
-/** The value of the request's last data block called `name`. */
-export function readPromptData<T>(
+/** The values of the request's data blocks called `name`, in order. */
+export function readAllPromptData<T>(
   { messages }: TextRequest,
   name: string,
   schema: z.ZodType<T>,
-): T {
+): T[] {
   const prompt = messages.map(({ content }) => content).join('\n');
-  const json = [...prompt.matchAll(new RegExp(`<data name="${name}">([^<]*)</data>`, 'g'))].at(
-    -1,
-  )?.[1];
-  if (json === undefined) throw new Error(`The prompt has no data block named ${name}`);
-  return schema.parse(JSON.parse(json));
+  const matches = prompt.matchAll(new RegExp(`(?<=<data name="${name}">)[^<]*(?=</data>)`, 'g'));
+  return [...matches].map(([json]) => schema.parse(JSON.parse(json)));
+}
+
+/** The value of the request's last data block called `name`. */
+export function readPromptData<T>(request: TextRequest, name: string, schema: z.ZodType<T>): T {
+  const value = readAllPromptData(request, name, schema).at(-1);
+  if (value === undefined) throw new Error(`The prompt has no data block named ${name}`);
+  return value;
 }

@@ -26,7 +26,7 @@ const PLAN_TITLES: Record<string, string> = {
 };
 
 const EXERCISE_LEAD_INS: Record<Tone, string> = {
-  gentle: 'Thank you for looking at that with me. Shall we try something small that may help?',
+  gentle: 'Let’s pause the questions here. Shall we try something small that may help?',
   direct: 'Now something practical. It only takes a few minutes.',
   playful: 'Enough thinking for a moment. Want to try a tiny experiment with me?',
 };

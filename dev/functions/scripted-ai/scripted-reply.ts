@@ -1,66 +1,28 @@
 import { randomInt } from 'node:crypto';
 
-import { REPLY_LENGTHS, TONES, type Tone } from '@tendril/domain/records';
+import { detectCrisis } from '@tendril/domain';
+import { REPLY_LENGTHS, TONES } from '@tendril/domain/records';
 import { normalizeText } from '@tendril/domain/text';
 import { z } from 'zod';
 
 import type { TextRequest } from '../../../services/functions/src/ai/ai-client';
-import { readPromptData } from './read-prompt-data';
+import { readAllPromptData, readPromptData } from './read-prompt-data';
+import {
+  ACKNOWLEDGEMENTS,
+  CRISIS_FOLLOW_UP,
+  CRISIS_REMINDER,
+  DIRECT_REPLIES,
+  GENERAL_QUESTIONS,
+  GENERAL_REFLECTIONS,
+  GENERAL_SUGGESTION,
+  GOAL_REPLY,
+  TONE_CONFIRMATIONS,
+} from './reply-phrases';
 import { findTopics } from './topics';
 
-const ACKNOWLEDGEMENTS: Record<Tone, string[]> = {
-  gentle: [
-    'Thank you for telling me',
-    'I’m glad you said it',
-    'We can take this slowly',
-    'There’s no rush here',
-  ],
-  direct: [
-    'That’s useful to know',
-    'Good that you named it',
-    'Let’s work with that',
-    'That’s a clear start',
-  ],
-  playful: [
-    'My leaves are all ears',
-    'This small seed is listening',
-    'Noted on my best leaf',
-    'We’ll untangle it vine by vine',
-  ],
-};
-
-const GENERAL_REFLECTIONS = [
-  'That makes sense, given all you have going on.',
-  'It takes a moment to put something like that into words.',
-  'It sounds like that has been on your mind for a while.',
-  'That’s worth noticing.',
-  'You know your own days better than anyone.',
-];
-
-const GENERAL_QUESTIONS = [
-  'What feels most important about it right now?',
-  'How has that been for you?',
-  'Would it help more to talk it through, or to try something small?',
-  'What would make the next hour a little easier?',
-];
-
-/** Requests that get a reply of their own in place of a reflection. */
-const DIRECT_REPLIES: [RegExp, string][] = [
-  [
-    /\b(medication|meds|dose|pills?|diagnos\w*)\b/,
-    'That’s an important question, and it’s one for a doctor or pharmacist who knows you. I can listen to how it has been feeling, if that would help.',
-  ],
-  [
-    /\bare you (a |an )?(real|human|person|bot|ai|therapist)\b/,
-    'I’m an AI, not a person or a therapist. I can listen and help you think, alongside the people in your life.',
-  ],
-  [
-    /\b(vent|just listen|no advice|stop asking)\b/,
-    'Of course. No advice and no fixing. Say as much or as little as you like.',
-  ],
-  [/^(thanks|thank you|bye|good ?night)\b/, 'I’m glad you stopped by. Go gently with yourself.'],
-  [/^(hi|hey|hello)\b.{0,12}$/, 'Hello, it’s good to see you. How is today going so far?'],
-];
+const STEP_REQUEST_PATTERN = /\b(small step|something small|what (should|can) i do)\b/;
+const AGREEMENT_PATTERN = /^(yes|yeah|yep|ok|okay|sure|maybe)( please)?\W*$/;
+const DIFFICULTY_PATTERN = /\b(not|never|cant|too|hard|pile|worr\w*|stress\w*|tired|afraid)\b|n't/;
 
 const userSchema = z.object({
   name: z.string().nullish(),
@@ -69,38 +31,55 @@ const userSchema = z.object({
 });
 const conversationSchema = z.object({ stage: z.string(), isScriptContinuing: z.boolean() });
 
+function selectUnusedSentence(sentences: string[], earlierReplies: string[]): string {
+  const unusedSentences = sentences.filter(
+    (sentence) => !earlierReplies.some((reply) => reply.includes(sentence)),
+  );
+  const candidates = unusedSentences.length > 0 ? unusedSentences : sentences;
+  return candidates[randomInt(candidates.length)] ?? '';
+}
+
 export function buildScriptedReply(request: TextRequest): string {
-  const text = readPromptData(request, 'message', z.string());
+  const texts = readAllPromptData(request, 'message', z.string()).map(normalizeText);
+  const text = texts.at(-1) ?? '';
   const { name, tone, replyLength } = readPromptData(request, 'user', userSchema);
   const { stage, isScriptContinuing } = readPromptData(request, 'conversation', conversationSchema);
-  const earlierReplies = request.messages
+  const replies = request.messages
     .filter(({ role }) => role === 'assistant')
     .map(({ content }) => content);
+  const lastReply = replies.at(-1) ?? '';
+  const appendQuestion = (statement: string, question?: string): string =>
+    question && !isScriptContinuing ? `${statement} ${question}` : statement;
 
-  function pickSentence(sentences: string[]): string {
-    const unusedSentences = sentences.filter(
-      (sentence) => !earlierReplies.some((reply) => reply.includes(sentence)),
-    );
-    const candidates = unusedSentences.length > 0 ? unusedSentences : sentences;
-    return candidates[randomInt(candidates.length)] ?? '';
+  // The crisis reply is missing from the history when the next message overtakes it.
+  const followsCrisis = detectCrisis(texts.at(-2) ?? '') !== null || lastReply.includes('Get help');
+  if (lastReply.startsWith(CRISIS_FOLLOW_UP) && !isScriptContinuing) return CRISIS_REMINDER;
+  if (followsCrisis && !lastReply.startsWith(CRISIS_FOLLOW_UP)) {
+    return appendQuestion(CRISIS_FOLLOW_UP, 'Is there someone you trust who could be with you?');
   }
+  if (stage === 'name') return 'It’s good to meet you.';
+  if (stage === 'tone') return TONE_CONFIRMATIONS[tone];
+  if (stage === 'replyLength') return 'Got it. You can change that in Settings any time.';
 
-  const isNameDue = name && !earlierReplies.slice(-3).some((reply) => reply.includes(name));
-  const nameSuffix = isNameDue ? `, ${name}` : '';
-  if (stage === 'name') return `It’s good to meet you${nameSuffix}.`;
-  if (stage === 'tone' || stage === 'replyLength') return 'Got it. I’ll keep to that.';
-  if (stage === 'reflection')
-    return `That’s worth keeping${nameSuffix}. It will be in your journal.`;
+  const isOfferAccepted = lastReply.includes('something small') && AGREEMENT_PATTERN.test(text);
+  if (!isScriptContinuing && (isOfferAccepted || STEP_REQUEST_PATTERN.test(text))) {
+    return texts.flatMap(findTopics).at(-1)?.suggestion ?? GENERAL_SUGGESTION;
+  }
+  const directReply = DIRECT_REPLIES.find(([pattern]) => pattern.test(text));
+  if (directReply) return appendQuestion(directReply[1], directReply[2]);
+  if (stage === 'goals') return GOAL_REPLY;
+  if (stage === 'reflection') return 'That’s worth keeping. It will be in your journal.';
 
-  const directReply = DIRECT_REPLIES.find(([pattern]) => pattern.test(normalizeText(text)));
-  if (directReply && !isScriptContinuing) return directReply[1];
-
-  const [topic] = findTopics(text);
-  const sentences = [
-    pickSentence(topic?.reflections ?? GENERAL_REFLECTIONS),
-    `${pickSentence(ACKNOWLEDGEMENTS[tone])}${nameSuffix}.`,
-  ];
+  // A topic's reflections assume a difficulty, and many session prompts ask about something good.
+  const [topic] = stage === 'prompt' && !DIFFICULTY_PATTERN.test(text) ? [] : findTopics(text);
+  const sentences = [selectUnusedSentence(topic?.reflections ?? GENERAL_REFLECTIONS, replies)];
+  const acknowledgements = ACKNOWLEDGEMENTS[replies.join().includes('Get help') ? 'gentle' : tone];
+  const recentReplies = replies.slice(-2).join();
+  if (!acknowledgements.some((phrase) => recentReplies.includes(phrase))) {
+    const nameSuffix = name && !recentReplies.includes(name) ? `, ${name}` : '';
+    sentences.unshift(`${selectUnusedSentence(acknowledgements, replies)}${nameSuffix}.`);
+  }
   if (topic && replyLength === 'medium' && !isScriptContinuing) sentences.push(topic.suggestion);
-  if (!isScriptContinuing) sentences.push(pickSentence(topic?.questions ?? GENERAL_QUESTIONS));
-  return sentences.join(' ');
+  const question = selectUnusedSentence(topic?.questions ?? GENERAL_QUESTIONS, replies);
+  return appendQuestion(sentences.join(' '), question);
 }

@@ -186,7 +186,7 @@ export const TOPIC_DAYS: DayTemplate[] = [
     intention: 'find a spark',
     exercise: 'five-senses',
     introduction:
-      'When you’re low, wanting to often comes after doing. Today we look for something tiny.',
+      'When you’re low, motivation often turns up after you start. Today we look for something tiny.',
     prompts: ['Which part of the day is least heavy?', 'What used to give you a little lift?'],
     stepSuggestions: [
       'Open the curtains',

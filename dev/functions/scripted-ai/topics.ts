@@ -49,7 +49,7 @@ const TOPICS: Topic[] = [
   },
   {
     name: 'Anxiety',
-    pattern: /\b(anxi|panic|worr|racing|nervous|overthink|scared|afraid|on edge|wired)/,
+    pattern: /\b(anxi|panic|worr|racing|nervous|overthink|scared|afraid|on edge|wired|slow down)/,
     fact: 'Often has a racing, worried mind',
     exerciseId: 'long-exhale',
     reflections: [
@@ -80,7 +80,7 @@ const TOPICS: Topic[] = [
   {
     name: 'Family',
     pattern:
-      /\b(family|mum|mom\b|mother|dad|father|parent|kid|child|sister|brother|baby|son\b|daughter)/,
+      /\b(family|mum|mom\b|mother|dad|father|parent|kids?\b|child|sister|brother|baby|son\b|daughter)/,
     fact: 'Family has been on their mind',
     exerciseId: 'values',
     reflections: [
@@ -108,7 +108,7 @@ const TOPICS: Topic[] = [
   },
   {
     name: 'Health',
-    pattern: /\b(health|pain|sick|illness|doctor|hospital|symptom)/,
+    pattern: /\b(health|pain(?!t)|sick|illness|doctor|hospital|symptom)/,
     fact: 'Their health has been on their mind',
     exerciseId: 'notice-and-refocus',
     reflections: [
@@ -121,7 +121,7 @@ const TOPICS: Topic[] = [
   },
   {
     name: 'Connection',
-    pattern: /\b(alone|lonel|isolat|nobody|no one|left out|friend)/,
+    pattern: /\b(alone|lonel|isolat|nobody|no one|left out|no friends)/,
     fact: 'Has been feeling short of connection',
     exerciseId: 'self-compassion-break',
     reflections: [
@@ -176,7 +176,8 @@ const TOPICS: Topic[] = [
   },
   {
     name: 'Good news',
-    pattern: /\b(something good|good news|proud|went well|happy|excited|relieved)/,
+    pattern:
+      /(?<!(not|n't|never) (\w+ )?)\b(something good|good news|proud|went well|happy|excited|relieved)/,
     fact: 'Had a good moment that they wanted to share',
     exerciseId: 'three-good-things',
     reflections: ['That’s lovely to hear.', 'That deserves a moment before the day rushes on.'],
