@@ -19,7 +19,7 @@ export * from './seeds';
 export * from './usage-counter';
 export type { TestUser };
 
-type TestMember = TestUser & SeededPlan;
+export type TestMember = TestUser & SeededPlan;
 
 /** What the functions run with. Each test gets new fakes. */
 export function getBackend(): TestDependencies {
