@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
 import { FUNCTIONS_REGION } from '@tendril/domain/callables';
-import express from 'express';
+import express, { type RequestHandler } from 'express';
 
 import { createFunctions } from '../../../services/functions/src/create-functions';
 import type { DependencyProvider } from '../../../services/functions/src/lib/define-callable';
@@ -24,7 +24,7 @@ export async function serveFunctions(
 ): Promise<FunctionsServer> {
   const app = express().use(express.json({ limit: '32mb' }));
   for (const [name, handler] of Object.entries(createFunctions(getDependencies))) {
-    app.post(`/:projectId/${FUNCTIONS_REGION}/${name}`, handler);
+    app.post(`/:projectId/${FUNCTIONS_REGION}/${name}`, handler as RequestHandler);
   }
   const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');

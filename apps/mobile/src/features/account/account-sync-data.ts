@@ -1,10 +1,12 @@
+import { getProfilePath } from '@tendril/domain/paths';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { create } from 'zustand';
 
 import { getRefusalReason, useCallable } from '@/lib/callable';
 import { getDeviceCountry, getDeviceTimeZone } from '@/lib/device-region';
-import { restartFailedQueries, restartQueriesIfAllEmpty } from '@/lib/mirror/query-registry';
+import { restartFailedQueries, restartStaleListener } from '@/lib/mirror/query-registry';
 import { useServices } from '@/lib/services';
+import { useUid } from '@/lib/signed-in-user';
 
 import { setServerTime } from './server-clock';
 import { useSignOut } from './use-sign-out';
@@ -19,6 +21,7 @@ export function useHasSyncFailed(): boolean {
 export function useSyncAccount(): () => Promise<void> {
   const syncAccount = useCallable('syncAccount');
   const signOut = useSignOut();
+  const uid = useUid();
   return async () => {
     useSyncState.setState({ hasFailed: false });
     try {
@@ -27,8 +30,7 @@ export function useSyncAccount(): () => Promise<void> {
       );
       // The rules refuse a listener that started before the profile existed.
       restartFailedQueries();
-      // The profile exists now. A listener that started while it was being created can miss it.
-      restartQueriesIfAllEmpty();
+      if (uid) restartStaleListener(uid, getProfilePath(uid));
     } catch (error) {
       if (getRefusalReason(error) === 'accountDeleted') await signOut();
       else useSyncState.setState({ hasFailed: true });

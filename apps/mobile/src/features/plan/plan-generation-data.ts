@@ -1,8 +1,12 @@
+import type { CallableResponse } from '@tendril/domain/callables';
+import { getProfilePath, getUserDocumentPath } from '@tendril/domain/paths';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServerNow } from '@/features/account/server-clock';
 import { useCallable } from '@/lib/callable';
 import { useIsOnline } from '@/lib/connectivity';
+import { restartStaleListener } from '@/lib/mirror/query-registry';
+import { useUid } from '@/lib/signed-in-user';
 import { useReconnect } from '@/lib/use-reconnect';
 
 import {
@@ -22,6 +26,7 @@ interface PlanGeneration {
 /** Calls `generatePlan` at mount and at reconnect. A failed plan waits for `requestPlan`. */
 export function usePlanGeneration(): PlanGeneration {
   const generatePlan = useCallable('generatePlan');
+  const uid = useUid();
   const plan = useCurrentPlan().data;
   const isOnline = useIsOnline();
   const now = useServerNow();
@@ -35,10 +40,16 @@ export function usePlanGeneration(): PlanGeneration {
     setRequest({ isPending: true, error: null });
   }
 
+  function finishRequest({ planId, status }: CallableResponse<'generatePlan'>): void {
+    setRequest({ isPending: false, error: null });
+    if (uid === null) return;
+    restartStaleListener(uid, getProfilePath(uid), { currentPlanId: planId });
+    restartStaleListener(uid, getUserDocumentPath(uid, 'plans', planId), { status });
+  }
+
   const sendRequest = useEffectEvent(() => {
-    generatePlan({}).then(
-      () => setRequest({ isPending: false, error: null }),
-      (error: unknown) => setRequest({ isPending: false, error }),
+    generatePlan({}).then(finishRequest, (error: unknown) =>
+      setRequest({ isPending: false, error }),
     );
   });
   useEffect(() => {

@@ -22,6 +22,7 @@ export class MirroredQuery {
   private state = INITIAL_QUERY_STATE;
   private readonly subscribers = new Set<() => void>();
   private stopListener: Unsubscribe | null = null;
+  private hasServerAnswered = false;
 
   constructor(
     private readonly services: Services,
@@ -50,6 +51,7 @@ export class MirroredQuery {
   readonly startListener = (): void => {
     if (this.stopListener || this.subscribers.size === 0) return;
     if (this.state.status !== 'ready') this.updateState({ status: 'loading' });
+    this.hasServerAnswered = false;
     this.stopListener = listenToTarget(this.services.firebase.firestore, this.target, {
       onRecords: (records, metadata) => {
         this.receiveRecords(records, metadata);
@@ -69,11 +71,12 @@ export class MirroredQuery {
 
   private receiveRecords(records: StoredRecord[], metadata: SnapshotMetadata): void {
     // Before the server has answered, Firestore's memory cache is empty or partial.
-    if (metadata.fromCache && !this.state.isSynced) {
+    if (metadata.fromCache && !this.hasServerAnswered) {
       const hasConnectionFailed = records.length === 0 && this.state.status === 'loading';
       if (hasConnectionFailed) this.updateState({ status: 'offline' });
       return;
     }
+    this.hasServerAnswered = true;
     this.updateState({ records, status: 'ready', isSynced: true });
     if (metadata.fromCache || metadata.hasPendingWrites) return;
     writeMirror(this.uid, JSON.stringify(this.target), records).catch((error: unknown) => {
