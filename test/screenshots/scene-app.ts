@@ -46,8 +46,8 @@ export class SceneApp extends AppPage {
   }
 
   /** Waits for the fade, after which the returning focus can scroll the screen under a press. */
-  async closeDialog(buttonName: string): Promise<void> {
-    await this.pressButton(buttonName);
+  async closeDialog(controlName: string): Promise<void> {
+    await this.pressControls(controlName);
     await expect(this.page.locator('[aria-modal]')).toHaveCount(0);
   }
 

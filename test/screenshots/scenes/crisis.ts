@@ -47,13 +47,15 @@ export const CRISIS_SEQUENCES: Sequence[] = [
       [
         'crisis-several-lines',
         'United Kingdom, change country',
-        (app) => app.enterText('United', 'United Kingdom'),
+        (app) => app.enterText('United'),
+        (app) => app.closeDialog('United Kingdom'),
       ],
       [
         'crisis-no-lines',
         'Find a helpline',
         (app) => app.pressControls('change country'),
-        (app) => app.enterText('Tuvalu', 'Tuvalu'),
+        (app) => app.enterText('Tuvalu'),
+        (app) => app.closeDialog('Tuvalu'),
       ],
     ],
   },
