@@ -4,6 +4,7 @@ import { getLocalDate, getNextMidnight, isKnownTimeZone } from '@tendril/domain/
 import { applyAccessRules, readAccessState } from '../days/access-state';
 import type { UserContext } from '../dependencies';
 import { Refusal } from '../lib/refusal';
+import { runTransaction } from '../lib/run-transaction';
 import { getProfileRef } from '../lib/user-refs';
 import { createAccount, type Location } from './create-account';
 import { getTombstones } from './tombstones';
@@ -30,7 +31,7 @@ export function syncAccount(
   request: CallableRequest<'syncAccount'>,
 ): Promise<ServerTime> {
   const { firestore, clock, uid } = context;
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const [profileSnapshot, tombstone] = await Promise.all([
       transaction.get(getProfileRef(context)),
       transaction.get(getTombstones(firestore).doc(uid)),

@@ -3,6 +3,7 @@ import type { CallableRequest } from '@tendril/domain/callables';
 import type { Dependencies } from '../dependencies';
 import { logFailure } from '../lib/log-failure';
 import { Refusal } from '../lib/refusal';
+import { runTransaction } from '../lib/run-transaction';
 import { claimHourlyQuota } from './claim-hourly-quota';
 import { parseEmail } from './parse-email';
 import { createStoredCode, generateCode } from './sign-in-code';
@@ -18,7 +19,7 @@ function reserveCode(
 ): Promise<StoredCode | null> {
   const now = new Date(code.sentAtMs);
   const recordRef = getSignInRecordRef(firestore, email);
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const record = refreshRecord(recordRef.id, (await transaction.get(recordRef)).data(), now);
     assertCanSendCode(record, now);
     const sendTimesMs = [...record.sendTimesMs, code.sentAtMs];
@@ -35,7 +36,7 @@ async function releaseCode(
   previousCode: StoredCode | null,
 ): Promise<void> {
   const recordRef = getSignInRecordRef(firestore, email);
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     const record = (await transaction.get(recordRef)).data();
     if (record?.code?.hash !== code.hash) return;
     const sendTimesMs = record.sendTimesMs.filter((timeMs) => timeMs !== code.sentAtMs);

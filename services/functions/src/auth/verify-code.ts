@@ -4,6 +4,7 @@ import { isValidCode, normalizeCode } from '@tendril/domain/sign-in';
 
 import type { Dependencies } from '../dependencies';
 import { Refusal } from '../lib/refusal';
+import { runTransaction } from '../lib/run-transaction';
 import { parseEmail } from './parse-email';
 import { resolveVerifiedUid } from './resolve-verified-uid';
 import { matchesStoredCode } from './sign-in-code';
@@ -19,7 +20,7 @@ function consumeCode(
   code: string,
 ): Promise<AttemptOutcome> {
   const recordRef = getSignInRecordRef(firestore, email);
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const now = clock.getNow();
     const record = refreshRecord(recordRef.id, (await transaction.get(recordRef)).data(), now);
     if (!hasAttemptsLeft(record)) return 'tooManyAttempts';

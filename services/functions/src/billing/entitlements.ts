@@ -5,6 +5,7 @@ import type { Profile } from '@tendril/domain/records';
 import { applyAccessRules, readAccessState } from '../days/access-state';
 import type { UserContext, VerifiedPurchase } from '../dependencies';
 import { requireProfile } from '../lib/require-profile';
+import { runTransaction } from '../lib/run-transaction';
 import { getProfileRef } from '../lib/user-refs';
 
 type EntitlementContext = Pick<UserContext, 'firestore' | 'clock' | 'uid'>;
@@ -19,7 +20,7 @@ function updateEntitlement(
 ): Promise<Entitlement> {
   const { firestore, clock } = context;
   const profileRef = getProfileRef(context);
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const storedProfile = requireProfile(await transaction.get(profileRef));
     const now = clock.getNow();
     const changes = getChanges(storedProfile, now);

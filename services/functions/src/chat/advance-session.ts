@@ -4,6 +4,7 @@ import { getStepAfterLeaving } from '@tendril/domain/conversation/session-script
 import type { UserContext } from '../dependencies';
 import { Refusal } from '../lib/refusal';
 import { requireProfile } from '../lib/require-profile';
+import { runTransaction } from '../lib/run-transaction';
 import { getProfileRef, getUserCollection } from '../lib/user-refs';
 import { openStep } from './assistant-messages';
 import { loadSessionDay } from './load-session-day';
@@ -13,7 +14,7 @@ export async function advanceSession(
   { conversationId, stage, promptIndex, outcome }: CallableRequest<'advanceSession'>,
 ): Promise<null> {
   const conversationRef = getUserCollection(context, 'conversations').doc(conversationId);
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context.firestore, async (transaction) => {
     requireProfile(await transaction.get(getProfileRef(context)));
     const conversation = (await transaction.get(conversationRef)).data();
     const day = conversation && (await loadSessionDay(context, conversation));

@@ -16,6 +16,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { UserContext } from '../dependencies';
 import { Refusal } from '../lib/refusal';
 import { requireProfile } from '../lib/require-profile';
+import { runTransaction } from '../lib/run-transaction';
 import {
   getDaysCollection,
   getMessagesCollection,
@@ -124,7 +125,7 @@ export async function startConversation(
   context: UserContext,
   request: CallableRequest<'startConversation'>,
 ): Promise<CallableResponse<'startConversation'>> {
-  const conversationId = await context.firestore.runTransaction(async (transaction) => {
+  const conversationId = await runTransaction(context.firestore, async (transaction) => {
     const profile = requireProfile(await transaction.get(getProfileRef(context)));
     switch (request.kind) {
       case 'intro':

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { generateObject } from '../ai/generate-object';
 import type { UserContext } from '../dependencies';
+import { runTransaction } from '../lib/run-transaction';
 import { getMessagesCollection } from '../lib/user-refs';
 import { isUsableModelText } from '../safety/is-usable-model-text';
 import { claimSuggestionCall } from '../usage/claim-suggestion-call';
@@ -63,7 +64,7 @@ export async function suggestFollowUps(
     messages: buildSuggestionsPrompt(history),
   });
 
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context.firestore, async (transaction) => {
     // The chat can have been cleared meanwhile.
     if (!(await transaction.get(replyRef)).exists) return;
     transaction.update(replyRef, { suggestions: filterSuggestions(answer, history) });

@@ -7,6 +7,7 @@ import { getProgressAfterDay } from '@tendril/domain/unlocking';
 import type { UserContext } from '../dependencies';
 import { Refusal } from '../lib/refusal';
 import { requireProfile } from '../lib/require-profile';
+import { runTransaction } from '../lib/run-transaction';
 import { getDaysCollection, getProfileRef, getUserCollection } from '../lib/user-refs';
 import { screenUserText } from '../safety/screen-user-text';
 
@@ -36,7 +37,7 @@ async function commitCompletion(
   const sessionRef = getUserCollection(context, 'conversations').doc(
     getSessionConversationId(dayId),
   );
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context.firestore, async (transaction) => {
     const [profileSnapshot, daySnapshot, sessionSnapshot] = await Promise.all([
       transaction.get(getProfileRef(context)),
       transaction.get(dayRef),

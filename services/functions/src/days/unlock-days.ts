@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { createConverter } from '../lib/converter';
 import { logFailure } from '../lib/log-failure';
 import { readPages } from '../lib/read-pages';
+import { runTransaction } from '../lib/run-transaction';
 import { splitIntoBatches } from '../lib/split-into-batches';
 import { getProfileRef } from '../lib/user-refs';
 import { applyAccessRules, getNextDayRef } from './access-state';
@@ -19,7 +20,7 @@ async function unlockPlans(
   planRefs: DocumentReference<Plan>[],
   now: Date,
 ): Promise<void> {
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     // Read again under lock: a plan can advance or be deleted after the query.
     const entries = (await transaction.getAll(...planRefs)).flatMap((snapshot) => {
       const plan = snapshot.data();

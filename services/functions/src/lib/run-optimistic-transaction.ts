@@ -1,5 +1,7 @@
 import { GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
+import { runTransaction } from './run-transaction';
+
 // Each conflict means that another call committed, so this many simultaneous calls all finish.
 const MAX_ATTEMPT_COUNT = 50;
 
@@ -25,7 +27,7 @@ export async function runOptimisticTransaction<T>(
 ): Promise<T> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {
-      return await firestore.runTransaction(runAttempt);
+      return await runTransaction(firestore, runAttempt);
     } catch (error) {
       if (!isConflict(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
     }

@@ -4,6 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { loadSessionDay } from '../chat/load-session-day';
 import type { UserContext } from '../dependencies';
 import { requireProfile } from '../lib/require-profile';
+import { runTransaction } from '../lib/run-transaction';
 import { getProfileRef, getUserCollection } from '../lib/user-refs';
 import type { ExtractedFact } from './request-facts';
 
@@ -22,7 +23,7 @@ export async function commitExtraction(
   const extractedIds = conversation.unextractedMessageIds ?? [];
   const day = await loadSessionDay(context, conversation);
 
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context.firestore, async (transaction) => {
     const { contextStartAt } = requireProfile(await transaction.get(getProfileRef(context)));
     // A memory was deleted meanwhile, and `facts` can hold it again.
     if (contextStartAt?.getTime() !== profile.contextStartAt?.getTime()) return;

@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../dependencies';
 import { requireProfile } from '../lib/require-profile';
+import { runTransaction } from '../lib/run-transaction';
 import { getProfileRef, getUserCollection } from '../lib/user-refs';
 
 /** Also moves `contextStartAt`, because any earlier message can repeat the fact. */
@@ -12,7 +13,7 @@ export async function deleteMemory(
 ): Promise<null> {
   const profileRef = getProfileRef(context);
   const memoryRef = getUserCollection(context, 'memories').doc(memoryId);
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context.firestore, async (transaction) => {
     requireProfile(await transaction.get(profileRef));
     if (!(await transaction.get(memoryRef)).exists) return;
     transaction.delete(memoryRef);

@@ -3,6 +3,7 @@ import type { Plan, PlanDay } from '@tendril/domain/records';
 
 import type { UserContext } from '../dependencies';
 import { requireProfile } from '../lib/require-profile';
+import { runTransaction } from '../lib/run-transaction';
 import { getDaysCollection, getProfileRef, getUserCollection } from '../lib/user-refs';
 import { buildPlanDays } from './build-plan-days';
 import { claimPlan } from './claim-plan';
@@ -17,7 +18,7 @@ function commitAttempt(
   days: PlanDay[],
 ): Promise<Plan> {
   const planRef = getUserCollection(context, 'plans').doc(claimedPlan.id);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context.firestore, async (transaction) => {
     requireProfile(await transaction.get(getProfileRef(context)));
     const storedPlan = (await transaction.get(planRef)).data() ?? claimedPlan;
     const holdsLease =

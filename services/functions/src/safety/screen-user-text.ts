@@ -5,6 +5,7 @@ import { loadRecentMessages } from '../chat/context-records';
 import { buildPromptContext } from '../chat/prompt-context';
 import type { UserContext } from '../dependencies';
 import { requireProfile } from '../lib/require-profile';
+import { runTransaction } from '../lib/run-transaction';
 import { getProfileRef, getUserCollection } from '../lib/user-refs';
 import { claimScreeningCall } from '../usage/claim-ai-call';
 import { createFlaggedText } from './flagged-text';
@@ -38,7 +39,7 @@ export async function screenUserText(
   const category = detectCrisis(text) ?? (await claimAndScreen(context, text, conversationId));
   if (category === null) return null;
 
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context.firestore, async (transaction) => {
     const profile = requireProfile(await transaction.get(getProfileRef(context)));
     const conversationSnapshot = conversationId
       ? await transaction.get(getUserCollection(context, 'conversations').doc(conversationId))

@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../../dependencies';
 import { requireProfile } from '../../lib/require-profile';
+import { runTransaction } from '../../lib/run-transaction';
 import { getUserCollection } from '../../lib/user-refs';
 import { selectCrisisReply } from '../../safety/crisis-replies';
 import { recordCrisis } from '../../safety/record-crisis';
@@ -23,7 +24,7 @@ export async function commitCrisis(
   const reply = buildReply(turn, selectCrisisReply(crisisCategory, recentTexts));
   const crisisFields = { crisisFlag: true, crisisCategory };
 
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context.firestore, async (transaction) => {
     const profile = requireProfile(await transaction.get(refs.profile));
     const current = await readCurrentRecords(transaction, turn);
     if (current?.message.crisisFlag) return;

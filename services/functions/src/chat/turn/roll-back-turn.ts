@@ -1,4 +1,5 @@
 import type { UserContext } from '../../dependencies';
+import { runTransaction } from '../../lib/run-transaction';
 import { readCurrentRecords, RELEASED_LEASE, type Turn } from './turn';
 
 /**
@@ -7,7 +8,7 @@ import { readCurrentRecords, RELEASED_LEASE, type Turn } from './turn';
  */
 export async function rollBackTurn(context: UserContext, turn: Turn): Promise<void> {
   const { refs, attemptId } = turn;
-  await context.firestore.runTransaction(async (transaction) => {
+  await runTransaction(context.firestore, async (transaction) => {
     const current = await readCurrentRecords(transaction, turn);
     if (current && current.message.attemptId !== attemptId) return;
     // Also when the message is gone: its deletion can have missed a reply created at that moment.
