@@ -215,6 +215,7 @@ describe('account deletion', () => {
     await pressButton('Continue');
     await typeText('Email address', user.email);
     await pressButton('Send code');
+    await screen.findByLabelText('6-digit code');
     await typeText('6-digit code', user.mailer.getLatestCode());
     await pressButton('I’m 18 or older, and I agree');
 
