@@ -16,7 +16,7 @@ const STATEMENTS: { icon: IconName; title: string; body: string }[] = [
   {
     icon: 'chat',
     title: 'What goes to our AI provider',
-    body: 'Your name, messages, notes, recordings and what Pip remembers: to reply, make your plan and notice if you may be in danger.',
+    body: 'Your name, messages, exercise answers, recordings and what Pip remembers: to reply, make your plan and notice if you may be in danger.',
   },
   {
     icon: 'lock',
