@@ -5,10 +5,13 @@ import { callFunction } from '@/lib/callable';
 import type { Billing, BillingPlan, FirebaseClient, PurchaseOutcome } from '@/lib/services';
 
 export type FakePurchaseOutcome = PurchaseOutcome | 'failed';
+export type FakeStoreState = 'available' | 'empty' | 'stalled' | 'failing';
 
 export interface FakeBilling extends Billing {
   /** Applies to the next purchase only. `restore` completes a pending purchase. */
   setNextOutcome(outcome: FakePurchaseOutcome): void;
+  /** Decides how `getPlans` answers. */
+  setStoreState(state: FakeStoreState): void;
 }
 
 const PLANS: BillingPlan[] = [
@@ -17,10 +20,18 @@ const PLANS: BillingPlan[] = [
   { id: 'twelveWeek', displayPrice: '$29.99' },
 ];
 
+const PLAN_LOADERS: Record<FakeStoreState, Billing['getPlans']> = {
+  available: () => Promise.resolve(PLANS),
+  empty: () => Promise.resolve([]),
+  stalled: () => new Promise(() => undefined),
+  failing: () => Promise.reject(new Error('The fake store did not list its plans')),
+};
+
 /** A store that charges nothing. The dev functions' `fakePurchaseVerifier` accepts its receipts. */
 export function createFakeBilling({ auth, functions }: FirebaseClient): FakeBilling {
   const receiptsByUid = new Map<string, string>();
   let nextOutcome: FakePurchaseOutcome = 'purchased';
+  let storeState: FakeStoreState = 'available';
 
   function getUid(): string {
     if (!auth.currentUser) throw new Error('The fake store requires a signed-in user');
@@ -32,7 +43,7 @@ export function createFakeBilling({ auth, functions }: FirebaseClient): FakeBill
   }
 
   return {
-    getPlans: () => Promise.resolve(PLANS),
+    getPlans: () => PLAN_LOADERS[storeState](),
     getEntitlement: () => syncEntitlement(null),
     restore: async () => syncEntitlement(receiptsByUid.get(getUid()) ?? null),
     async purchase(planId) {
@@ -49,6 +60,9 @@ export function createFakeBilling({ auth, functions }: FirebaseClient): FakeBill
     },
     setNextOutcome(outcome) {
       nextOutcome = outcome;
+    },
+    setStoreState(state) {
+      storeState = state;
     },
   };
 }

@@ -20,7 +20,8 @@ import {
   type DevCommand,
   type TestLoginId,
 } from '../../dev-commands';
-import type { FakeBilling, FakePurchaseOutcome } from '../fake-billing';
+import type { FakeBilling } from '../fake-billing';
+import { StoreControls } from './store-controls';
 import { useDevCommands } from './use-dev-commands';
 
 const SCRIPTED_MODEL_NOTE =
@@ -43,11 +44,6 @@ export function DevMenuSheet({ billing, onClose }: DevMenuSheetProps): ReactElem
   function signIn(loginId: TestLoginId): Promise<void> {
     const email = getTestLoginEmail(loginId);
     return runAndClose({ name: 'signIn', loginId, email, timezone: getDeviceTimeZone() });
-  }
-
-  function setNextPurchase(outcome: FakePurchaseOutcome): void {
-    billing.setNextOutcome(outcome);
-    onClose();
   }
 
   return (
@@ -102,12 +98,7 @@ export function DevMenuSheet({ billing, onClose }: DevMenuSheetProps): ReactElem
           />
         </ListGroup>
 
-        <SectionLabel>The next purchase</SectionLabel>
-        <ListGroup>
-          <ListRow label="Stays pending" onPress={() => setNextPurchase('pending')} />
-          <ListRow label="Is cancelled" onPress={() => setNextPurchase('cancelled')} />
-          <ListRow label="Fails" onPress={() => setNextPurchase('failed')} />
-        </ListGroup>
+        <StoreControls billing={billing} onClose={onClose} />
       </ScrollView>
     </SafeAreaView>
   );

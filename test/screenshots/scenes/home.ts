@@ -1,6 +1,16 @@
 import type { Sequence } from '../scene';
 import { corruptPlan, renewSubscription } from '../seeds';
 
+const STORE_STATE_SEQUENCES = [
+  { name: 'paywall-unavailable', command: 'Has no plans', expectedText: 'aren’t available' },
+  { name: 'paywall-loading', command: 'Never answers', expectedText: 'Loading plans' },
+  { name: 'paywall-store-error', command: 'Is down', expectedText: 'couldn’t load the plans' },
+].map(({ name, command, expectedText }): Sequence => ({
+  login: 'free',
+  setUp: (app) => app.pressControls('Dev menu', command),
+  scenes: [[name, expectedText, (app) => app.pressControls('See subscriptions')]],
+}));
+
 export const HOME_SEQUENCES: Sequence[] = [
   {
     login: 'subscriber',
@@ -25,6 +35,18 @@ export const HOME_SEQUENCES: Sequence[] = [
         'Active until',
         (app) => app.network.setOffline(false),
         (app) => app.pressControls(/^(Retry|Subscribe for)/),
+      ],
+    ],
+  },
+  ...STORE_STATE_SEQUENCES,
+  {
+    login: 'free',
+    setUp: (app) => app.pressControls('Dev menu', 'Stays pending'),
+    scenes: [
+      [
+        'paywall-pending',
+        'waiting for approval',
+        (app) => app.pressControls('See subscriptions', 'Subscribe for'),
       ],
     ],
   },
