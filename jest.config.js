@@ -48,6 +48,11 @@ function createPhoneProject(platform, setupFileName) {
     transform: {
       // The first matching pattern wins: app source is compiled as it is in a release.
       '/apps/mobile/src/.*(?<!\\.test)\\.tsx?$': createTransformer(true),
+      // Firebase's large bundles are standard JavaScript, and need only their imports converted.
+      '/node_modules/@?firebase/.*\\.m?js$': [
+        'babel-jest',
+        { plugins: ['@babel/plugin-transform-modules-commonjs'], compact: true },
+      ],
       '\\.m?[jt]sx?$': createTransformer(false),
       ...preset.transform,
     },

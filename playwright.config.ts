@@ -24,7 +24,7 @@ export default defineConfig({
   },
   webServer: {
     command:
-      'npm exec -w dev/mobile -- expo export --platform web && node --import tsx test/e2e/start-server.ts',
+      'npm exec -w dev/mobile -- expo export --platform web --no-minify && node --import tsx test/e2e/start-server.ts',
     cwd: __dirname,
     env: { EXPO_PUBLIC_STACK: 'e2e', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     url: baseURL,

@@ -6,6 +6,9 @@ import { checkPrerequisites } from '../dev/stack/check-prerequisites';
 import testConfig from '../firebase.test.json';
 import { runScript } from './run-script';
 
+// Babel and React allocate many short-lived objects, so a larger young generation saves collections.
+const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`;
+
 // Runs Jest with this script's arguments while the Auth and Firestore emulators are up.
 runScript(async () => {
   const { auth, firestore } = testConfig.emulators;
@@ -15,7 +18,7 @@ runScript(async () => {
   const { status } = spawnSync(
     'firebase',
     ['emulators:exec', '--config=firebase.test.json', '--project=demo-tendril-test', jestCommand],
-    { stdio: 'inherit', env: { ...process.env, METADATA_SERVER_DETECTION: 'none' } },
+    { stdio: 'inherit', env: { ...process.env, METADATA_SERVER_DETECTION: 'none', NODE_OPTIONS } },
   );
   process.exitCode = status ?? 1;
 });
