@@ -8,7 +8,6 @@ import { Platform } from 'react-native';
 import { createDeviceAuthenticator } from '@/lib/device/device-authenticator';
 import { createFileAccess } from '@/lib/device/file-access';
 import { createReminderScheduler } from '@/lib/device/reminder-scheduler';
-import { useDisplayPreferences } from '@/lib/display-preferences';
 import type { Services } from '@/lib/services';
 import { registerApp } from '@/register-app';
 
@@ -17,6 +16,7 @@ import { DevMenu } from './dev-menu/dev-menu';
 import { createEmulatorClient } from './emulator-client';
 import { createFakeBilling } from './fake-billing';
 import { correctPreviewConnectivity } from './preview-connectivity';
+import { listenForPreviewDisplay, PreviewFontScale } from './preview-display';
 import { createConsoleCrashReporter } from './stand-ins/console-crash-reporter';
 import { createEmulatorIdentityProviders } from './stand-ins/emulator-identity-providers';
 import { createPreviewDeviceAuthenticator } from './stand-ins/preview-device-authenticator';
@@ -48,6 +48,7 @@ function createPhoneServices(): PlatformServices {
 
 function createPreviewServices(): PlatformServices {
   correctPreviewConnectivity();
+  listenForPreviewDisplay();
   return {
     firebase: createEmulatorClient({ ...stack, host: location.hostname }, browserLocalPersistence),
     reminderScheduler: createPreviewReminderScheduler(),
@@ -59,11 +60,6 @@ function createPreviewServices(): PlatformServices {
 const platformServices = Platform.OS === 'web' ? createPreviewServices() : createPhoneServices();
 const billing = createFakeBilling(platformServices.firebase);
 
-// Lets the screenshots command change the text size without a reload.
-if (Platform.OS === 'web') {
-  addEventListener('storage', () => void useDisplayPreferences.persist.rehydrate());
-}
-
 registerApp(
   {
     ...platformServices,
@@ -71,5 +67,9 @@ registerApp(
     crashReporter: createConsoleCrashReporter(),
     identityProviders: createEmulatorIdentityProviders(),
   },
-  ({ children }) => <DevMenu billing={billing}>{children}</DevMenu>,
+  ({ children }) => (
+    <DevMenu billing={billing}>
+      <PreviewFontScale>{children}</PreviewFontScale>
+    </DevMenu>
+  ),
 );

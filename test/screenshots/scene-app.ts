@@ -62,13 +62,10 @@ export class SceneApp extends AppPage {
     await expect(this.getControl('switch', 'App lock')).toBeChecked();
   }
 
-  /** Fails every write but that of the display preferences, which the variants need. */
   async failStorageWrites(): Promise<void> {
     await this.page.evaluate(() => {
-      const setItem = localStorage.setItem.bind(localStorage);
-      Storage.prototype.setItem = (key, value) => {
-        if (!key.endsWith('display-preferences')) throw new Error('Storage quota exceeded');
-        setItem(key, value);
+      Storage.prototype.setItem = () => {
+        throw new Error('Storage quota exceeded');
       };
     });
   }

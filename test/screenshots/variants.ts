@@ -1,16 +1,16 @@
 import type { CDPSession, Page } from '@playwright/test';
 
+import { PREVIEW_DISPLAY_EVENT, type PreviewDisplay } from '../../dev/preview-display-event';
+
 const REGULAR_PHONE = { size: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { size: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 const MAX_EXPANDED_HEIGHT = 3000;
 const STABLE_FRAME_COUNT = 4;
 const MAX_FRAME_COUNT = 30;
 
-interface Variant {
+interface Variant extends Partial<PreviewDisplay> {
   name: string;
   phone: typeof REGULAR_PHONE;
-  appearance?: 'system' | 'dark';
-  textSize?: 'standard' | 'largest';
 }
 
 export const STANDARD_VARIANT: Variant = { name: 'light', phone: REGULAR_PHONE };
@@ -20,8 +20,8 @@ export const VARIANTS: Variant[] = [
   { name: 'dark', phone: REGULAR_PHONE, appearance: 'dark' },
   { name: 'small-dark', phone: SMALL_PHONE, appearance: 'dark' },
   { name: 'small-light', phone: SMALL_PHONE },
-  { name: 'small-largest', phone: SMALL_PHONE, textSize: 'largest' },
-  { name: 'largest', phone: REGULAR_PHONE, textSize: 'largest' },
+  { name: 'small-largest', phone: SMALL_PHONE, fontScale: 2 },
+  { name: 'largest', phone: REGULAR_PHONE, fontScale: 2 },
   STANDARD_VARIANT,
 ];
 
@@ -55,20 +55,16 @@ async function waitForStableLayout(page: Page): Promise<void> {
 
 export async function applyVariant(
   page: Page,
-  { phone, appearance = 'system', textSize = 'standard' }: Variant,
+  { phone, appearance = 'system', fontScale = 1 }: Variant,
 ): Promise<void> {
   const session = cdpSessions.get(page) ?? (await page.context().newCDPSession(page));
   cdpSessions.set(page, session);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
   await page.setViewportSize(phone.size);
-  // The preview reloads the display preferences on a storage event. `emulateMedia` is unsuitable:
-  // Chromium can omit its change event while the app renders.
+  // `emulateMedia` is unsuitable: Chromium can omit its change event while the app renders.
   await page.evaluate(
-    (state) => {
-      localStorage.setItem('tendril:display-preferences', JSON.stringify({ state }));
-      dispatchEvent(new StorageEvent('storage'));
-    },
-    { appearance, textSize },
+    ({ eventName, detail }) => dispatchEvent(new CustomEvent(eventName, { detail })),
+    { eventName: PREVIEW_DISPLAY_EVENT, detail: { appearance, fontScale } },
   );
   await waitForStableLayout(page);
 }

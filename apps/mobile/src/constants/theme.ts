@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 
 import { useDisplayPreferences } from '@/lib/display-preferences';
@@ -69,6 +70,14 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   };
 }
 
+/** Multiplies the Display setting's text scale, for a host that does not scale text itself. */
+export const TextScaleContext = createContext(1);
+
+function useAppTextScale(): number {
+  const textSize = useDisplayPreferences((state) => state.textSize);
+  return TEXT_SIZE_SCALES[textSize] * use(TextScaleContext);
+}
+
 interface TypographyProps {
   style: TextStyle;
   maxFontSizeMultiplier: number;
@@ -76,8 +85,7 @@ interface TypographyProps {
 
 /** Props for text or an input. The app's and the system's scales multiply, up to `maxScale`. */
 export function useTypography(variant: TextVariant, maxScale = MAX_TEXT_SCALE): TypographyProps {
-  const textSize = useDisplayPreferences((state) => state.textSize);
-  const scale = Math.min(TEXT_SIZE_SCALES[textSize], maxScale);
+  const scale = Math.min(useAppTextScale(), maxScale);
   const style = TYPOGRAPHY[variant];
   return {
     style: { ...style, fontSize: style.fontSize * scale, lineHeight: style.lineHeight * scale },
@@ -88,7 +96,7 @@ export function useTypography(variant: TextVariant, maxScale = MAX_TEXT_SCALE): 
 /** True on a narrow phone or with large text, where side-by-side content should stack. */
 export function useIsCompactLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
-  const scale = TEXT_SIZE_SCALES[useDisplayPreferences((state) => state.textSize)];
+  const scale = useAppTextScale();
   return width / (fontScale * scale) < MIN_REGULAR_WIDTH;
 }
 
