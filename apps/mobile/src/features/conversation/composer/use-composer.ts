@@ -25,6 +25,8 @@ interface ComposerOptions {
   isQuotaUsedUp?: boolean;
   /** Builds the message from typed or spoken text. */
   formatMessage?: (text: string) => string;
+  /** Called once a message that `formatMessage` built is in the thread. */
+  onSend?: () => void;
 }
 
 function trimText(text: string): string {
@@ -35,9 +37,15 @@ function getDraftKey(conversationId: string): string {
   return `composer:${conversationId}`;
 }
 
+/** The key of the answer chips that are selected but not sent. */
+export function getChipsDraftKey(conversationId: string): string {
+  return `chips:${conversationId}`;
+}
+
 /** For a finished conversation, whose unsent text would otherwise stay on the phone unseen. */
 export function discardUnsentText(conversationId: string): void {
   deleteDraft(getDraftKey(conversationId));
+  deleteDraft(getChipsDraftKey(conversationId));
   clearOutbox(conversationId);
 }
 
@@ -47,7 +55,7 @@ function getDraftText(draftKey: string): string {
 
 export function useComposer(
   conversationId: string,
-  { isQuotaUsedUp = false, formatMessage = trimText }: ComposerOptions = {},
+  { isQuotaUsedUp = false, formatMessage = trimText, onSend }: ComposerOptions = {},
 ): ComposerControls {
   const { sendMessage, isScreening } = useSendMessage(conversationId, isQuotaUsedUp);
   const isVoiceEnabled = useProfile().data?.voiceEnabled;
@@ -59,6 +67,7 @@ export function useComposer(
     // Only `text` leaves the draft: the user may have typed more while it was being screened.
     const onAccept = (): void => {
       saveDraftText(draftKey, getDraftText(draftKey).replace(text, '').trim());
+      onSend?.();
     };
     sendMessage({ text: formatMessage(text), inputMode, onAccept });
   }
