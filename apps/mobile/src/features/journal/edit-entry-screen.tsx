@@ -2,13 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EntryEditor } from './entry-editor';
-import { useJournalEntries } from './journal-data';
+import { useJournalEntry } from './journal-data';
 import { JournalStatusScreen } from './journal-status-screen';
 
 export function EditEntryScreen(): ReactElement {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  const { data: entries, status, retryQuery } = useJournalEntries();
-  const entry = entries.find(({ id }) => id === entryId);
+  const { data: entry, status, retryQuery } = useJournalEntry(entryId);
 
   return entry ? (
     <EntryEditor entry={entry} />

@@ -17,16 +17,15 @@ import { formatDate } from '@/lib/format-date';
 import { navigateBack } from '@/lib/navigate-back';
 
 import { EntryText } from './entry-text';
-import { deleteJournalEntry, getEntryDraftKey, useJournalEntries } from './journal-data';
+import { deleteJournalEntry, getEntryDraftKey, useJournalEntry } from './journal-data';
 import { getEntryTitle } from './journal-labels';
 import { JournalStatusScreen } from './journal-status-screen';
 
 export function EntryScreen(): ReactElement | null {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  const { data: entries, status, retryQuery } = useJournalEntries();
+  const { data: entry, status, retryQuery } = useJournalEntry(entryId);
   const [draft] = useDraft(getEntryDraftKey(entryId));
   const [deletion, setDeletion] = useState<'idle' | 'confirming' | 'done'>('idle');
-  const entry = entries.find(({ id }) => id === entryId);
 
   function deleteEntry(): void {
     setDeletion('done');

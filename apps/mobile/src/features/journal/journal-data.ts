@@ -1,40 +1,31 @@
-import { getDaysPath, getUserCollectionPath } from '@tendril/domain/paths';
-import type { JournalEntry, Plan, PlanDay } from '@tendril/domain/records';
+import { getDaysPath } from '@tendril/domain/paths';
+import type { JournalEntry, MoodRating, Plan, PlanDay, SmallStep } from '@tendril/domain/records';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 
-import { useMoodRatings } from '@/features/mood/mood-data';
-import { useSmallSteps } from '@/features/plan/plan-data';
 import { deleteDraft } from '@/lib/drafts';
 import { combineStatuses, useMirroredQueries } from '@/lib/mirror/use-mirrored-queries';
-import { useMirroredQuery, type QueryResult } from '@/lib/mirror/use-mirrored-query';
-import { queueDelete, queueSave, useWithPendingWrites } from '@/lib/pending-writes';
+import type { QueryResult } from '@/lib/mirror/use-mirrored-query';
+import { queueDelete, queueSave } from '@/lib/pending-writes';
+import { useUid } from '@/lib/signed-in-user';
 
+import { deleteMirroredRecord, useHistory, type HistoryScope } from './history-data';
 import type { JournalRecords } from './journal-items';
 
-/** Every entry, with the saves and deletes that are not confirmed yet. */
-export function useJournalEntries(): QueryResult<JournalEntry[]> {
-  const entries = useMirroredQuery<JournalEntry>((uid) => ({
-    collectionPath: getUserCollectionPath(uid, 'journalEntries'),
-    orderBy: ['createdAt', 'desc'],
-  }));
-  const data = useWithPendingWrites('journalEntries', entries.data);
-  return { ...entries, data };
-}
+/** Whose whole journal has been read since launch. */
+const useOpenedJournal = create<{ uid: string | null }>(() => ({ uid: null }));
 
-/** Everything that the journal and the recap show, across all plans. */
-export function useJournalRecords(): QueryResult<JournalRecords> {
-  const plans = useMirroredQuery<Plan>((uid) => ({
-    collectionPath: getUserCollectionPath(uid, 'plans'),
-    orderBy: ['planNumber', 'desc'],
-  }));
+function useRecordsInScope(scope: HistoryScope): QueryResult<JournalRecords> {
+  const plans = useHistory<Plan>('plans', scope);
   const days = useMirroredQueries<PlanDay>((uid) =>
     plans.data.map((plan) => ({
       collectionPath: getDaysPath(uid, plan.id),
       orderBy: ['dayNumber', 'asc'],
     })),
   );
-  const smallSteps = useSmallSteps();
-  const moodRatings = useMoodRatings();
-  const entries = useJournalEntries();
+  const smallSteps = useHistory<SmallStep>('smallSteps', scope);
+  const moodRatings = useHistory<MoodRating>('moodRatings', scope);
+  const entries = useHistory<JournalEntry>('journalEntries', scope);
   const results = [plans, days, smallSteps, moodRatings, entries];
 
   return {
@@ -51,6 +42,29 @@ export function useJournalRecords(): QueryResult<JournalRecords> {
   };
 }
 
+/** Everything that the journal and the recap show, across all plans. */
+export function useJournalRecords(): QueryResult<JournalRecords> {
+  const uid = useUid();
+  useEffect(() => useOpenedJournal.setState({ uid }), [uid]);
+  return useRecordsInScope('all');
+}
+
+/**
+ * For components that are mounted from launch: the recent records, and all of them once the journal
+ * has been opened. Its listeners then stay attached, so opening it again costs no reads.
+ */
+export function useBackgroundRecords(): JournalRecords {
+  const uid = useUid();
+  const isOpened = useOpenedJournal((state) => state.uid === uid);
+  return useRecordsInScope(isOpened ? 'all' : 'recent').data;
+}
+
+/** Null `data` with the status `ready` means that there is no such entry. */
+export function useJournalEntry(entryId: string): QueryResult<JournalEntry | null> {
+  const journal = useJournalRecords();
+  return { ...journal, data: journal.data.entries.find(({ id }) => id === entryId) ?? null };
+}
+
 export function saveJournalEntry(entry: Omit<JournalEntry, 'updatedAt'>): void {
   const savedEntry: JournalEntry = { ...entry, updatedAt: new Date() };
   queueSave('journalEntries', savedEntry);
@@ -64,4 +78,5 @@ export function getEntryDraftKey(entryId: string | null): string {
 export function deleteJournalEntry(entryId: string): void {
   deleteDraft(getEntryDraftKey(entryId));
   queueDelete('journalEntries', entryId);
+  deleteMirroredRecord('journalEntries', entryId);
 }

@@ -1,18 +1,14 @@
 import { getMoodRatingId } from '@tendril/domain/ids';
-import { getUserCollectionPath } from '@tendril/domain/paths';
 import type { MoodPhase, MoodRating, MoodValue } from '@tendril/domain/records';
 
-import { useMirroredQuery, type QueryResult } from '@/lib/mirror/use-mirrored-query';
-import { queueSave, useWithPendingWrites } from '@/lib/pending-writes';
+import { useHistory } from '@/features/journal/history-data';
+import { queueSave } from '@/lib/pending-writes';
 
-/** The ratings of all plans, with those that are not confirmed yet. */
-export function useMoodRatings(): QueryResult<MoodRating[]> {
-  const ratings = useMirroredQuery<MoodRating>((uid) => ({
-    collectionPath: getUserCollectionPath(uid, 'moodRatings'),
-    orderBy: ['createdAt', 'desc'],
-  }));
-  const data = useWithPendingWrites('moodRatings', ratings.data);
-  return { ...ratings, data };
+import { getSessionMood, type SessionMood } from './session-mood';
+
+/** Includes the ratings that are not confirmed yet. `dayId` must be a day of the current plan. */
+export function useSessionMood(dayId: string): SessionMood {
+  return getSessionMood(useHistory<MoodRating>('moodRatings', 'recent').data, dayId);
 }
 
 export function saveMoodRating(dayId: string, phase: MoodPhase, value: MoodValue): void {

@@ -14,9 +14,9 @@ import {
 } from '@/constants/theme';
 import { playHaptic } from '@/lib/haptics';
 
-import { saveMoodRating, useMoodRatings } from './mood-data';
+import { saveMoodRating, useSessionMood } from './mood-data';
 import { MoodFace } from './mood-face';
-import { getSessionMood, MOOD_LABELS, MOOD_VALUES } from './session-mood';
+import { MOOD_LABELS, MOOD_VALUES } from './session-mood';
 
 const FACE_SIZE = 40;
 
@@ -33,7 +33,7 @@ interface MoodPickerProps {
 /** A card that saves each press at once. */
 export function MoodPicker({ dayId, phase }: MoodPickerProps): ReactElement {
   const styles = useStyles();
-  const selectedValue = getSessionMood(useMoodRatings().data, dayId)[phase];
+  const selectedValue = useSessionMood(dayId)[phase];
 
   function selectValue(value: MoodValue): void {
     playHaptic('selection');
