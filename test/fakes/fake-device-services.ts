@@ -1,4 +1,5 @@
 import type { Entitlement } from '@tendril/domain/callables';
+import { Platform } from 'react-native';
 
 import type { BillingPlan, Services } from '@/lib/services';
 
@@ -40,7 +41,7 @@ export function createFakeDeviceServices(): FakeDeviceServices {
     },
     crashReporter: { reportError: jest.fn<undefined, [string, unknown]>() },
     identityProviders: {
-      getAvailableProviders: mockResolved(['apple', 'google']),
+      getAvailableProviders: mockResolved(Platform.OS === 'ios' ? ['apple', 'google'] : ['google']),
       requestCredential: mockResolved(null),
       requestAppleAuthorizationCode: mockResolved('apple-authorization-code'),
     },

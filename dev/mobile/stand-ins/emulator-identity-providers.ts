@@ -7,7 +7,7 @@ import type { IdentityProviders } from '@/lib/services';
 export function createEmulatorIdentityProviders(): IdentityProviders {
   return {
     getAvailableProviders: () =>
-      Promise.resolve(Platform.OS === 'android' ? ['google'] : ['apple', 'google']),
+      Promise.resolve(Platform.OS === 'ios' ? ['apple', 'google'] : ['google']),
     requestCredential: (providerId) => {
       const idToken = JSON.stringify({
         sub: `${providerId}-user`,
