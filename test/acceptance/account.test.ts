@@ -4,10 +4,12 @@ import { getProfileRef, getUserCollection } from '../../services/functions/src/l
 import {
   createDeferred,
   createTestMember,
+  killApp,
   pressButton,
   pressControl,
   readMessages,
   readProfile,
+  readRecords,
   readStoredText,
   renderApp,
   returnFromBackground,
@@ -187,6 +189,29 @@ describe('personal data', () => {
     await pressButton('Delete them and sign out');
 
     expect(await screen.findByRole('checkbox', WELCOME_CHECKBOX)).toBeOnTheScreen();
+  });
+
+  it('stores an offline journal entry at the sign-in after a forced sign-out', async () => {
+    const user = await createTestMember();
+    await renderApp({ user, initialUrl: '/journal/new' });
+    await typeText('Your note', 'Written offline');
+    setDeviceState({ isConnected: false });
+    await pressButton('Save');
+    await waitForStoredText('write:journalEntries');
+    await killApp();
+    await user.auth.updateUser(user.uid, { disabled: true });
+    setDeviceState({ isConnected: true });
+    await renderApp();
+    await screen.findByText(/to keep your unsent words/);
+    await user.auth.updateUser(user.uid, { disabled: false });
+
+    await renderApp({ user });
+
+    await waitFor(async () =>
+      expect(await readRecords(user, 'journalEntries')).toMatchObject([
+        { text: 'Written offline' },
+      ]),
+    );
   });
 
   it('opens crisis help from the app lock and shows nothing personal', async () => {

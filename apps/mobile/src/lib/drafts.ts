@@ -4,7 +4,7 @@ import { clearMirror } from './mirror/mirror-storage';
 import { useSignedInUser } from './signed-in-user';
 import { parseStoredJson, readUserEntries, removeUserValues, writeUserValue } from './user-storage';
 
-const NAME_PREFIX = 'draft:';
+export const DRAFT_NAME_PREFIX = 'draft:';
 
 /**
  * What the user wrote and the server has not confirmed, by draft key. Each change is stored at
@@ -23,7 +23,7 @@ const unstoredKeys = new Set<string>();
 /** Replaces the drafts in memory with the stored drafts of `uid`. Null unloads them. */
 export async function loadDrafts(uid: string | null): Promise<void> {
   const drafts: Record<string, unknown> = {};
-  for (const [key, json] of uid === null ? [] : await readUserEntries(uid, NAME_PREFIX)) {
+  for (const [key, json] of uid === null ? [] : await readUserEntries(uid, DRAFT_NAME_PREFIX)) {
     const value = parseStoredJson(json);
     if (value !== null) drafts[key] = value;
   }
@@ -34,8 +34,8 @@ export async function loadDrafts(uid: string | null): Promise<void> {
 
 async function storeDraft(uid: string, key: string): Promise<void> {
   const value = useDraftStore.getState()[key];
-  if (value === undefined) await removeUserValues(uid, [NAME_PREFIX + key]);
-  else await writeUserValue(uid, NAME_PREFIX + key, value);
+  if (value === undefined) await removeUserValues(uid, [DRAFT_NAME_PREFIX + key]);
+  else await writeUserValue(uid, DRAFT_NAME_PREFIX + key, value);
 }
 
 async function persistDraft(key: string): Promise<void> {

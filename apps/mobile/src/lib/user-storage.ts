@@ -62,9 +62,14 @@ export async function removeUserValues(uid: string, names: string[]): Promise<vo
   await Promise.all(names.map((name) => AsyncStorage.removeItem(getStorageKey(uid, name))));
 }
 
-/** Removes the stored values of every user. */
-export async function clearUserStorage(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  const userKeys = keys.filter((key) => key.startsWith(KEY_PREFIX));
-  await Promise.all(userKeys.map((key) => AsyncStorage.removeItem(key)));
+/** Removes the stored values of every user, except those that `shouldRetain` accepts. */
+export async function clearUserStorage(
+  shouldRetain: (uid: string, name: string) => boolean = () => false,
+): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => {
+    if (!key.startsWith(KEY_PREFIX)) return false;
+    const [uid = '', ...nameParts] = key.slice(KEY_PREFIX.length).split(':');
+    return !shouldRetain(uid, nameParts.join(':'));
+  });
+  await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
 }

@@ -8,9 +8,10 @@ import { SkeletonGroup } from '@/components/skeleton-group';
 import { StateView } from '@/components/state-view';
 import { useCurrentPlan } from '@/features/plan/plan-data';
 import { useIsOnline } from '@/lib/connectivity';
-import { useHasDrafts } from '@/lib/drafts';
+import { useConfirmation } from '@/lib/use-confirmation';
 
 import { useHasSyncFailed, useRestartNetwork, useSyncAccount } from './account-sync-data';
+import { SignOutDialog } from './sign-out-dialog';
 import { useSignOut } from './use-sign-out';
 
 const LOADING_TIMEOUT_MS = 20_000;
@@ -20,9 +21,8 @@ export function AccountLoadingScreen(): ReactElement {
   const isOnline = useIsOnline();
   const hasSyncFailed = useHasSyncFailed();
   const { status } = useCurrentPlan();
-  const hasDrafts = useHasDrafts();
   const syncAccount = useSyncAccount();
-  const signOut = useSignOut();
+  const { openDialog, dialogProps } = useConfirmation(useSignOut());
   const restartNetwork = useRestartNetwork();
   const [hasTimedOut, setHasTimedOut] = useState(false);
   const hasQueryFailed = status === 'error' || status === 'offline';
@@ -49,7 +49,8 @@ export function AccountLoadingScreen(): ReactElement {
           message="Check your connection and we’ll pick up from here. “Get help” works without one."
           onRetry={isOnline ? retryLoading : undefined}
         >
-          {!hasDrafts && <Button label="Sign out" variant="plain" onPress={signOut} />}
+          <Button label="Sign out" variant="plain" onPress={openDialog} />
+          <SignOutDialog {...dialogProps} />
         </StateView>
       ) : (
         <SkeletonGroup label="Opening your account">

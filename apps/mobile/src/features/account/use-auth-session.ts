@@ -2,33 +2,43 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onAuthStateChanged } from 'firebase/auth';
 import { useEffect } from 'react';
 
-import { loadDrafts } from '@/lib/drafts';
+import { showToast } from '@/components/toast';
+import { loadDrafts, useDraftStore } from '@/lib/drafts';
 import { loadMirror } from '@/lib/mirror/mirror-storage';
 import { clearMirroredQueries } from '@/lib/mirror/query-registry';
 import { useServices, type Services } from '@/lib/services';
 import { SIGNED_IN_UID_KEY, useSignedInUser } from '@/lib/signed-in-user';
-import { clearUserStorage } from '@/lib/user-storage';
 
 import { setServerTime } from './server-clock';
+import { closeSessionStorage, DRAFT_RETENTION_DAYS, openSessionStorage } from './session-storage';
 
 async function openUserData(uid: string): Promise<void> {
   await Promise.all([loadMirror(uid), loadDrafts(uid)]);
   useSignedInUser.setState({ uid });
-  await AsyncStorage.setItem(SIGNED_IN_UID_KEY, uid);
+  await openSessionStorage(uid);
+}
+
+function showForcedSignOutToast(hasDrafts: boolean): void {
+  showToast(
+    hasDrafts
+      ? `You’ve been signed out. Sign in within ${DRAFT_RETENTION_DAYS} days to keep your unsent words.`
+      : 'You’ve been signed out. Please sign in again.',
+  );
 }
 
 // Also runs at each signed-out launch, which completes a sign-out that was interrupted.
-async function eraseUserData({ reminderScheduler }: Services): Promise<void> {
+async function closeUserData(services: Services, nextUid: string | null): Promise<void> {
+  const hasDrafts = Object.keys(useDraftStore.getState()).length > 0;
   useSignedInUser.setState({ uid: null });
   clearMirroredQueries();
   setServerTime(null);
-  await Promise.all([
-    AsyncStorage.removeItem(SIGNED_IN_UID_KEY),
-    clearUserStorage(),
+  const [{ isForced }] = await Promise.all([
+    closeSessionStorage(new Date()),
     loadMirror(null),
     loadDrafts(null),
-    reminderScheduler.cancelReminders(),
+    services.reminderScheduler.cancelReminders(),
   ]);
+  if (isForced && nextUid === null) showForcedSignOutToast(hasDrafts);
 }
 
 async function switchUser(services: Services, uid: string | null): Promise<void> {
@@ -37,7 +47,7 @@ async function switchUser(services: Services, uid: string | null): Promise<void>
   const reportFailure = (error: unknown): void => {
     services.crashReporter.reportError('switchUser', error);
   };
-  if (previousUid || uid === null) await eraseUserData(services).catch(reportFailure);
+  if (previousUid || uid === null) await closeUserData(services, uid).catch(reportFailure);
   try {
     services.fileAccess.deleteTemporaryFiles();
   } catch (error) {

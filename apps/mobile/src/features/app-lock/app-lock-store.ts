@@ -4,7 +4,7 @@ import type { DeviceAuthenticator } from '@/lib/services';
 import { useSignedInUser, useUid } from '@/lib/signed-in-user';
 import { readUserValue, writeUserValue } from '@/lib/user-storage';
 
-const STORAGE_NAME = 'app-lock';
+export const APP_LOCK_STORAGE_NAME = 'app-lock';
 
 interface AppLockState {
   /** The user whose setting is loaded. */
@@ -40,7 +40,7 @@ export function resetAppLock(): void {
 }
 
 export async function loadAppLock(uid: string): Promise<void> {
-  const isEnabled = (await readUserValue(uid, STORAGE_NAME)) === true;
+  const isEnabled = (await readUserValue(uid, APP_LOCK_STORAGE_NAME)) === true;
   if (useSignedInUser.getState().uid !== uid) return;
   const autoPrompt = isEnabled ? 'due' : 'none';
   useAppLockStore.setState({ uid, isEnabled, isLocked: isEnabled, autoPrompt });
@@ -94,7 +94,7 @@ export async function setAppLockEnabled(
   const isAllowed = isEnabled ? outcome === 'confirmed' : outcome !== 'declined';
   const { uid } = useAppLockStore.getState();
   if (isAllowed && uid !== null) {
-    await writeUserValue(uid, STORAGE_NAME, isEnabled);
+    await writeUserValue(uid, APP_LOCK_STORAGE_NAME, isEnabled);
     useAppLockStore.setState({ isEnabled, isLocked: false });
   }
   return outcome;

@@ -33,7 +33,6 @@ export function useDeleteAccount(): () => Promise<void> {
 
   return async () => {
     await auth.authStateReady();
-    const uid = auth.currentUser?.uid;
     const appleAuthorization = await requestAppleCode(services);
     if (appleAuthorization === 'cancelled') {
       showToast('Canceled. Your account is still here.');
@@ -41,8 +40,7 @@ export function useDeleteAccount(): () => Promise<void> {
     }
 
     await deleteAccount({ appleAuthorizationCode: appleAuthorization.code });
-    // By now the user can have signed in to a new account.
-    if (auth.currentUser?.uid === uid) await signOut();
+    await signOut();
     showToast('Your account has been deleted. Take good care.');
   };
 }
