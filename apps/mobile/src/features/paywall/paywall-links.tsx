@@ -20,13 +20,20 @@ export function PaywallLinks({ purchase }: { purchase: Purchase }): ReactElement
         disabled={!isOnline || purchase.status === 'purchasing'}
         onPress={purchase.restorePurchases}
       />
-      <Button {...LINK_PROPS} role="link" label="Terms" onPress={() => router.navigate('/terms')} />
-      <Button
-        {...LINK_PROPS}
-        role="link"
-        label="Privacy"
-        onPress={() => router.navigate('/privacy')}
-      />
+      <View style={styles.row}>
+        <Button
+          {...LINK_PROPS}
+          role="link"
+          label="Terms"
+          onPress={() => router.navigate('/terms')}
+        />
+        <Button
+          {...LINK_PROPS}
+          role="link"
+          label="Privacy"
+          onPress={() => router.navigate('/privacy')}
+        />
+      </View>
     </View>
   );
 }

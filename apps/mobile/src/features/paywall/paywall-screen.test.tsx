@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { watchConnectivity } from '@/lib/connectivity';
 
@@ -7,6 +7,7 @@ import { setDeviceState } from '../../../../../test/support/device/set-device-st
 import { pressButton } from '../../../../../test/support/press-button';
 import { renderWithServices } from '../../../../../test/support/render-with-services';
 import { PaywallScreen } from './paywall-screen';
+import { PLANS_TIMEOUT_MS } from './use-billing-plans';
 
 let mockSubscription: object | null = null;
 jest.mock('@/features/account/profile-data', () => ({
@@ -23,6 +24,10 @@ watchConnectivity();
 beforeEach(() => {
   services = createFakeDeviceServices();
   mockSubscription = null;
+});
+
+afterEach(() => {
+  jest.useRealTimers();
 });
 
 function renderPaywall() {
@@ -64,6 +69,16 @@ describe('plans', () => {
     await pressButton('Retry');
 
     expect(await screen.findAllByRole('radio')).toHaveLength(3);
+  });
+
+  it('offers Retry when the store never answers', async () => {
+    jest.useFakeTimers();
+    services.billing.getPlans.mockReturnValue(new Promise(jest.fn()));
+    renderPaywall();
+
+    await act(() => jest.advanceTimersByTimeAsync(PLANS_TIMEOUT_MS));
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
   it('loads the plans when the connection returns', async () => {

@@ -1,3 +1,4 @@
+import { FREE_MESSAGES_PER_DAY } from '@tendril/domain/limits';
 import type { BillingPlanId } from '@tendril/domain/records';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,11 +15,13 @@ import { SPACING } from '@/constants/theme';
 import { PLAN_TERMS } from './plan-terms';
 import type { BillingPlans } from './use-billing-plans';
 
+const PLAN_CARD_HEIGHT = 68;
+
 const EMPTY_STATES = {
   unavailable: {
     icon: 'leaf',
     title: 'Subscriptions aren’t available right now',
-    message: 'Day 1, five messages a day, every exercise and your journal are still yours.',
+    message: `Your finished days, your journal, every exercise and ${FREE_MESSAGES_PER_DAY} messages a day are still yours.`,
   },
   offline: {
     icon: 'offline',
@@ -28,7 +31,7 @@ const EMPTY_STATES = {
   error: {
     icon: 'error',
     title: 'We couldn’t load the plans',
-    message: 'The store didn’t answer. Please try again.',
+    message: 'Your app store didn’t answer. Try again in a moment.',
   },
 } as const;
 
@@ -49,7 +52,7 @@ export function PlanPicker({
     return (
       <SkeletonGroup label="Loading plans" style={styles.plans}>
         {Object.keys(PLAN_TERMS).map((planId) => (
-          <Skeleton key={planId} shape="row" />
+          <Skeleton key={planId} shape="row" height={PLAN_CARD_HEIGHT} />
         ))}
       </SkeletonGroup>
     );
@@ -87,5 +90,5 @@ export function PlanPicker({
 
 const styles = StyleSheet.create({
   plans: { gap: SPACING.md, marginTop: SPACING.xs },
-  emptyState: { alignItems: 'center', marginTop: SPACING.xs, padding: SPACING.xl },
+  emptyState: { alignItems: 'center', marginTop: SPACING.xs, paddingVertical: SPACING.xl },
 });

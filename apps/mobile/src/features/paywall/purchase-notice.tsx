@@ -23,6 +23,10 @@ const NOTICES: Partial<Record<PurchaseStatus, ComponentProps<typeof Notice>>> = 
   },
 };
 
+export function hasPurchaseNotice(status: PurchaseStatus): boolean {
+  return status in NOTICES;
+}
+
 export function PurchaseNotice({ status }: { status: PurchaseStatus }): ReactElement | null {
   const notice = NOTICES[status];
   // `Notice` announces errors by itself.

@@ -15,7 +15,7 @@ import { PaywallIllustration } from './paywall-illustration';
 import { PaywallLinks } from './paywall-links';
 import { PlanPicker } from './plan-picker';
 import { PLAN_TERMS } from './plan-terms';
-import { PurchaseNotice } from './purchase-notice';
+import { hasPurchaseNotice, PurchaseNotice } from './purchase-notice';
 import { useBillingPlans } from './use-billing-plans';
 import type { Purchase } from './use-purchase';
 
@@ -27,9 +27,9 @@ export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactEl
 
   const terms = (
     <>
-      {plan && (
+      {(plan !== undefined || status === 'loading') && (
         <AppText variant="caption" align="center">
-          Renews automatically until you cancel in your app store.
+          Renews automatically until you cancel.
         </AppText>
       )}
       <PaywallLinks purchase={purchase} />
@@ -47,6 +47,7 @@ export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactEl
           onPress={() => purchase.purchasePlan(plan.id)}
         />
       )}
+      {status === 'loading' && <Button label="Subscribe" disabled />}
       {status === 'error' && <Button label="Retry" icon="retry" onPress={reloadPlans} />}
       {(status === 'unavailable' || status === 'offline') && (
         <Button label="Not now" variant="tinted" onPress={navigateBack} />
@@ -61,7 +62,8 @@ export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactEl
       <Heading highlight="growing" align="center">
         Keep growing
       </Heading>
-      <BenefitList />
+      {/* A notice in the footer needs the list's height, or it would cover a plan. */}
+      {!hasPurchaseNotice(purchase.status) && <BenefitList />}
       <PlanPicker
         plans={plans}
         status={status}

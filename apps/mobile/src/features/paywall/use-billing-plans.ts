@@ -1,7 +1,10 @@
+import pTimeout from 'p-timeout';
 import { useEffect, useState } from 'react';
 
 import { useIsOnline } from '@/lib/connectivity';
 import { useServices, type BillingPlan } from '@/lib/services';
+
+export const PLANS_TIMEOUT_MS = 30_000;
 
 export interface BillingPlans {
   plans: BillingPlan[];
@@ -17,10 +20,13 @@ export function useBillingPlans(): BillingPlans {
 
   useEffect(() => {
     if (!shouldLoad) return;
-    billing.getPlans().then(setResult, (error: unknown) => {
-      crashReporter.reportError('getPlans', error);
-      setResult('error');
-    });
+    pTimeout(billing.getPlans(), { milliseconds: PLANS_TIMEOUT_MS }).then(
+      setResult,
+      (error: unknown) => {
+        crashReporter.reportError('getPlans', error);
+        setResult('error');
+      },
+    );
   }, [billing, crashReporter, shouldLoad]);
 
   function reloadPlans(): void {
