@@ -1,35 +1,56 @@
+import { seedMemories } from '../../../dev/seed/seed-conversation';
 import type { Sequence } from '../scene';
+import type { SceneApp } from '../scene-app';
 import { deleteMemories } from '../seeds';
+
+const SEARCHABLE_FACTS = Array.from({ length: 10 }, (_, index) => `Walked on day ${index + 1}.`);
+
+/** A press scrolls its control into view, by an offset that differs between runs. */
+async function scrollToTop(app: SceneApp): Promise<void> {
+  await app
+    .getText('How Pip talks to you')
+    .evaluate((element) => element.scrollIntoView({ block: 'end' }));
+}
 
 export const SETTINGS_SEQUENCES: Sequence[] = [
   {
     login: 'subscriber',
     scenes: [
-      ['settings', 'Time', (app) => app.pressControls('Settings', 'Daily reminder')],
-      ['settings-name', 'What should Pip call you?', (app) => app.pressControls(/^Name/)],
+      ['settings', 'Time', (app) => app.pressControls('Settings', 'Daily reminder'), scrollToTop],
+      [
+        'settings-name',
+        'What should Pip call you?',
+        (app) => app.pressControls(/^Name/),
+        scrollToTop,
+      ],
+      ['settings-name-error', 'A nickname is fine', (app) => app.enterText(' ', /^Save$/)],
       [
         'settings-reply-length',
         'How much should Pip say?',
         (app) => app.closeDialog('Cancel'),
         (app) => app.pressControls('Reply length'),
+        scrollToTop,
       ],
       [
         'settings-clear-chat',
         'Clear your chat?',
         (app) => app.closeDialog('Cancel'),
         (app) => app.pressControls('Clear chat'),
+        scrollToTop,
       ],
       [
         'settings-sign-out',
         'Sign out?',
         (app) => app.closeDialog('Cancel'),
         (app) => app.pressControls('Sign out'),
+        scrollToTop,
       ],
       [
         'settings-consent',
         'Withdraw AI consent?',
         (app) => app.closeDialog('Stay signed in'),
         (app) => app.pressControls('AI consent'),
+        scrollToTop,
       ],
       [
         'chat-no-consent',
@@ -56,6 +77,12 @@ export const SETTINGS_SEQUENCES: Sequence[] = [
         (app) => app.network.failCall('exportData'),
         (app) => app.pressControls('Everything, as data', /^Export$/),
       ],
+      [
+        'export-loading',
+        'Gathering your data',
+        (app) => app.network.stallCall('exportData'),
+        (app) => app.pressControls(/^Export$/),
+      ],
       ['about', 'A wellness tool', (app) => app.pressControls(/^Back$/, 'About Tendril')],
       [
         'delete-account',
@@ -67,6 +94,13 @@ export const SETTINGS_SEQUENCES: Sequence[] = [
         'Delete everything?',
         (app) => app.pressControls('Delete account'),
       ],
+      [
+        'delete-account-offline',
+        'Connect to delete',
+        (app) => app.closeDialog('Keep my account'),
+        (app) => app.network.setOffline(),
+      ],
+      ['export-offline', 'Connect to export', (app) => app.pressControls('Export my data first')],
     ],
   },
   {
@@ -82,7 +116,7 @@ export const SETTINGS_SEQUENCES: Sequence[] = [
       [
         'app-lock',
         'Tendril is locked',
-        (app) => app.pressControls('Settings'),
+        (app) => app.pressControls('Settings', 'Display', 'Reset to defaults', /^Back$/),
         (app) => app.enableAppLock(),
         (app) => app.openRoute('/'),
       ],
@@ -99,7 +133,23 @@ export const SETTINGS_SEQUENCES: Sequence[] = [
         (app) => app.closeDialog('Keep it'),
         (app) => app.network.setOffline(),
       ],
-      ['settings-offline', 'offline', (app) => app.pressControls(/^Back$/)],
+      ['settings-offline', 'offline', (app) => app.pressControls(/^Back$/), scrollToTop],
+    ],
+  },
+  {
+    login: 'lapsed',
+    seed: (scope) => seedMemories(scope, SEARCHABLE_FACTS),
+    scenes: [
+      ['settings-lapsed', 'Ended', (app) => app.pressControls('Settings')],
+      ['memories-search', 'Search notes', (app) => app.pressControls('What Pip remembers')],
+      ['memories-no-match', 'No notes match', (app) => app.enterText('piano')],
+      [
+        'settings-sign-out-drafts',
+        'isn’t saved yet',
+        (app) => app.pressControls(/^Back$/, /^Chat$/),
+        (app) => app.enterText('Half a thought', 'Settings', 'Sign out'),
+        scrollToTop,
+      ],
     ],
   },
   {

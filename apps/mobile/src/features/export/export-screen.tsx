@@ -32,7 +32,7 @@ const FORMAT_OPTIONS = [
   {
     id: 'json',
     label: 'Everything, as data',
-    description: 'All we hold about you, chats and Pip’s notes included, as a JSON file.',
+    description: 'Also your chats, Pip’s notes and settings, as a JSON file.',
   },
 ] as const;
 
@@ -88,7 +88,7 @@ export function ExportScreen(): ReactElement {
         ))}
       </View>
       <AppText variant="caption" align="center">
-        Anyone with the file can read it, so keep it private.
+        Keep it private: anyone can read the file.
       </AppText>
     </Screen>
   );

@@ -18,6 +18,8 @@ export function MemoriesPlaceholder({ status, onRetry }: MemoriesPlaceholderProp
     case 'loading':
       return (
         <SkeletonGroup label="Loading Pip’s notes">
+          <Skeleton shape="line" />
+          <Skeleton shape="line" width="70%" />
           <Skeleton />
           <Skeleton />
           <Skeleton />

@@ -4,6 +4,7 @@ import type { Memory } from '@tendril/domain/records';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/app-text';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { showFailureToast } from '@/components/failure-toast';
 import { ListCell } from '@/components/list-cell';
@@ -55,7 +56,12 @@ export function MemoryBrowser({ memories }: { memories: Memory[] }): ReactElemen
   const header = (
     <View style={styles.header}>
       <MemoriesHeading />
-      {!isOnline && (
+      {isOnline ? (
+        <AppText color="textMuted">
+          Pin up to {MAX_PINNED_MEMORIES} notes for Pip to always keep in mind. Delete one and Pip
+          forgets it.
+        </AppText>
+      ) : (
         <Notice kind="offline" message="You’re offline. Connect to pin or delete a note." />
       )}
       {(memories.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
@@ -97,7 +103,7 @@ export function MemoryBrowser({ memories }: { memories: Memory[] }): ReactElemen
           {...dialogProps}
           destructive
           title="Forget this note?"
-          message={`“${memoryToDelete.fact}”\n\nPip also stops using your earlier messages, so it can’t come back. You can still read them.`}
+          message={`“${memoryToDelete.fact}”\n\nPip also stops using your earlier messages, so the note can’t come back. You can still read them.`}
           confirmLabel="Forget it"
           cancelLabel="Keep it"
         />

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -34,7 +34,8 @@ export function ReminderTimeScreen(): ReactElement {
   const [editedTime, setEditedTime] = useState<string | null>(null);
   const [isSaved, setIsSaved] = useState(false);
   const isFocused = useIsFocused();
-  const isCompact = useIsCompactLayout();
+  // On iOS the inline picker fills the card.
+  const hasRoomForAvatar = !useIsCompactLayout() && Platform.OS !== 'ios';
   const selectedTime = editedTime ?? reminderTime;
   const { runAction, isRunning, errorMessage } = useAction(async () => {
     await updatePreferences({ reminderTime: selectedTime });
@@ -58,7 +59,7 @@ export function ReminderTimeScreen(): ReactElement {
     >
       <Heading highlight="suits you">What time suits you?</Heading>
       <Card variant="tinted" style={styles.clock}>
-        {!isCompact && <CompanionAvatar size="large" pose="happy" />}
+        {hasRoomForAvatar && <CompanionAvatar size="large" pose="happy" />}
         <View accessible>
           <AppText color="textMuted" align="center">
             One quiet reminder a day

@@ -10,16 +10,22 @@ import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { useIsSubscribed } from '@/features/account/profile-data';
 import { openStoreSubscriptions } from '@/features/paywall/open-store-subscriptions';
 import { useIsOnline } from '@/lib/connectivity';
 import { useConfirmation } from '@/lib/use-confirmation';
 
 import { useDeleteAccount } from './use-delete-account';
 
+const DIALOG_MESSAGE =
+  'Your account, plans, chats and journal will be erased. This can’t be undone.';
+// On a small phone, the screen's own notice about it is below the fold.
+const SUBSCRIBER_DIALOG_MESSAGE = `${DIALOG_MESSAGE}\n\nYour subscription keeps renewing until you cancel it in your app store.`;
 const FAILURE_MESSAGE = 'We couldn’t confirm the deletion. Check your connection and try again.';
 
 export function DeleteAccountScreen(): ReactElement {
   const isOnline = useIsOnline();
+  const isSubscribed = useIsSubscribed();
   const { openDialog, dialogProps } = useConfirmation(useDeleteAccount());
 
   return (
@@ -70,7 +76,7 @@ export function DeleteAccountScreen(): ReactElement {
         {...dialogProps}
         destructive
         title="Delete everything?"
-        message="Your account, plans, chats and journal will be erased. This can’t be undone."
+        message={isSubscribed ? SUBSCRIBER_DIALOG_MESSAGE : DIALOG_MESSAGE}
         confirmLabel="Delete everything"
         cancelLabel="Keep my account"
         error={dialogProps.error && FAILURE_MESSAGE}

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@tendril/domain/limits';
-import { collapseWhitespace } from '@tendril/domain/text';
+import { collapseWhitespace, normalizeText } from '@tendril/domain/text';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/button';
@@ -15,7 +15,7 @@ interface NameRowProps {
 }
 
 function findNameError(name: string): string | null {
-  if (name === '') return 'Enter a name. A nickname is fine.';
+  if (normalizeText(name) === '') return 'Enter a name. A nickname is fine.';
   if (name.length > MAX_NAME_LENGTH) return `Use ${MAX_NAME_LENGTH} characters or fewer.`;
   return null;
 }

@@ -5,6 +5,7 @@ import { Heading } from '@/components/heading';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import { useProfile } from '@/features/account/profile-data';
 import { ReminderSection } from '@/features/reminders/reminder-section';
 import { useIsOnline } from '@/lib/connectivity';
@@ -20,16 +21,14 @@ export function SettingsScreen(): ReactElement {
   const isOnline = useIsOnline();
   const header = (
     <ScreenHeader>
-      <Heading numberOfLines={1} adjustsFontSizeToFit>
-        Settings
-      </Heading>
+      <Heading maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>Settings</Heading>
     </ScreenHeader>
   );
 
   return (
     <Screen isTab header={header}>
       {!isOnline && (
-        <Notice kind="offline" message="You’re offline. Some settings wait for a connection." />
+        <Notice kind="offline" message="You’re offline. Connect to change the dimmed settings." />
       )}
       {profile && <CompanionSection profile={profile} />}
       <ReminderSection />
