@@ -10,7 +10,7 @@ import { useEffect } from 'react';
 
 import { discardUnsentText } from '@/features/conversation/composer/use-composer';
 import { moveAnswersToLibrary } from '@/features/exercises/use-answer-drafts';
-import { useJournalRecords } from '@/features/journal/journal-data';
+import { useBackgroundRecords } from '@/features/journal/journal-data';
 import { deleteDraft } from '@/lib/drafts';
 
 import { getStepDraftKey } from './use-small-step-form';
@@ -27,7 +27,7 @@ function cleanUpSession({ id, exercise: { exerciseId } }: PlanDay): void {
  * them any more. Mount it once the first plan exists.
  */
 export function DraftCleanup(): null {
-  const { plans, days } = useJournalRecords().data;
+  const { plans, days } = useBackgroundRecords();
 
   useEffect(() => {
     discardUnsentText(INTRO_CONVERSATION_ID);
