@@ -10,7 +10,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../dependencies';
 import { Refusal } from '../lib/refusal';
-import { runOptimisticTransaction } from '../lib/run-optimistic-transaction';
+import { runOptimisticTransaction } from '../lib/run-transaction';
 import { getProfileRef, getUserCollection } from '../lib/user-refs';
 import { chargeUsage, readUsage } from '../usage/usage-counter';
 import type { UsageCost } from '../usage/usage-limits';

@@ -1,7 +1,7 @@
 import type { Profile } from '@tendril/domain/records';
 
 import type { UserContext } from '../dependencies';
-import { runOptimisticTransaction } from '../lib/run-optimistic-transaction';
+import { runOptimisticTransaction } from '../lib/run-transaction';
 import { chargeUsage, readUsage } from './usage-counter';
 import { SCREENING_COST, type UsageCost } from './usage-limits';
 

@@ -3,7 +3,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../dependencies';
 import { requireProfile } from '../lib/require-profile';
-import { runOptimisticTransaction } from '../lib/run-optimistic-transaction';
+import { runOptimisticTransaction } from '../lib/run-transaction';
 import { getProfileRef } from '../lib/user-refs';
 import { findConsentRefusal } from './usage-limits';
 

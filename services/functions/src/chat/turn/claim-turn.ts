@@ -7,7 +7,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 
 import type { UserContext } from '../../dependencies';
 import { Refusal } from '../../lib/refusal';
-import { runOptimisticTransaction } from '../../lib/run-optimistic-transaction';
+import { runOptimisticTransaction } from '../../lib/run-transaction';
 import { readUsage, recordUsage } from '../../usage/usage-counter';
 import { loadSessionDay } from '../load-session-day';
 import { decideTurn } from './decide-turn';
