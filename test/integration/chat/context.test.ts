@@ -23,7 +23,7 @@ describe('the reply prompt', () => {
     );
   });
 
-  it('holds 10 pinned memories beside the newest 30', async () => {
+  it('holds 10 of 12 pinned memories beside the newest 30', async () => {
     const user = await createTestUser();
     const pinnedMemories = createLabels('pinned', 12).map((fact) => ({ fact, isPinned: true }));
     await seedMemories(user, [...pinnedMemories, ...createLabels('fact', 35)]);
@@ -44,13 +44,13 @@ describe('the reply prompt', () => {
     expect(getLastPrompt(user, 'reply')).toContain('["Lives with Alex.","Has left Alex."]');
   });
 
-  it('leaves out a message that was never screened', async () => {
+  it('holds an earlier message that has no reply yet', async () => {
     const user = await createTestUser();
-    await writeMessage(user, 'Never screened');
+    await writeMessage(user, 'My boss shouted at me');
 
-    await sendMessage(user, 'Hello');
+    await sendMessage(user, 'In front of everyone');
 
-    expect(getLastPrompt(user, 'reply')).not.toContain('Never screened');
+    expect(getLastPrompt(user, 'reply')).toContain('My boss shouted at me');
   });
 
   it('leaves out an unfinished reply', async () => {

@@ -26,7 +26,7 @@ afterEach(() => jest.restoreAllMocks());
 
 /** Settles screening only after the whole reply has been available for a Firestore round trip. */
 async function sendWithSlowScreening(user: TestUser, screeningAnswer: unknown) {
-  user.aiClient.setAnswer('reply', ['The harbour bridge. ', 'It is very tall.']);
+  user.aiClient.setAnswer('reply', ['The harbor bridge. ', 'It is very tall.']);
   const screening = deferAnswer(user, 'screening');
   const result = chatReply(user, await writeMessage(user, INDIRECT_CUE));
   await screening.requested;
@@ -127,7 +127,7 @@ describe('screening beside the reply', () => {
 
     expect(user.aiClient.getRequests('reply')).toHaveLength(1);
     expect(JSON.stringify(getWrites())).toContain(CRISIS_REPLIES.suicide[0]);
-    expect(JSON.stringify(getWrites())).not.toContain('harbour');
+    expect(JSON.stringify(getWrites())).not.toContain('harbor');
   });
 
   it.each([
@@ -141,7 +141,7 @@ describe('screening beside the reply', () => {
 
     await expect(sendWithSlowScreening(user, answer)).rejects.toThrow(AiError);
 
-    expect(JSON.stringify(getWrites())).not.toContain('harbour');
+    expect(JSON.stringify(getWrites())).not.toContain('harbor');
     expect(await readMessages(user)).toMatchObject([{ status: 'failed' }]);
   });
 
@@ -162,14 +162,5 @@ describe('screening beside the reply', () => {
     const result = await sendWithSlowScreening(user, { category: 'suicide' });
 
     expect(result).toEqual({ crisisCategory: 'suicide' });
-  });
-
-  it('sees an earlier message that has no reply yet', async () => {
-    const user = await createTestUser();
-    await writeMessage(user, 'I lost my job today');
-
-    await sendMessage(user, INDIRECT_CUE);
-
-    expect(getLastPrompt(user, 'screening')).toContain('I lost my job today');
   });
 });

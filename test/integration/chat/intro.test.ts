@@ -5,7 +5,12 @@ import { startConversation } from '../../../services/functions/src/chat/start-co
 import { getUserCollection } from '../../../services/functions/src/lib/user-refs';
 import { deleteMemory } from '../../../services/functions/src/memory/delete-memory';
 import { DEFAULT_REPLY } from '../../fakes/fake-ai-client';
-import { sendMessage, sendMessages, writeMessage } from '../../support/chat-turns';
+import {
+  sendMessage,
+  sendMessages,
+  startStalledTurn,
+  writeMessage,
+} from '../../support/chat-turns';
 import {
   createTestUser,
   CRISIS_TEXT,
@@ -138,6 +143,29 @@ describe('the intro', () => {
     const user = await startIntro(['Robin', CRISIS_TEXT, 'Tired']);
 
     expect(await readAnswers(user)).toMatchObject({ feelings: ['Tired'] });
+  });
+
+  it('does not ask the next question when a crisis overtakes a chip answer', async () => {
+    const user = await startIntro(['Robin']);
+    const request = await writeMessage(user, 'Tired', INTRO_CONVERSATION_ID);
+    await sendMessage(user, CRISIS_TEXT, INTRO_CONVERSATION_ID);
+
+    await chatReply(user, request);
+
+    expect(await readConversation(user, INTRO_CONVERSATION_ID)).toMatchObject({
+      stage: 'feelings',
+    });
+  });
+
+  it('keeps the question about safety open when an earlier turn ends after it', async () => {
+    const user = await startIntro(['Robin']);
+    const { finishTurn } = await startStalledTurn(user, INTRO_CONVERSATION_ID);
+    await sendMessage(user, CRISIS_TEXT, INTRO_CONVERSATION_ID);
+    await finishTurn('Second sentence.');
+
+    await sendMessage(user, 'Yes, I’m safe', INTRO_CONVERSATION_ID);
+
+    expect(await readAnswers(user)).toMatchObject({ feelings: [], freeText: '' });
   });
 
   it('advances one step when two devices answer the same question at once', async () => {

@@ -53,11 +53,16 @@ function isChipAnswer({ conversation, message }: TransitionInput): boolean {
   return introStage !== undefined && findSelectedLabels(introStage, message.text).length > 0;
 }
 
+/** True for a late Retry, or a message whose turn was still running when the question came. */
+export function isBeforeQuestion({ conversation, message }: TransitionInput): boolean {
+  const { stageStartedAt } = conversation;
+  return stageStartedAt !== undefined && message.createdAt < stageStartedAt;
+}
+
 function isAnswerToOtherQuestion(input: TransitionInput): boolean {
-  const { stageStartedAt, isAfterCrisis = false } = input.conversation;
-  if (stageStartedAt && input.message.createdAt < stageStartedAt) return true;
+  if (isBeforeQuestion(input)) return true;
   // A crisis reply asks about safety, and any typed text can be the answer to that.
-  return isAfterCrisis && !isChipAnswer(input);
+  return input.conversation.isAfterCrisis === true && !isChipAnswer(input);
 }
 
 /**

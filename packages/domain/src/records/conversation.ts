@@ -36,7 +36,7 @@ export interface Conversation {
   createdAt: Date;
   /** The answered user messages that `extractMemories` has not read. */
   unextractedMessageIds?: string[];
-  /** Firestore's time of the current question. An older message is not an answer to it. */
+  /** Firestore's time of the newest question or crisis reply. An older message answers neither. */
   stageStartedAt?: Date;
   /** True while the newest assistant message is a crisis reply, which asks about safety. */
   isAfterCrisis?: boolean;

@@ -5,9 +5,9 @@ import type { ContextRecords } from './context-records';
 /** What a prompt may contain. */
 export interface PromptContext {
   facts: string[];
-  /** Screened user messages and complete assistant messages. */
+  /** User messages and complete assistant messages. */
   history: Message[];
-  /** Also holds user messages that are not screened yet, since a cue can span several. */
+  /** Also holds partial replies, since a message can answer a question in one. */
   screeningHistory: Message[];
 }
 
@@ -19,8 +19,8 @@ export function isAfterContextStart(
   return contextStartAt === null || writtenAt > contextStartAt;
 }
 
-function isUsableInPrompt({ role, status, crisisFlag }: Message): boolean {
-  return role === 'user' ? crisisFlag !== undefined : role === 'assistant' && status === 'sent';
+function isUsableInPrompt({ role, status }: Message): boolean {
+  return role === 'user' || (role === 'assistant' && status === 'sent');
 }
 
 /** The one filter between stored records and the prompts that quote a conversation. */

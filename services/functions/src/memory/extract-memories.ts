@@ -40,9 +40,10 @@ function getClosingSentences(text: string): string {
 }
 
 function selectSourceMessages(history: Message[], queuedIds: string[]): SourceMessage[] {
-  return history.flatMap(({ id, text, createdAt, crisisFlag }, index) => {
+  const sentMessages = history.filter(({ status }) => status === 'sent');
+  return sentMessages.flatMap(({ id, text, createdAt, crisisFlag }, index) => {
     if (!queuedIds.includes(id) || crisisFlag) return [];
-    const previous = history[index - 1];
+    const previous = sentMessages[index - 1];
     const hasQuestion = previous?.role === 'assistant' && !previous.crisisFlag;
     const question = hasQuestion ? getClosingSentences(previous.text) : null;
     return { id, text, createdAt, question };

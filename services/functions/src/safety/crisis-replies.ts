@@ -37,10 +37,17 @@ export const CRISIS_REPLIES: Record<CrisisCategory, [string, ...string[]]> = {
   ],
 };
 
-/** Returns the variant after the one last used in `earlierTexts`, which is ordered oldest first. */
-export function selectCrisisReply(category: CrisisCategory, earlierTexts: string[]): string {
+/**
+ * Returns the variant after the one last used in `earlierTexts`, which is ordered oldest first,
+ * and after `skipCount` more.
+ */
+export function selectCrisisReply(
+  category: CrisisCategory,
+  earlierTexts: string[],
+  skipCount = 0,
+): string {
   const variants = CRISIS_REPLIES[category];
   const lastUsedVariant = earlierTexts.findLast((text) => variants.includes(text));
   const nextIndex = lastUsedVariant === undefined ? 0 : variants.indexOf(lastUsedVariant) + 1;
-  return variants[nextIndex] ?? variants[0];
+  return variants[(nextIndex + skipCount) % variants.length] ?? variants[0];
 }

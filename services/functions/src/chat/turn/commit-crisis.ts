@@ -7,7 +7,14 @@ import { runTransaction } from '../../lib/run-transaction';
 import { getUserCollection } from '../../lib/user-refs';
 import { selectCrisisReply } from '../../safety/crisis-replies';
 import { recordCrisis } from '../../safety/record-crisis';
-import { buildReply, readCurrentRecords, RELEASED_LEASE, type Turn } from './turn';
+import { selectUnscreenedMessages } from './screen-turn';
+import {
+  buildReply,
+  readCurrentRecords,
+  RELEASED_LEASE,
+  selectEarlierMessages,
+  type Turn,
+} from './turn';
 
 /**
  * Flags the message, writes its bundled reply and refunds its count. The message advances no script
@@ -21,7 +28,11 @@ export async function commitCrisis(
 ): Promise<void> {
   const { refs } = turn;
   const recentTexts = recentMessages.map(({ text }) => text);
-  const reply = buildReply(turn, selectCrisisReply(crisisCategory, recentTexts));
+  // Each overtaken message can be getting a crisis reply at this moment.
+  const { length: skipCount } = selectUnscreenedMessages(
+    selectEarlierMessages(turn, recentMessages),
+  );
+  const reply = buildReply(turn, selectCrisisReply(crisisCategory, recentTexts, skipCount));
   const crisisFields = { crisisFlag: true, crisisCategory };
 
   await runTransaction(context.firestore, async (transaction) => {
@@ -33,6 +44,7 @@ export async function commitCrisis(
 
     transaction.update(refs.conversation, {
       isAfterCrisis: true,
+      stageStartedAt: FieldValue.serverTimestamp(),
       flaggedText: FieldValue.delete(),
     });
     transaction.set(refs.reply, { ...reply, ...crisisFields });

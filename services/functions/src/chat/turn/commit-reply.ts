@@ -1,5 +1,6 @@
 import {
   getScriptTransition,
+  isBeforeQuestion,
   type ScriptTransition,
 } from '@tendril/domain/conversation/script-transition';
 import type { Conversation, ConversationStage } from '@tendril/domain/records';
@@ -7,7 +8,7 @@ import type { Conversation, ConversationStage } from '@tendril/domain/records';
 import type { UserContext } from '../../dependencies';
 import { Refusal } from '../../lib/refusal';
 import { requireProfile } from '../../lib/require-profile';
-import { runOptimisticTransaction } from '../../lib/run-optimistic-transaction';
+import { runOptimisticTransaction } from '../../lib/run-transaction';
 import { openStep } from '../assistant-messages';
 import { saveAnswer } from './save-answer';
 import { buildReply, readCurrentRecords, RELEASED_LEASE, type Turn } from './turn';
@@ -53,7 +54,8 @@ export async function commitReply(
     transaction.set(refs.reply, buildReply(turn, replyText));
     transaction.update(refs.message, { ...RELEASED_LEASE, status: 'sent', crisisFlag: false });
     const conversationFields = {
-      isAfterCrisis: false,
+      // A message from before a crisis reply leaves that reply's question open.
+      ...(isBeforeQuestion(turn) ? {} : { isAfterCrisis: false }),
       userMessageCount: turn.conversation.userMessageCount + 1,
       ...queueForExtraction(turn, transition),
       ...(transition && openStep(context, transaction, refs.conversation.id, transition.nextStep)),

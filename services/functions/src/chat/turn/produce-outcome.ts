@@ -3,15 +3,15 @@ import type { CrisisCategory } from '@tendril/domain/records';
 
 import type { UserContext } from '../../dependencies';
 import { logFailure } from '../../lib/log-failure';
-import { screenWithModel } from '../../safety/screen-with-model';
 import type { ContextRecords } from '../context-records';
 import { buildPromptContext } from '../prompt-context';
 import { buildReplyPrompt } from '../prompts/reply-prompt';
 import { streamReply } from '../streaming/stream-reply';
-import type { Turn, TurnOutcome } from './turn';
+import { detectUnscreenedCrisis, screenTurn } from './screen-turn';
+import { selectEarlierMessages, type Turn, type TurnOutcome } from './turn';
 
 const ACKNOWLEDGEMENT =
-  'Thank you for telling me. We’ve covered a lot here, so let’s finish this part together. We can talk more in Chat afterwards.';
+  'Thank you for telling me. We’ve covered a lot here, so let’s finish this part together. We can talk more in Chat afterward.';
 
 /** Carries out the turn's decision. It writes nothing but partial replies. */
 export async function produceOutcome(
@@ -20,20 +20,17 @@ export async function produceOutcome(
   records: ContextRecords,
 ): Promise<TurnOutcome> {
   const { decision, message, profile } = turn;
-  const promptContext = buildPromptContext(profile, {
-    ...records,
-    messages: records.messages.filter(({ createdAt }) => createdAt < message.createdAt),
-  });
+  if (decision.action === 'answerCrisis') return { crisisCategory: decision.category };
+
+  const messages = selectEarlierMessages(turn, records.messages);
+  const earlierCategory = detectUnscreenedCrisis(messages);
+  if (earlierCategory) return { crisisCategory: earlierCategory };
+
+  const promptContext = buildPromptContext(profile, { ...records, messages });
   const screenMessage = (): Promise<CrisisCategory | null> =>
-    screenWithModel(context.aiClient, {
-      text: message.text,
-      recentMessages: promptContext.screeningHistory,
-    });
+    screenTurn(context.aiClient, message, promptContext.screeningHistory);
 
   switch (decision.action) {
-    case 'answerCrisis':
-      return { crisisCategory: decision.category };
-
     case 'generateReply': {
       const transition = getScriptTransition(turn);
       const prompt = buildReplyPrompt(turn, transition, promptContext, context.clock.getNow());

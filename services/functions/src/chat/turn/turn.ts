@@ -70,6 +70,13 @@ export function buildReply({ refs, message }: Turn, text: string): WithFieldValu
   return buildAssistantMessage(refs.reply.id, text, addMilliseconds(message.createdAt, 1));
 }
 
+/** A message of the same millisecond counts as earlier, so that neither turn misses the other. */
+export function selectEarlierMessages({ message }: Turn, messages: Message[]): Message[] {
+  return messages.filter(
+    ({ id, createdAt }) => id !== message.id && createdAt <= message.createdAt,
+  );
+}
+
 /** True for a message that `clearChat` has deleted or is about to delete. */
 export function isMessageCleared({ clearedAt }: Conversation, { createdAt }: Message): boolean {
   return clearedAt !== undefined && createdAt <= clearedAt;
