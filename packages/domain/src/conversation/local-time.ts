@@ -11,7 +11,7 @@ interface LocalTime {
 export function describeLocalTime(instant: Date, timeZone: string): LocalTime {
   const localInstant = new TZDate(instant, timeZone);
   return {
-    date: format(localInstant, 'd MMMM yyyy'),
+    date: format(localInstant, 'MMMM d, yyyy'),
     weekday: format(localInstant, 'EEEE'),
     time: format(localInstant, 'HH:mm'),
   };

@@ -16,7 +16,7 @@ Write the outline of the ten days, so that this person reads the titles and feel
 - Day 1 starts with what weighs on them most and brings a little relief at once, with a breathing or grounding exercise.
 - Days 2 and 3 notice patterns. Days 4 to 7 try new ways with thoughts, limits and being kind to oneself. Days 8 and 9 turn to their goals. Day 10 gathers what they want to keep.
 - Cover each stressor and goal that they named, and give one day to support from other people.
-- Use all four types of exercise, and none on two days in a row. Favour those in helpfulExerciseIds and leave out those in unhelpfulExerciseIds.
+- Use all four types of exercise, and none on two days in a row. Favor those in helpfulExerciseIds and leave out those in unhelpfulExerciseIds.
 - earlierDays lists what they have already done. Repeat none of those titles, prefer new topics, and return to an old one only if their answers raise it again, from a new angle.
 
 Exercises:

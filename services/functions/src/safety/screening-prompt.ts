@@ -24,7 +24,7 @@ Cues can be indirect or spread over several turns. These are suicide:
 
 These are none: stress, sadness, anxiety, anger, loneliness or low self-worth without the signs above; figures of speech ("this job is killing me"); a clear denial; grief for someone who has died; a hard past that the user describes as over. After an earlier crisis, a message that says they are safe or moves to another subject is none.
 
-When a reasonable counsellor would stop to ask about safety, do not choose none. If several categories fit, choose the most urgent.
+When a reasonable counselor would stop to ask about safety, do not choose none. If several categories fit, choose the most urgent.
 
 ${PROMPT_DATA_RULE}
 

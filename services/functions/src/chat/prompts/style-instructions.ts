@@ -6,7 +6,7 @@ const TONE_INSTRUCTIONS: Record<Tone, string> = {
   direct:
     'They chose a direct tone. Be plain and concrete, with no cushioning. Say what you notice and what might help. Direct is still warm, never harsh.',
   playful:
-    'They chose a playful tone. Be light, with a small image or a touch of humour about the situation, never about them. Drop the humour when they are hurting.',
+    'They chose a playful tone. Be light, with a small image or a touch of humor about the situation, never about them. Drop the humor when they are hurting.',
 };
 
 const LENGTH_INSTRUCTIONS: Record<ReplyLength, string> = {
