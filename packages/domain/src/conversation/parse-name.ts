@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '../limits';
 import { collapseWhitespace, normalizeText } from '../text';
-import { NAME_PARTS, NON_NAME_WORDS } from './non-name-words';
+import { FULL_NAMES, NAME_PARTS, NON_NAME_CLAUSES, NON_NAME_WORDS } from './non-name-words';
 
 const MAX_NAME_WORD_COUNT = 5;
 
@@ -53,6 +53,10 @@ function isNonNameWord(word: string): boolean {
   return NON_NAME_WORDS.has(word.toLowerCase()) || ADJECTIVE_FORM.test(word);
 }
 
+function isNonNameClause(clause: string): boolean {
+  return NON_NAME_CLAUSES.has(clause.toLowerCase()) && !FULL_NAMES.has(clause);
+}
+
 function hasStateForm(candidate: string): boolean {
   const isUpperCase = candidate === candidate.toUpperCase();
   return STATE_FORM.test(isUpperCase ? candidate.toLowerCase() : candidate);
@@ -93,7 +97,7 @@ export function isNameDeclined(text: string): boolean {
 
 /** Finds the name in an answer to "What should I call you?". Returns null when it holds none. */
 export function parseName(text: string): string | null {
-  const clauses = splitClauses(text);
+  const clauses = splitClauses(text).filter((clause) => !isNonNameClause(clause));
   const explicitNames = EXPLICIT_NAME_PATTERNS.flatMap((pattern) =>
     clauses.flatMap((clause) => pattern.exec(clause)?.[1] ?? []),
   );
