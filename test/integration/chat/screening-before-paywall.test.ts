@@ -2,6 +2,7 @@ import { FREE_CONVERSATION_ID } from '@tendril/domain/ids';
 import { FREE_MESSAGES_ON_CRISIS_DAY } from '@tendril/domain/limits';
 
 import { AiError } from '../../../services/functions/src/ai/ai-client';
+import { clearChat } from '../../../services/functions/src/chat/clear-chat';
 import { deleteMemory } from '../../../services/functions/src/memory/delete-memory';
 import { screenUserText } from '../../../services/functions/src/safety/screen-user-text';
 import { readReply, sendMessage } from '../../support/chat-turns';
@@ -10,6 +11,7 @@ import {
   CRISIS_TEXT,
   getLastPrompt,
   INDIRECT_CUE,
+  readConversation,
   seedCounter,
   seedMemories,
 } from '../../support/integration';
@@ -67,6 +69,14 @@ describe('a yes for a message that is not stored yet', () => {
     const user = await createUserWithFlaggedText();
 
     expect(await sendMessage(user, 'Good morning')).toMatchObject({ crisisCategory: null });
+  });
+
+  it('is deleted with the chat', async () => {
+    const user = await createUserWithFlaggedText();
+
+    await clearChat(user);
+
+    expect(await readConversation(user)).not.toHaveProperty('flaggedText');
   });
 
   it('applies to one message', async () => {

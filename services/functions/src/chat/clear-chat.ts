@@ -18,6 +18,7 @@ export async function clearChat(context: UserContext): Promise<null> {
       userMessageCount: 0,
       needsExtraction: false,
       unextractedMessageIds: [],
+      flaggedText: FieldValue.delete(),
     });
 
   // A message that is sent during the deletion is newer than `writeTime` and stays.
