@@ -81,7 +81,7 @@ interface Callables {
   /** Builds the first plan, retries a failed or dead attempt, or builds the next plan. */
   generatePlan: { request: Empty; response: { planId: string; status: PlanStatus } };
 
-  /** Reads every conversation that has `needsExtraction`. */
+  /** Reads up to three of the conversations that have `needsExtraction`. */
   extractMemories: { request: Empty; response: null };
   deleteMemory: { request: { memoryId: string }; response: null };
 }

@@ -112,7 +112,7 @@ describe('a run of unlockDays', () => {
     expect(await readState(2)).toBe('locked');
   });
 
-  it('unlocks several pages of plans that are due at the same instant', async () => {
+  it('unlocks more due plans than one transaction holds', async () => {
     const planCount = 150;
     const dependencies = createIsolatedDependencies();
     const { firestore, clock } = dependencies;
