@@ -12,10 +12,11 @@ import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import { ConsentButton } from '@/features/conversation/consent/consent-button';
 import { ConsentDetails } from '@/features/conversation/consent/consent-details';
 
+/** The consent button follows the statements, so it cannot be pressed before they are visible. */
 export function ConsentScreen({ onDecline }: { onDecline: () => void }): ReactElement {
   const isCompact = useIsCompactLayout();
   return (
-    <Screen header={<ScreenHeader />} footer={<ConsentButton />} contentStyle={styles.content}>
+    <Screen header={<ScreenHeader />}>
       <View style={styles.hero}>
         {!isCompact && <CompanionAvatar size="large" pose="happy" />}
         <Heading align="center" highlight="talk">
@@ -25,23 +26,25 @@ export function ConsentScreen({ onDecline }: { onDecline: () => void }): ReactEl
       <Card variant="featured">
         <ConsentDetails />
       </Card>
-      <View style={styles.links}>
-        <Button
-          label="Privacy details"
-          variant="plain"
-          size="small"
-          onPress={() => {
-            router.navigate('/privacy');
-          }}
-        />
-        <Button label="Not now" variant="plain" size="small" onPress={onDecline} />
+      <View style={styles.actions}>
+        <ConsentButton />
+        <View style={styles.links}>
+          <Button
+            role="link"
+            label="Privacy details"
+            variant="plain"
+            size="small"
+            onPress={() => router.navigate('/privacy')}
+          />
+          <Button label="Not now" variant="plain" size="small" onPress={onDecline} />
+        </View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingBottom: 0 },
-  hero: { alignItems: 'center', gap: SPACING.md, paddingBottom: SPACING.sm },
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  actions: { gap: SPACING.xs, marginTop: SPACING.xs },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -3,13 +3,12 @@ import { useEffect, type ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { Checkbox } from '@/components/checkbox';
 import { Heading } from '@/components/heading';
-import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { useIsCompactLayout } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, useIsCompactLayout } from '@/constants/theme';
 
+import { DisclaimerCard } from './disclaimer-card';
 import { setDisclaimerAccepted, useDisclaimerState } from './disclaimer-state';
 import { WelcomeIllustration } from './welcome-illustration';
 
@@ -24,23 +23,13 @@ export function WelcomeScreen(): ReactElement {
     <Screen
       header={
         <ScreenHeader>
-          <AppText variant="title">
+          <AppText variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             tendril
-            <AppText variant="title" color="success">
+            <AppText variant="title" color="success" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               .
             </AppText>
           </AppText>
         </ScreenHeader>
-      }
-      footer={
-        <>
-          <Checkbox label="I understand" checked={isAccepted} onChange={setDisclaimerAccepted} />
-          <Button
-            label="Continue"
-            disabled={!isAccepted}
-            onPress={() => router.navigate('/sign-in')}
-          />
-        </>
       }
     >
       <WelcomeIllustration />
@@ -50,7 +39,8 @@ export function WelcomeScreen(): ReactElement {
       <AppText color="textMuted">
         Come as you are. Pip, your AI companion, listens first and then makes a plan with you.
       </AppText>
-      <Notice message="Tendril is a wellness tool, not medical care, diagnosis or therapy, and it is not for crises. If you are in danger, call emergency services or a crisis line." />
+      <DisclaimerCard />
+      <Button label="Continue" disabled={!isAccepted} onPress={() => router.navigate('/sign-in')} />
     </Screen>
   );
 }
