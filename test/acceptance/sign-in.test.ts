@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { OAuthProvider } from 'firebase/auth';
+import { Platform } from 'react-native';
 
 import {
   createTestMember,
@@ -141,18 +142,29 @@ describe('sign-in with a code', () => {
 });
 
 describe('sign-in with a provider', () => {
-  it.each([
-    ['Apple', 'apple.com'],
-    ['Google', 'google.com'],
-  ])('opens the account that has the %s address', async (providerName, providerId) => {
+  async function openSignInWithCredential(providerId: string) {
     const { email } = await createTestMember();
     const idToken = JSON.stringify({ sub: randomUUID(), email, email_verified: true });
     const { services } = await openSignIn();
     services.identityProviders.requestCredential.mockResolvedValue(
       new OAuthProvider(providerId).credential({ idToken }),
     );
+  }
 
-    await pressButton(`Continue with ${providerName}`);
+  if (Platform.OS === 'ios') {
+    it('opens the account that has the Apple address', async () => {
+      await openSignInWithCredential('apple.com');
+
+      fireEvent(await screen.findByTestId('apple-button'), 'buttonPress');
+
+      expect(await screen.findByRole('button', { name: 'Start Day 1' })).toBeOnTheScreen();
+    });
+  }
+
+  it('opens the account that has the Google address', async () => {
+    await openSignInWithCredential('google.com');
+
+    await pressButton('Continue with Google');
 
     expect(await screen.findByRole('button', { name: 'Start Day 1' })).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { isValidCode, isValidEmail, SIGN_IN_CODE_LIFETIME_MINUTES } from '@tendr
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
@@ -43,11 +44,10 @@ export function CodeScreen(): ReactElement {
   if (!isValidEmail(email)) return <Redirect href="/sign-in" />;
   return (
     <Screen header={<ScreenHeader leading="back" />}>
-      <SignInHeading
-        title="Check your inbox"
-        highlight="inbox"
-        description={`We sent a code to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
-      />
+      <SignInHeading title="Check your inbox" highlight="inbox">
+        We sent a code to <AppText variant="bodyStrong">{email}</AppText>. It works for{' '}
+        {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+      </SignInHeading>
       <CodeField code={code} error={errorMessage} onChangeText={handleChangeText} />
       <Button
         label="Sign in"

@@ -43,11 +43,9 @@ export function EmailScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader leading="back" />}>
-      <SignInHeading
-        title="A space that’s just yours"
-        highlight="yours"
-        description="New here or coming back, we’ll email you a code. No password to remember."
-      />
+      <SignInHeading title="A space that’s just yours" highlight="yours">
+        New here or coming back, we’ll email you a code. No password to remember.
+      </SignInHeading>
       <TextField
         label="Email address"
         placeholder="you@example.com"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -12,11 +12,12 @@ import { useIsOnline } from '@/lib/connectivity';
 interface SignInHeadingProps {
   title: string;
   highlight: string;
-  description: string;
+  /** The text under the title. */
+  children: ReactNode;
 }
 
 /** A compact layout drops the drawing, so that the field stays above the keyboard. */
-export function SignInHeading({ title, highlight, description }: SignInHeadingProps): ReactElement {
+export function SignInHeading({ title, highlight, children }: SignInHeadingProps): ReactElement {
   const isOnline = useIsOnline();
   const isCompact = useIsCompactLayout();
 
@@ -34,7 +35,7 @@ export function SignInHeading({ title, highlight, description }: SignInHeadingPr
           <CompanionAvatar size="large" pose={isOnline ? 'idle' : 'sleeping'} />
         </Card>
       )}
-      <AppText color="textMuted">{description}</AppText>
+      <AppText color="textMuted">{children}</AppText>
       {!isOnline && (
         <Notice
           kind="offline"
