@@ -25,9 +25,7 @@ export function AnswerChips({ group, selectedLabels, onPress }: AnswerChipsProps
             key={label}
             label={label}
             selected={group.isMultiSelect ? selectedLabels.includes(label) : undefined}
-            onPress={() => {
-              onPress(label);
-            }}
+            onPress={() => onPress(label)}
           />
         ))}
       </ChipRow>

@@ -1,11 +1,12 @@
 import { formatChipAnswer, INTRO_CHIPS } from '@tendril/domain/conversation/intro-chips';
 import type { IntroStage } from '@tendril/domain/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Composer } from '@/features/conversation/composer/composer';
 import { useComposer } from '@/features/conversation/composer/use-composer';
 
 import { AnswerChips } from './answer-chips';
+import { useSelectedChips } from './use-selected-chips';
 
 interface AnswerComposerProps {
   conversationId: string;
@@ -15,18 +16,12 @@ interface AnswerComposerProps {
 
 /** Answers a question with chips, typing, voice, or chips together with either. */
 export function AnswerComposer({ conversationId, stage }: AnswerComposerProps): ReactElement {
-  const [selection, setSelection] = useState({ stage, labels: new Array<string>() });
-  if (selection.stage !== stage) setSelection({ stage, labels: [] });
-  const { labels } = selection;
+  const { labels, toggleLabel, clearLabels } = useSelectedChips(conversationId, stage);
   const composer = useComposer(conversationId, {
     formatMessage: (text) => formatChipAnswer(labels, text),
+    onSend: clearLabels,
   });
   const group = stage && INTRO_CHIPS[stage];
-
-  function toggleLabel(label: string): void {
-    const otherLabels = labels.filter((selectedLabel) => selectedLabel !== label);
-    setSelection({ stage, labels: labels.includes(label) ? otherLabels : [...labels, label] });
-  }
 
   return (
     <>
