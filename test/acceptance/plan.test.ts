@@ -4,6 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { router } from 'expo-router';
 
 import { callFunction } from '@/lib/callable';
+import { useDraftStore } from '@/lib/drafts';
 
 import { DEFAULT_PLAN_OUTLINE } from '../fakes/fake-ai-client';
 import {
@@ -12,6 +13,7 @@ import {
   createTestUser,
   getBackend,
   pressButton,
+  pressControl,
   readDay,
   readPlans,
   renderApp,
@@ -50,6 +52,27 @@ function foregroundAppAt(now: string) {
   getBackend().clock.setNow(now);
   setDeviceState({ appState: 'active' });
 }
+
+describe('a selected answer chip', () => {
+  beforeEach(async () => {
+    const user = await createTestMember({ isSubscriber: true }, { completedDayCount: 10 });
+    await renderApp({ user, initialUrl: '/check-in' });
+    await pressControl('checkbox', 'Tired');
+  });
+
+  it('survives a restart', async () => {
+    await renderApp({ initialUrl: '/check-in' });
+
+    expect(await screen.findByRole('checkbox', { name: 'Tired' })).toBeChecked();
+  });
+
+  it('leaves no draft once it is sent', async () => {
+    await pressButton('Send');
+    await screen.findByRole('checkbox', { name: 'Work' });
+
+    await waitFor(() => expect(useDraftStore.getState()).toEqual({}));
+  });
+});
 
 describe('Creating your plan', () => {
   it('marks the plan failed and shows Retry after three invalid answers', async () => {
@@ -145,6 +168,15 @@ describe('Creating your plan', () => {
     await pressButton('Close');
 
     expect(await findDayCard(1, 'available')).toBeOnTheScreen();
+  });
+
+  it('offers the check-in, not Retry, when the next plan has no answers', async () => {
+    const user = await createTestMember({ isSubscriber: true }, { completedDayCount: 10 });
+
+    await renderApp({ user, initialUrl: '/creating-plan' });
+
+    expect(await screen.findByRole('button', { name: 'Start the check-in' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
   });
 
   it('builds the next plan after the check-in', async () => {

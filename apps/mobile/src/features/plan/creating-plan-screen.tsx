@@ -1,20 +1,15 @@
 import { router, useIsFocused } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/app-text';
-import { Card } from '@/components/card';
-import { Heading } from '@/components/heading';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StateView } from '@/components/state-view';
-import { SPACING } from '@/constants/theme';
 import { openAccount } from '@/features/account/open-account';
 import { navigateHome } from '@/lib/navigate-home';
 
 import { GenerationFailure } from './generation-failure';
-import { GrowingSprout } from './growing-sprout';
+import { GenerationProgress } from './generation-progress';
 import { usePlanGeneration } from './plan-generation-data';
 
 export function CreatingPlanScreen(): ReactElement {
@@ -45,22 +40,7 @@ export function CreatingPlanScreen(): ReactElement {
           message="Your answers are saved. Pip will carry on as soon as you’re connected."
         />
       )}
-      {(status === 'generating' || status === 'active') && (
-        <Card variant="ruled" aria-busy style={styles.card}>
-          <AppText variant="handwriting">Something is taking root</AppText>
-          <GrowingSprout />
-          <Heading highlight="plan" align="center">
-            Creating your plan
-          </Heading>
-          <AppText color="textMuted" align="center">
-            Pip is turning what you shared into ten small days. Time for one slow breath.
-          </AppText>
-        </Card>
-      )}
+      {(status === 'generating' || status === 'active') && <GenerationProgress />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
-});

@@ -10,11 +10,29 @@ import { useAnnouncement } from '@/lib/use-announcement';
 
 const TITLE = 'Your plan didn’t come through';
 
-/** Where the user can remove the cause of a refused next plan. */
-const RECOVERY_LINKS: Partial<Record<RefusalReason, { label: string; href: Href }>> = {
-  subscriptionRequired: { label: 'See subscriptions', href: '/paywall' },
-  consentRequired: { label: 'Open Settings', href: '/settings' },
-  wrongState: { label: 'Start the check-in', href: '/check-in' },
+interface Prerequisite {
+  title: string;
+  message: string;
+  action: { label: string; href: Href };
+}
+
+/** The refusals of a next plan that Retry cannot resolve, and where the user resolves each. */
+const PREREQUISITES: Partial<Record<RefusalReason, Prerequisite>> = {
+  subscriptionRequired: {
+    title: 'Your next ten days need a subscription',
+    message: 'Everything you’ve grown so far stays in your journal.',
+    action: { label: 'See subscriptions', href: '/paywall' },
+  },
+  consentRequired: {
+    title: 'Pip needs your OK first',
+    message: 'Your plan is made with AI. You can allow that in Settings.',
+    action: { label: 'Open Settings', href: '/settings' },
+  },
+  wrongState: {
+    title: 'Let’s check in first',
+    message: 'Three short questions help Pip plan your next ten days.',
+    action: { label: 'Start the check-in', href: '/check-in' },
+  },
 };
 
 interface GenerationFailureProps {
@@ -29,22 +47,20 @@ export function GenerationFailure({
   onRetry,
 }: GenerationFailureProps): ReactElement {
   const reason = getRefusalReason(error);
-  const recoveryLink = reason && !isFirstPlan ? RECOVERY_LINKS[reason] : undefined;
+  const prerequisite = reason && !isFirstPlan ? PREREQUISITES[reason] : undefined;
+  useAnnouncement(prerequisite?.title ?? TITLE);
+
+  if (prerequisite) {
+    const { title, message, action } = prerequisite;
+    return (
+      <StateView kind="empty" title={title} message={message}>
+        <Button label={action.label} onPress={() => router.dismissTo(action.href)} />
+      </StateView>
+    );
+  }
   const message =
     reason === null || reason === 'modelUnavailable'
       ? 'It’s nothing you did, and your answers are saved. Let’s try again.'
       : getFailureMessage(error);
-  useAnnouncement(TITLE);
-
-  return (
-    <StateView kind="error" title={TITLE} message={message} onRetry={onRetry}>
-      {recoveryLink && (
-        <Button
-          label={recoveryLink.label}
-          variant="tinted"
-          onPress={() => router.dismissTo(recoveryLink.href)}
-        />
-      )}
-    </StateView>
-  );
+  return <StateView kind="error" title={TITLE} message={message} onRetry={onRetry} />;
 }
