@@ -15,6 +15,7 @@ import { useServerNow } from '@/features/account/server-clock';
 import { useIsOnline } from '@/lib/connectivity';
 
 import { DayCard } from './day-card';
+import { formatPossessive } from './format-possessive';
 import { PlanPlaceholder } from './plan-placeholder';
 import { usePlanWithDays, type PlanWithDays } from './use-plan-with-days';
 
@@ -45,9 +46,7 @@ function PlanOverview({ plan, days }: PlanWithDays): ReactElement {
   return (
     <>
       <View>
-        <AppText variant="handwriting">
-          {displayName ? `${displayName}’s ten days` : 'Your ten days'}
-        </AppText>
+        <AppText variant="handwriting">{formatPossessive(displayName, 'ten days')}</AppText>
         <Heading highlight={getTitleHighlight(plan.title)}>{plan.title}</Heading>
       </View>
       {!isOnline && <Notice kind="offline" message="You’re offline. This is your saved plan." />}
