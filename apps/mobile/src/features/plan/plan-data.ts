@@ -1,7 +1,8 @@
-import { getDaysPath, getUserCollectionPath, getUserDocumentPath } from '@tendril/domain/paths';
+import { getDaysPath, getUserDocumentPath } from '@tendril/domain/paths';
 import type { Plan, PlanDay, SmallStep } from '@tendril/domain/records';
 
 import { useProfile } from '@/features/account/profile-data';
+import { useHistory } from '@/features/journal/history-data';
 import {
   useMirroredDocument,
   useMirroredQuery,
@@ -24,10 +25,7 @@ export function usePlanDays(planId: string | null): QueryResult<PlanDay[]> {
   );
 }
 
-/** The steps of all plans, the newest first. */
+/** The ten newest steps, which include those of the current plan. The newest comes first. */
 export function useSmallSteps(): QueryResult<SmallStep[]> {
-  return useMirroredQuery<SmallStep>((uid) => ({
-    collectionPath: getUserCollectionPath(uid, 'smallSteps'),
-    orderBy: ['createdAt', 'desc'],
-  }));
+  return useHistory<SmallStep>('smallSteps', 'recent');
 }
