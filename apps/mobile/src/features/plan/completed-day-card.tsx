@@ -32,14 +32,16 @@ export function CompletedDayCard({
     if (!nextDay) return 'All ten are in. Look at what you grew.';
     const name = `Day ${nextDay.dayNumber}`;
     const access = getDayAccess(plan, nextDay, isSubscribed);
-    if (access === 'needsSubscription') return `${name} opens with a subscription. No rush.`;
+    if (access === 'needsSubscription') return `${name} opens with a subscription. No\u00A0rush.`;
     if (access !== 'locked') return `${name} is ready when you are.`;
-    return `${name} opens ${describeUnlockTime(plan, nextDay.dayNumber, now)}. No rush.`;
+    return `${name} opens ${describeUnlockTime(plan, nextDay.dayNumber, now)}. No\u00A0rush.`;
   }
 
   return (
     <Card variant="ruled" style={styles.card}>
-      <AppText variant="handwriting">You showed up today</AppText>
+      <AppText variant="handwriting" align="center">
+        You showed up today
+      </AppText>
       <AnimatedDayIllustration dayNumber={dayNumber} />
       <View style={styles.labels}>
         <Heading highlight="planted" align="center">{`Day ${dayNumber}, planted`}</Heading>

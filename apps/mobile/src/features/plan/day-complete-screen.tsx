@@ -1,4 +1,3 @@
-import { PLAN_DAY_COUNT } from '@tendril/domain/limits';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -15,7 +14,7 @@ import { ReminderInvitation } from '@/features/reminders/reminder-invitation';
 import { navigateHome } from '@/lib/navigate-home';
 
 import { CompletedDayCard } from './completed-day-card';
-import { useSmallSteps } from './plan-data';
+import { useCurrentPlan, useSmallSteps } from './plan-data';
 import { PlanPlaceholder } from './plan-placeholder';
 import { usePlanWithDays } from './use-plan-with-days';
 
@@ -61,12 +60,13 @@ function DayCompleteContent({ dayNumber }: { dayNumber: number }): ReactElement 
 
 export function DayCompleteScreen(): ReactElement {
   const dayNumber = Number(useLocalSearchParams().dayNumber);
+  const isPlanFinished = useCurrentPlan().data?.status === 'finished';
 
   return (
     <Screen
       header={<ScreenHeader leading="close" onLeadingPress={navigateHome} />}
       footer={
-        dayNumber === PLAN_DAY_COUNT ? (
+        isPlanFinished ? (
           <Button label="See your recap" onPress={() => router.replace('/recap')} />
         ) : (
           <Button label="Back to Home" onPress={navigateHome} />
