@@ -5,7 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
-import { SIZES, SPACING } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '@/constants/theme';
 import { useOpenChat } from '@/features/chat/use-open-chat';
 import { useIsMicrophoneAvailable } from '@/features/voice/use-microphone-permission';
 
@@ -22,7 +22,9 @@ export function AskBar(): ReactElement {
         style={styles.field}
       >
         <Icon name="sparkles" />
-        <AppText color="textMuted">Talk to Pip</AppText>
+        <AppText color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          Talk to Pip
+        </AppText>
       </Card>
       {isMicrophoneAvailable && (
         <IconButton

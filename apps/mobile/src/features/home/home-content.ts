@@ -31,7 +31,7 @@ function getSessionCard(day: PlanDay, verb: 'Start' | 'Continue'): TodayCardCont
     dayNumber,
     label: 'Today’s session',
     title,
-    caption: `${topic} · about ${minutes} min`,
+    caption: `${topic} · about\u00A0${minutes}\u00A0min`,
     action: { label: `${verb} Day ${dayNumber}`, href: `/session/${dayNumber}` },
   };
 }
@@ -79,7 +79,7 @@ const PLAN_CONTENTS = {
   },
 } satisfies Record<string, HomeContent>;
 
-export function getHomeContent(state: HomeState): HomeContent {
+function getStateContent(state: HomeState): HomeContent {
   if (!('day' in state)) return PLAN_CONTENTS[state.kind];
   const { day } = state;
   const { dayNumber, title, intention } = day;
@@ -96,12 +96,6 @@ export function getHomeContent(state: HomeState): HomeContent {
         heading: 'Right where you left off.',
         highlight: 'left off',
         card: getSessionCard(day, 'Continue'),
-      };
-    case 'welcomeBack':
-      return {
-        heading: 'Welcome back. No rush.',
-        highlight: 'Welcome back',
-        card: getSessionCard(day, 'Start'),
       };
     case 'needsSubscription':
       return {
@@ -142,4 +136,11 @@ export function getHomeContent(state: HomeState): HomeContent {
         },
       };
   }
+}
+
+/** After a skipped day the heading is a welcome, whatever the next action is. */
+export function getHomeContent(state: HomeState, isReturning: boolean): HomeContent {
+  const content = getStateContent(state);
+  if (!isReturning) return content;
+  return { ...content, heading: 'Welcome back. No\u00A0rush.', highlight: 'Welcome back' };
 }

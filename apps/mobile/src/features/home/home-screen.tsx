@@ -65,7 +65,7 @@ export function HomeScreen(): ReactElement {
         </PlanPlaceholder>
       )}
       <ShortcutTiles />
-      {!isOnline && (
+      {!isOnline && data && (
         <Notice
           kind="offline"
           title="You’re offline"

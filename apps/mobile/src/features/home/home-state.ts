@@ -9,8 +9,7 @@ import type { PlanWithDays } from '@/features/plan/use-plan-with-days';
 /** `day` is the first day that is not completed. */
 export type HomeState =
   | { kind: 'generating' | 'generationFailed' | 'finished' }
-  | { kind: 'ready' | 'inProgress' | 'welcomeBack' | 'needsSubscription'; day: PlanDay }
-  | { kind: 'unlockPending'; day: PlanDay }
+  | { kind: 'ready' | 'inProgress' | 'needsSubscription' | 'unlockPending'; day: PlanDay }
   | { kind: 'doneForToday'; day: PlanDay; unlockTime: string; needsSubscription: boolean };
 
 export function getHomeState(
@@ -32,10 +31,12 @@ export function getHomeState(
   }
   if (needsSubscription) return { kind: 'needsSubscription', day };
   // The day is due, but only the server unlocks it, and the phone has not reached the server.
-  if (access === 'locked') return { kind: 'unlockPending', day };
+  return { kind: access === 'locked' ? 'unlockPending' : 'ready', day };
+}
 
-  const lastActiveAt =
-    days.findLast(({ completedAt }) => completedAt)?.completedAt ?? plan.startedAt;
-  const hasSkippedDay = differenceInCalendarDays(now, lastActiveAt) > 1;
-  return { kind: hasSkippedDay ? 'welcomeBack' : 'ready', day };
+/** True when a whole calendar day of an active plan passed with no session started or completed. */
+export function hasSkippedDay({ plan, days }: PlanWithDays, now: Date): boolean {
+  const sessionTimes = days.map(({ startedAt, completedAt }) => completedAt ?? startedAt);
+  const lastActiveAt = sessionTimes.findLast((time) => time !== null) ?? plan.startedAt;
+  return plan.status === 'active' && differenceInCalendarDays(now, lastActiveAt) > 1;
 }

@@ -8,7 +8,7 @@ import type { PlanWithDays } from '@/features/plan/use-plan-with-days';
 
 import { DayStrip } from './day-strip';
 import { getHomeContent } from './home-content';
-import { getHomeState } from './home-state';
+import { getHomeState, hasSkippedDay } from './home-state';
 import { EmptySmallStepCard, SmallStepCard } from './small-step-card';
 import { TodayCard } from './today-card';
 
@@ -17,7 +17,8 @@ export function TodaySection({ plan, days }: PlanWithDays): ReactElement {
   const now = useServerNow();
   const [latestStep] = useSmallSteps().data;
   const state = getHomeState({ plan, days }, isSubscribed, now);
-  const { heading, highlight, card } = getHomeContent(state);
+  const isReturning = hasSkippedDay({ plan, days }, now);
+  const { heading, highlight, card } = getHomeContent(state, isReturning);
 
   return (
     <>
@@ -26,9 +27,7 @@ export function TodaySection({ plan, days }: PlanWithDays): ReactElement {
       </Heading>
       {days.length > 0 && <DayStrip days={days} />}
       <TodayCard {...card} />
-      {latestStep && (
-        <SmallStepCard step={latestStep} showsFollowUp={state.kind === 'welcomeBack'} />
-      )}
+      {latestStep && <SmallStepCard step={latestStep} showsFollowUp={isReturning} />}
       {!latestStep && plan.completedDayCount === 0 && <EmptySmallStepCard />}
     </>
   );
