@@ -1,7 +1,7 @@
 import type { Ad } from '@tendril/domain/records';
 import { millisecondsInDay } from 'date-fns/constants';
 
-/** An operator types these documents by hand, so no rule has checked their fields. */
+/** An operator writes these documents in the console, so no rule has validated their fields. */
 function isValidAd({ title, body, url }: Record<keyof Ad, unknown>): boolean {
   const hasTexts = [title, body].every((text) => typeof text === 'string' && text.trim() !== '');
   return hasTexts && typeof url === 'string' && url.startsWith('https://');

@@ -28,7 +28,8 @@ const SECTIONS: LegalSection[] = [
   {
     title: 'On your phone',
     paragraphs: [
-      'Recent chats, your plan, your journal and unsent drafts are kept on your phone so they work offline. Signing out erases them. Reminders never say anything personal, and the app lock in Settings keeps out someone who picks up your phone.',
+      'Recent chats, your plan, your journal and unsent drafts are kept on your phone so they work offline. Signing out erases them. If you’re signed out without asking to be, unsent drafts wait for your next sign-in. Tendril erases them when someone else signs in, or when it’s opened after 30 days.',
+      'Reminders never say anything personal, and the app lock in Settings keeps out someone who picks up your phone.',
     ],
   },
   {
