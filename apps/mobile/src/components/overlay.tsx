@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,7 @@ import {
 
 import { DoubleTapGuard } from './double-tap-guard';
 import { Heading } from './heading';
+import { Touchable } from './touchable';
 
 /** Set by the app lock, which cannot cover a native modal. `blank` leaves the modal presented. */
 export const OverlayVisibilityContext = createContext<'visible' | 'blank' | 'hidden'>('visible');
@@ -50,7 +51,7 @@ function Panel({ title, position = 'bottom', onClose, children }: PanelProps): R
       behavior="padding"
       style={[styles.scrim, styles[position], isBlank && styles.blank]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         entering={FadeInDown.duration(DURATIONS_MS.standard)}
         onAccessibilityEscape={onClose}

@@ -9,16 +9,18 @@ import {
 
 import { OPACITY } from '@/constants/theme';
 
+import { recordPress } from './double-tap-guard';
+
 /** Further presses are ignored until a returned promise settles. */
 export type PressHandler = () => unknown;
 
 export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
-  children: ReactNode;
+  children?: ReactNode;
   onPress?: PressHandler;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, pressed and disabled states, and a double-tap guard. */
+/** The base of every control: a role, pressed and disabled states, and one press at a time. */
 export function Touchable({
   onPress,
   style,
@@ -31,6 +33,7 @@ export function Touchable({
 
   function handlePress(): void {
     if (isBusy || isPendingRef.current) return;
+    recordPress();
     const result = onPress?.();
     if (!(result instanceof Promise)) return;
     isPendingRef.current = true;
