@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/theme';
+import { SIZES, SPACING, useIsLargeTextLayout } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -31,14 +31,16 @@ export function ListRow({
   onPress,
   ...viewProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
   const content = (
     <>
-      {icon && <Icon name={icon} color={destructive ? 'danger' : 'primary'} />}
+      {icon && !isLargeText && <Icon name={icon} color={destructive ? 'danger' : 'primary'} />}
       <View style={styles.labels}>
         <AppText color={destructive ? 'danger' : 'text'}>{label}</AppText>
+        {value && isLargeText ? <AppText color="textMuted">{value}</AppText> : null}
         {description ? <AppText variant="caption">{description}</AppText> : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <AppText color="textMuted" numberOfLines={1} style={styles.value}>
           {value}
         </AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING, useIsLargeTextLayout } from '@/constants/theme';
 import { useAnnouncement } from '@/lib/use-announcement';
 
 import { AppText } from './app-text';
@@ -25,12 +25,13 @@ interface NoticeProps {
 
 export function Notice({ kind = 'info', title, message, children }: NoticeProps): ReactElement {
   const { variant, icon, iconColor } = APPEARANCES[kind];
+  const isLargeText = useIsLargeTextLayout();
   const isError = kind === 'error';
   useAnnouncement(isError ? message : null);
 
   return (
     <Card variant={variant} direction="row" style={styles.card}>
-      <Icon name={icon} color={iconColor} />
+      {!isLargeText && <Icon name={icon} color={iconColor} />}
       <View style={styles.content}>
         {title ? <AppText variant="labelSmall">{title}</AppText> : null}
         <AppText

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BORDER_WIDTHS, RADII, SIZES, SPACING } from '@/constants/theme';
+import { BORDER_WIDTHS, RADII, SIZES, SPACING, useIsLargeTextLayout } from '@/constants/theme';
 import { playHaptic } from '@/lib/haptics';
 
 import { AppText } from './app-text';
@@ -27,6 +27,9 @@ export function RadioCard({
   disabled,
   onPress,
 }: RadioCardProps): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
+  const valueText = value ? <AppText variant="label">{value}</AppText> : null;
+
   function handlePress(): void {
     playHaptic('selection');
     onPress();
@@ -45,9 +48,10 @@ export function RadioCard({
       <SelectionMark shape="circle" checked={selected} />
       <View style={styles.labels}>
         <AppText variant="bodyStrong">{label}</AppText>
+        {isLargeText && valueText}
         {description ? <AppText variant="caption">{description}</AppText> : null}
       </View>
-      {value ? <AppText variant="label">{value}</AppText> : null}
+      {!isLargeText && valueText}
     </Card>
   );
 }

@@ -7,7 +7,13 @@ import {
 } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BORDER_WIDTHS, createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
+import {
+  BORDER_WIDTHS,
+  createThemedStyles,
+  GUTTER,
+  SPACING,
+  useIsShortLayout,
+} from '@/constants/theme';
 
 import { DoubleTapGuard } from './double-tap-guard';
 
@@ -18,7 +24,7 @@ const SCROLL_THROTTLE_MS = 16;
 
 interface BodyProps {
   children: ReactNode;
-  /** Stays at the bottom, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. In a short layout it ends the scrolling content. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -98,10 +104,14 @@ export function Screen({
   header,
   scroll = true,
   isTab = false,
-  ...bodyProps
+  children,
+  footer,
+  contentStyle,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const reachesBottomEdge = scroll && !isTab && !bodyProps.footer;
+  const isFooterInline = useIsShortLayout() && Boolean(footer);
+  const fixedFooter = isFooterInline ? null : footer;
+  const reachesBottomEdge = scroll && !isTab && !fixedFooter;
 
   return (
     <SafeAreaView
@@ -110,9 +120,18 @@ export function Screen({
     >
       {header}
       {scroll ? (
-        <ScrollingBody {...bodyProps} reachesBottomEdge={reachesBottomEdge} />
+        <ScrollingBody
+          footer={fixedFooter}
+          contentStyle={contentStyle}
+          reachesBottomEdge={reachesBottomEdge}
+        >
+          {children}
+          {isFooterInline && <View style={styles.inlineFooter}>{footer}</View>}
+        </ScrollingBody>
       ) : (
-        <FixedBody {...bodyProps} />
+        <FixedBody footer={footer} contentStyle={contentStyle}>
+          {children}
+        </FixedBody>
       )}
       <DoubleTapGuard />
     </SafeAreaView>
@@ -136,6 +155,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: -BORDER_WIDTHS.thin,
     backgroundColor: colors.border,
   },
+  inlineFooter: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: 'auto' },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: GUTTER,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsLargeTextLayout } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -37,9 +37,11 @@ export function StateView({
   onRetry,
   children,
 }: StateViewProps): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
+
   return (
-    <View style={styles.container}>
-      <CompanionAvatar size="large" pose={POSES[kind]} />
+    <View style={[styles.container, isLargeText && styles.fullWidth]}>
+      <CompanionAvatar size={isLargeText ? 'medium' : 'large'} pose={POSES[kind]} />
       <Heading variant="title" align="center">
         {title}
       </Heading>
@@ -62,5 +64,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
+  fullWidth: { paddingHorizontal: 0 },
   actions: { minWidth: '60%', maxWidth: '100%', gap: SPACING.sm, marginTop: SPACING.xs },
 });

@@ -40,9 +40,13 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 const TEXT_SIZE_SCALES = { standard: 1, large: 1.15, largest: 1.3 };
 const MAX_TEXT_SCALE = 2;
+/** In points. Body text can double, and headings grow less, so that their words fit a line. */
+const MAX_FONT_SIZE_INCREASE = 16;
 /** Headers and the tab bar do not scroll, so their text grows less and leaves room for content. */
 export const MAX_BAR_FONT_SCALE = 1.2;
 const MIN_REGULAR_WIDTH = 340;
+const MIN_ROW_WIDTH = 240;
+const MIN_FIXED_FOOTER_HEIGHT = 400;
 
 export function useColorSchemeName(): 'light' | 'dark' {
   const systemScheme = useColorScheme();
@@ -85,19 +89,35 @@ interface TypographyProps {
 
 /** Props for text or an input. The app's and the system's scales multiply, up to `maxScale`. */
 export function useTypography(variant: TextVariant, maxScale = MAX_TEXT_SCALE): TypographyProps {
-  const scale = Math.min(useAppTextScale(), maxScale);
   const style = TYPOGRAPHY[variant];
+  const scaleLimit = Math.min(maxScale, 1 + MAX_FONT_SIZE_INCREASE / style.fontSize);
+  const scale = Math.min(useAppTextScale(), scaleLimit);
   return {
     style: { ...style, fontSize: style.fontSize * scale, lineHeight: style.lineHeight * scale },
-    maxFontSizeMultiplier: maxScale / scale,
+    maxFontSizeMultiplier: scaleLimit / scale,
   };
 }
 
-/** True on a narrow phone or with large text, where side-by-side content should stack. */
+/** The window's size divided by the text scale, which measures how much text fits. */
+function useScaledWindowSize(): { width: number; height: number } {
+  const { width, height, fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale * useAppTextScale(), MAX_TEXT_SCALE);
+  return { width: width / scale, height: height / scale };
+}
+
+/** True on a narrow phone or with large text, where drawings shrink and columns stack. */
 export function useIsCompactLayout(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  const scale = useAppTextScale();
-  return width / (fontScale * scale) < MIN_REGULAR_WIDTH;
+  return useScaledWindowSize().width < MIN_REGULAR_WIDTH;
+}
+
+/** True with very large text, which needs a line's whole width: no icon or value fits beside it. */
+export function useIsLargeTextLayout(): boolean {
+  return useScaledWindowSize().width < MIN_ROW_WIDTH;
+}
+
+/** True with very large text on a short phone, where a fixed footer would hide the content. */
+export function useIsShortLayout(): boolean {
+  return useScaledWindowSize().height < MIN_FIXED_FOOTER_HEIGHT;
 }
 
 /** The `boxShadow` value of the solid shadow under bubbles and featured cards. */
