@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 
 import { listenOnLoopback } from '../support/listen-on-loopback';
 
-export interface ModelRequest {
+interface ModelRequest {
   path: string;
   headers: IncomingHttpHeaders;
   body: string;

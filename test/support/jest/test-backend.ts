@@ -1,11 +1,11 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 
 import { FUNCTIONS_REGION } from '@tendril/domain/callables';
 import express, { type RequestHandler } from 'express';
 
 import { createFunctions } from '../../../services/functions/src/create-functions';
 import type { DependencyProvider } from '../../../services/functions/src/lib/define-callable';
+import { listenOnLoopback } from '../listen-on-loopback';
 import { createTestDependencies, type TestDependencies } from '../test-dependencies';
 
 interface FunctionsServer {
@@ -26,11 +26,9 @@ export async function serveFunctions(
   for (const [name, handler] of Object.entries(createFunctions(getDependencies))) {
     app.post(`/:projectId/${FUNCTIONS_REGION}/${name}`, handler as RequestHandler);
   }
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-
+  const server = createServer(app);
   return {
-    functionsPort: (server.address() as AddressInfo).port,
+    functionsPort: await listenOnLoopback(server),
     stopServer: () => {
       server.close().closeAllConnections();
     },

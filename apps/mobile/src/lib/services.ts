@@ -55,7 +55,7 @@ export interface ReminderScheduler {
   openSystemSettings(): Promise<void>;
 }
 
-export interface Recording {
+interface Recording {
   audioBase64: string;
   mimeType: RecordingMimeType;
 }
