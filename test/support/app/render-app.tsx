@@ -15,7 +15,7 @@ import type { TestUser } from '../test-dependencies';
 import { startAppProcess, type AppProcess } from './app-process';
 import { resetStores } from './zustand-mock';
 
-const ROUTES_DIRECTORY = 'apps/mobile/src/app';
+export const ROUTES_DIRECTORY = 'apps/mobile/src/app';
 
 interface RenderOptions {
   /** Signs this user in first, which needs a connection. By default AsyncStorage decides. */

@@ -7,29 +7,34 @@ interface CrisisRouteParams {
   origin?: 'conversation';
 }
 
-const useCrisisRoute = create(() => ({ isOpen: false }));
+// A link can open a second sheet above a screen that the first one opened.
+const useSheetCount = create<number>(() => 0);
+
+function isCrisisRouteOpen(): boolean {
+  return useSheetCount.getState() > 0;
+}
 
 /** The Crisis sheet calls this when it mounts. Returns the function to call when it unmounts. */
 export function registerCrisisRoute(): () => void {
-  useCrisisRoute.setState({ isOpen: true });
+  useSheetCount.setState((count) => count + 1);
   return () => {
-    useCrisisRoute.setState({ isOpen: false });
+    useSheetCount.setState((count) => count - 1);
   };
 }
 
 /** Also true while a screen that the sheet opened covers it. */
 export function useIsCrisisRouteOpen(): boolean {
-  return useCrisisRoute((state) => state.isOpen);
+  return useSheetCount((count) => count > 0);
 }
 
 /** Opens the Crisis sheet, or returns to the one that is open under the current screen. */
 export function navigateToCrisisRoute(params: CrisisRouteParams = {}): void {
   const href = { pathname: '/crisis', params: { ...params } } as const;
-  if (useCrisisRoute.getState().isOpen) router.dismissTo(href);
+  if (isCrisisRouteOpen()) router.dismissTo(href);
   else router.navigate(href);
 }
 
 /** For a navigation that follows a wait, during which the Crisis sheet may have opened. */
 export function navigateUnlessCrisisOpen(href: Href): void {
-  if (!useCrisisRoute.getState().isOpen) router.navigate(href);
+  if (!isCrisisRouteOpen()) router.navigate(href);
 }

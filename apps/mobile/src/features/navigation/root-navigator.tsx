@@ -3,12 +3,14 @@ import { useState, type ReactElement } from 'react';
 
 import { useIsCrisisRouteOpen } from '@/lib/crisis-route';
 
+import { createFirstScreenListeners } from './first-screen-listeners';
 import { RootScreenFrame } from './root-screen-frame';
 import { useAccountStage, type AccountStage } from './use-account-stage';
 import { useStackOptions } from './use-stack-options';
 
 const MODAL_OPTIONS = { presentation: 'modal' } as const;
 const STAGE_OPTIONS = { animation: 'fade' } as const;
+const FIRST_SCREEN_PROPS = { options: STAGE_OPTIONS, listeners: createFirstScreenListeners };
 
 /**
  * Holds the stage while the Crisis sheet is open. A new stage would remove every screen beneath the
@@ -41,17 +43,21 @@ export function RootNavigator(): ReactElement {
       )}
     >
       <Stack.Protected guard={canBeReady}>
-        <Stack.Screen name="(member)" options={STAGE_OPTIONS} />
+        <Stack.Screen name="(member)" {...FIRST_SCREEN_PROPS} />
         <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
       </Stack.Protected>
       <Stack.Protected guard={stage === 'creatingPlan' || canBeReady}>
-        <Stack.Screen name="creating-plan" options={STAGE_OPTIONS} />
+        <Stack.Screen
+          name="creating-plan"
+          options={STAGE_OPTIONS}
+          listeners={stage === 'creatingPlan' ? createFirstScreenListeners : undefined}
+        />
       </Stack.Protected>
       <Stack.Protected guard={stage === 'intro'}>
-        <Stack.Screen name="intro" options={STAGE_OPTIONS} />
+        <Stack.Screen name="intro" {...FIRST_SCREEN_PROPS} />
       </Stack.Protected>
       <Stack.Protected guard={stage === 'signedOut'}>
-        <Stack.Screen name="welcome" options={STAGE_OPTIONS} />
+        <Stack.Screen name="welcome" {...FIRST_SCREEN_PROPS} />
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
       <Stack.Protected guard={stage !== 'signedOut'}>
