@@ -34,7 +34,7 @@ function countSheets() {
   return screen.queryAllByText(/face this alone/, { includeHiddenElements: true }).length;
 }
 
-async function createMemberWithPlan() {
+async function createMemberWithSafetyPlan() {
   const user = await createTestMember();
   await seedRecords(user, 'safetyPlanItems', [
     { id: 'sign', section: 'warningSigns', text: WARNING_SIGN, createdAt: new Date() },
@@ -159,7 +159,10 @@ describe('a crisis that the server recorded while the app was closed', () => {
 
 describe('behind the app lock', () => {
   async function lockOpenSheet() {
-    await renderApp({ user: await createMemberWithPlan(), initialUrl: '/crisis?category=abuse' });
+    await renderApp({
+      user: await createMemberWithSafetyPlan(),
+      initialUrl: '/crisis?category=abuse',
+    });
     await screen.findByText(/phone’s history/);
     await waitForStoredText(WARNING_SIGN);
     act(() => useAppLockStore.setState({ isEnabled: true, isLocked: true }));
@@ -224,7 +227,7 @@ describe('after a crash', () => {
 
 describe('the safety plan', () => {
   it('is readable offline before it was ever opened', async () => {
-    await renderApp({ user: await createMemberWithPlan() });
+    await renderApp({ user: await createMemberWithSafetyPlan() });
     await screen.findByRole('tab', { name: 'Home' });
     await waitForStoredText(WARNING_SIGN);
     await killApp();
@@ -237,7 +240,7 @@ describe('the safety plan', () => {
   });
 
   it('merges an offline edit with another phone’s addition after a restart', async () => {
-    const user = await createMemberWithPlan();
+    const user = await createMemberWithSafetyPlan();
     await renderApp({ user, initialUrl: '/safety-plan' });
     await pressButton('Add someone to call');
     setDeviceState({ isConnected: false });
@@ -270,7 +273,7 @@ describe('the safety plan', () => {
   });
 
   it('is in no request to the model', async () => {
-    const user = await createMemberWithPlan();
+    const user = await createMemberWithSafetyPlan();
     await openChat(user);
 
     await sendMessage('What is in my safety plan?');

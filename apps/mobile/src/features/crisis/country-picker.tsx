@@ -53,7 +53,7 @@ export function CountryPicker({ onSelect }: CountryPickerProps): ReactElement {
           label="Search countries"
           isLabelHidden
           icon="search"
-          placeholder="Search countries"
+          placeholder="Search"
           autoCorrect={false}
           returnKeyType="search"
           value={query}

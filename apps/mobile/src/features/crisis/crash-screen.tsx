@@ -1,10 +1,12 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { StateView } from '@/components/state-view';
+import { GUTTER, SPACING } from '@/constants/theme';
 import { useServices } from '@/lib/services';
 
 import { CrisisSheet } from './crisis-sheet';
@@ -22,20 +24,24 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
 
   return (
     <KeyboardProvider>
-      <Screen>
+      <Screen
+        header={
+          <Button
+            label="Get help"
+            icon="phone"
+            variant="dangerTinted"
+            size="small"
+            style={styles.helpButton}
+            onPress={() => setIsHelpOpen(true)}
+          />
+        }
+      >
         <StateView
           kind="error"
           title="Something went wrong"
           message="It’s nothing you did. Try again, and if you need someone right now, help still works."
           onRetry={retry}
-        >
-          <Button
-            label="Get help"
-            icon="phone"
-            variant="dangerTinted"
-            onPress={() => setIsHelpOpen(true)}
-          />
-        </StateView>
+        />
       </Screen>
       <PageModal visible={isHelpOpen} label="Crisis help" onClose={closeHelp}>
         <CrisisSheet onClose={closeHelp} />
@@ -43,3 +49,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
     </KeyboardProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  helpButton: { alignSelf: 'flex-end', marginHorizontal: GUTTER, marginVertical: SPACING.sm },
+});

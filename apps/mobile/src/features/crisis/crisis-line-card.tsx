@@ -5,14 +5,15 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
-import { SPACING, useIsCompactLayout } from '@/constants/theme';
+import { SPACING, useIsCompactLayout, useIsLargeTextLayout } from '@/constants/theme';
 import type { CrisisLine } from '@/data/crisis-lines';
 
 import { ContactFallback } from './contact-fallback';
 import { describeLine, listLineActions } from './line-actions';
+import { MAX_LEADING_FONT_SCALE } from './sheet-layout';
 import { useContactLink } from './use-contact-link';
 
-/** Two buttons with longer numbers would not fit side by side. */
+/** A longer number needs a whole row of the card, at a regular text size. */
 const MAX_SHORT_CODE_LENGTH = 4;
 
 interface CrisisLineCardProps {
@@ -24,46 +25,61 @@ interface CrisisLineCardProps {
 export function CrisisLineCard({ line, isPrimary = false }: CrisisLineCardProps): ReactElement {
   const { openLink, failedLink } = useContactLink();
   const isCompact = useIsCompactLayout();
-  const { chatUrl } = line;
+  const isLargeText = useIsLargeTextLayout();
+  // A stacked card has its buttons right under the name, so that Call needs no scrolling.
+  const isStacked = isLargeText || (isPrimary && isCompact);
+  const { name, chatUrl } = line;
   const actions = listLineActions(line);
-  const inlineAction = !isPrimary && actions.length === 1 ? actions[0] : undefined;
+  const inlineAction = !isPrimary && !isStacked && actions.length === 1 ? actions[0] : undefined;
   const doNumbersFit =
-    actions.length === 1 || actions.every(({ address }) => address.length <= MAX_SHORT_CODE_LENGTH);
+    (actions.length === 1 && !isLargeText) ||
+    actions.every(({ address }) => address.length <= MAX_SHORT_CODE_LENGTH);
+
+  const chatButton = chatUrl && (
+    <Button
+      label="Chat"
+      aria-label={`Chat online, ${name}`}
+      variant="surface"
+      size="small"
+      onPress={() => openLink({ method: 'web', address: chatUrl })}
+    />
+  );
+  const summary = (
+    <View style={styles.summary}>
+      <View style={styles.labels}>
+        {!isStacked && <AppText variant="bodyStrong">{name}</AppText>}
+        <AppText selectable variant="caption">
+          {describeLine(line)}
+        </AppText>
+      </View>
+      {!isLargeText && chatButton}
+      {inlineAction && (
+        <IconButton
+          icon={inlineAction.icon}
+          variant="tinted"
+          label={`${inlineAction.verb} ${inlineAction.address}, ${name}`}
+          onPress={() => openLink(inlineAction)}
+        />
+      )}
+    </View>
+  );
 
   return (
     <Card>
-      <View style={styles.summary}>
-        <View style={styles.labels}>
-          <AppText variant="bodyStrong">{line.name}</AppText>
-          <AppText selectable variant="caption">
-            {describeLine(line)}
-          </AppText>
-        </View>
-        {chatUrl && (
-          <Button
-            label="Chat"
-            aria-label={`Chat online, ${line.name}`}
-            variant="surface"
-            size="small"
-            onPress={() => openLink({ method: 'web', address: chatUrl })}
-          />
-        )}
-        {inlineAction && (
-          <IconButton
-            icon={inlineAction.icon}
-            variant="tinted"
-            label={`${inlineAction.verb} ${inlineAction.address}, ${line.name}`}
-            onPress={() => openLink(inlineAction)}
-          />
-        )}
-      </View>
+      {isStacked ? (
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_LEADING_FONT_SCALE}>
+          {name}
+        </AppText>
+      ) : (
+        summary
+      )}
       {!inlineAction && actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map((action, index) => (
             <Button
               key={action.method}
               label={doNumbersFit ? `${action.verb} ${action.address}` : action.verb}
-              aria-label={`${action.verb} ${action.address}, ${line.name}`}
+              aria-label={`${action.verb} ${action.address}, ${name}`}
               icon={action.icon}
               variant={isPrimary && index === 0 ? 'primary' : 'tinted'}
               size={isPrimary && !isCompact ? 'medium' : 'small'}
@@ -73,6 +89,8 @@ export function CrisisLineCard({ line, isPrimary = false }: CrisisLineCardProps)
           ))}
         </View>
       )}
+      {isLargeText && chatButton}
+      {isStacked && summary}
       {failedLink && <ContactFallback link={failedLink} />}
     </Card>
   );

@@ -4,16 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { Chip } from '@/components/chip';
 import { CompanionAvatar } from '@/components/companion-avatar';
 import { Heading } from '@/components/heading';
 import { Screen } from '@/components/screen';
-import { MAX_BAR_FONT_SCALE, SPACING, useIsCompactLayout } from '@/constants/theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  SPACING,
+  useIsCompactLayout,
+  useIsLargeTextLayout,
+} from '@/constants/theme';
 
+import { CountryButton } from './country-button';
 import { CountryPicker } from './country-picker';
 import { CrisisServices } from './crisis-services';
 import { PageModal } from './page-modal';
 import { SheetHeader } from './sheet-header';
+import { MAX_LEADING_FONT_SCALE } from './sheet-layout';
 import { useCrisisCountry } from './use-crisis-country';
 
 const AVATAR_DIAMETER = 84;
@@ -42,18 +48,13 @@ export function CrisisSheet({
 }: CrisisSheetProps): ReactElement {
   const { countryCode, countryName } = useCrisisCountry();
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeTextLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const closePicker = (): void => setIsPickerOpen(false);
 
   const header = (
     <SheetHeader closeLabel="Close" onClose={onClose}>
-      <Chip
-        icon="globe"
-        trailingIcon="chevronDown"
-        label={countryName ?? 'Choose your country'}
-        aria-label={countryName ? `${countryName}, change country` : 'Choose your country'}
-        onPress={() => setIsPickerOpen(true)}
-      />
+      <CountryButton countryName={countryName} onPress={() => setIsPickerOpen(true)} />
     </SheetHeader>
   );
 
@@ -61,17 +62,19 @@ export function CrisisSheet({
     <>
       <Screen header={header}>
         <View style={styles.introduction}>
-          <CompanionAvatar pose="concerned" size={isCompact ? 'medium' : AVATAR_DIAMETER} />
+          {!isLargeText && (
+            <CompanionAvatar pose="concerned" size={isCompact ? 'medium' : AVATAR_DIAMETER} />
+          )}
           {/* A larger heading would push the first number off the screen. */}
           <Heading
-            variant={isCompact ? 'title' : 'headline'}
+            variant="headline"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.heading}
           >
             You don’t have to face this alone.
           </Heading>
         </View>
-        <AppText color="textMuted">
+        <AppText color="textMuted" maxFontSizeMultiplier={MAX_LEADING_FONT_SCALE}>
           {(category && GUIDANCE_BY_CATEGORY[category]) ?? DEFAULT_GUIDANCE}
         </AppText>
         <CrisisServices key={countryCode} countryCode={countryCode} category={category}>
@@ -82,7 +85,9 @@ export function CrisisSheet({
       <PageModal visible={isPickerOpen} label="Choose your country" onClose={closePicker}>
         <Screen scroll={false}>
           <SheetHeader closeLabel="Close country list" onClose={closePicker}>
-            <Heading variant="title">Where are you now?</Heading>
+            <Heading variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              Where are you now?
+            </Heading>
           </SheetHeader>
           <CountryPicker onSelect={closePicker} />
         </Screen>

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsLargeTextLayout } from '@/constants/theme';
 
 import { ContactFallback } from './contact-fallback';
+import { MAX_LEADING_FONT_SCALE } from './sheet-layout';
 import { useContactLink } from './use-contact-link';
 
 export function EmergencyCard({
@@ -15,13 +16,16 @@ export function EmergencyCard({
   emergencyNumber: string | null;
 }): ReactElement {
   const { openLink, failedLink } = useContactLink();
+  const isLargeText = useIsLargeTextLayout();
 
   return (
     <Card variant="danger">
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <View style={styles.labels}>
-          <AppText variant="bodyStrong">In danger right now?</AppText>
-          <AppText variant="caption">
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_LEADING_FONT_SCALE}>
+            In danger right now?
+          </AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={MAX_LEADING_FONT_SCALE}>
             {emergencyNumber === null ? 'Call your local emergency number.' : 'Emergency services'}
           </AppText>
         </View>
@@ -45,6 +49,12 @@ export function EmergencyCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  labels: { flexGrow: 1, flexBasis: '45%' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  column: { gap: SPACING.xs },
+  labels: { flexShrink: 1 },
 });

@@ -8,8 +8,6 @@ interface LineAction extends ContactLink {
   icon: IconName;
 }
 
-const MAX_DETAILS_PER_LINE = 2;
-
 const HOURS_LABELS: Record<CrisisLine['hours'], string> = {
   always: 'Open day and night',
   limited: 'Limited hours',
@@ -54,6 +52,5 @@ function listLineNumbers({
 
 export function describeLine(line: CrisisLine): string {
   const purpose = line.kind === 'abuse' && 'For abuse or violence';
-  const details = [purpose, ...listLineNumbers(line), HOURS_LABELS[line.hours]].filter(Boolean);
-  return details.join(details.length > MAX_DETAILS_PER_LINE ? '\n' : ' · ');
+  return [purpose, ...listLineNumbers(line), HOURS_LABELS[line.hours]].filter(Boolean).join('\n');
 }
