@@ -28,7 +28,7 @@ export function ContactRow({
             {phoneNumber}
           </AppText>
         </View>
-        <View style={styles.row}>
+        <View style={[styles.row, styles.actions]}>
           <IconButton icon="edit" variant="muted" label={`Edit ${name}`} onPress={onEdit} />
           <IconButton
             icon="sms"
@@ -53,4 +53,5 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
   labels: { flexGrow: 1, maxWidth: '100%' },
+  actions: { marginStart: 'auto' },
 });

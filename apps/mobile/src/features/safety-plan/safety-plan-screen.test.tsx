@@ -72,13 +72,17 @@ describe('notes', () => {
     expect(saveSafetyPlanItem).toHaveBeenCalledWith({ ...NOTE, text: 'I skip lunch' });
   });
 
-  it('removes a note', async () => {
+  it.each([
+    ['Yes, remove', [[NOTE.id]]],
+    ['Keep it', []],
+  ])('after Remove and "%s" deletes %j', async (answer, expectedCalls) => {
     renderPlan();
     await pressButton('I skip meals, edit');
-
     await pressButton('Remove');
 
-    expect(deleteSafetyPlanItem).toHaveBeenCalledWith(NOTE.id);
+    await pressButton(answer);
+
+    expect(jest.mocked(deleteSafetyPlanItem).mock.calls).toEqual(expectedCalls);
   });
 
   it('saves the open note after another phone removed it', async () => {
@@ -150,11 +154,16 @@ describe('contacts', () => {
     expect(openURL).toHaveBeenCalledWith('tel:+442079460000');
   });
 
-  it('accepts a number pasted from the phone’s contacts', async () => {
+  it.each([
+    ['pasted from the phone’s contacts', '\u202d+1\u00a0(202) 555\u20110143\u202c'],
+    ['in Arabic-Indic digits', '+١ (٢٠٢) ٥٥٥-٠١٤٣'],
+    ['in Persian digits', '+۱ (۲۰۲) ۵۵۵-۰۱۴۳'],
+    ['in Devanagari digits', '+१ (२०२) ५५५-०१४३'],
+  ])('accepts a number %s', async (_kind, phoneNumber) => {
     renderPlan([]);
     await pressButton('Add someone to call');
     typeText('Name', 'Ben');
-    typeText('Phone number', '\u202d+1\u00a0(202) 555\u20110143\u202c');
+    typeText('Phone number', phoneNumber);
 
     await pressButton('Save');
 

@@ -21,7 +21,8 @@ export function SafetyPlanSections({ items }: { items: SafetyPlanItem[] }): Reac
         For the hard moments
       </Heading>
       <AppText color="textMuted">
-        Fill it in when you feel steadier. When you need it, start anywhere. Pip never reads it.
+        {items.length === 0 ? 'Fill it in when you feel steadier.' : 'Start anywhere.'} Pip never
+        reads it.
       </AppText>
       {firstContact && <CallShortcut contact={firstContact} />}
       {!isOnline && (

@@ -6,7 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { IconBadge } from '@/components/icon-badge';
 import { ListGroup } from '@/components/list-group';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsLargeTextLayout } from '@/constants/theme';
 
 import { SECTIONS, type SectionName } from './sections';
 
@@ -25,11 +25,14 @@ export function SectionCard({
   children,
 }: SectionCardProps): ReactElement {
   const { icon, title, question, addLabel } = SECTIONS[sectionName];
+  const isLargeText = useIsLargeTextLayout();
 
   return (
     <ListGroup>
       <View style={styles.header}>
-        <IconBadge icon={icon} size="small" variant={itemCount > 0 ? 'highlight' : 'tinted'} />
+        {!isLargeText && (
+          <IconBadge icon={icon} size="small" variant={itemCount > 0 ? 'highlight' : 'tinted'} />
+        )}
         <View style={styles.labels}>
           <AppText role="heading" variant="quote">
             {title}
