@@ -1,3 +1,4 @@
+import { LONGEST_MESSAGE } from '../long-texts';
 import type { Sequence } from '../scene';
 
 export const EXERCISE_SEQUENCES: Sequence[] = [
@@ -13,10 +14,12 @@ export const EXERCISE_SEQUENCES: Sequence[] = [
         (app) => app.pressControls('Close', /^Five senses/, 'Found 1', 'Found 2'),
       ],
       [
-        'exercise-done',
-        'Nicely done',
-        (app) => app.pressControls('Next', 'Next', 'Next', 'Next', 'Finish'),
+        'exercise-last-step',
+        'One thing you can taste',
+        (app) => app.pressControls('Next', 'Next', 'Next', 'Next'),
       ],
+      ['exercise-done', 'Nicely done', (app) => app.pressControls('Finish')],
+      ['exercises-filtered', 'To get to sleep', (app) => app.pressControls(/^Done$/, /^Sleep$/)],
     ],
   },
   {
@@ -27,6 +30,7 @@ export const EXERCISE_SEQUENCES: Sequence[] = [
         'Save to journal',
         (app) => app.pressControls('Exercises', /^Three good things/),
       ],
+      ['exercise-too-long', 'of 2,000', (app) => app.enterText(LONGEST_MESSAGE)],
       [
         'exercise-reframe',
         'Step 2 of',
@@ -50,6 +54,11 @@ export const EXERCISE_SEQUENCES: Sequence[] = [
         'couldn’t find that exercise',
         (app) => app.openRoute('/exercise/unknown'),
       ],
+    ],
+  },
+  {
+    scenes: [
+      ['exercise-signed-out', 'Sign in to write', (app) => app.openRoute('/exercise/values')],
     ],
   },
 ];

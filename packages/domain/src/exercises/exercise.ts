@@ -35,7 +35,7 @@ export interface BreathingExercise extends ExerciseDetails {
   breathCount: number;
 }
 
-export interface GroundingStep {
+interface GroundingStep {
   title: string;
   instruction: string;
   /** The number of things to notice, for a step that counts them. */

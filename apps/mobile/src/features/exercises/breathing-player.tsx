@@ -7,12 +7,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Chip } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
-import { SIZES, SPACING } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, SIZES, SPACING, useIsLargeTextLayout } from '@/constants/theme';
 
 import { BreathingRing } from './breathing-ring';
 import { ExerciseCaution } from './exercise-caution';
+import { PlayerScreen } from './player-screen';
 import { useBreathClock } from './use-breath-clock';
 import { useBreathCues } from './use-breath-cues';
 
@@ -40,6 +39,7 @@ export function BreathingPlayer({
   onClose,
 }: BreathingPlayerProps): ReactElement {
   const { width, height } = useWindowDimensions();
+  const isLargeText = useIsLargeTextLayout();
   const clock = useBreathClock(exercise, onComplete);
   const [hasHaptics, setHasHaptics] = useState(true);
   const [hasSpeech, setHasSpeech] = useState(false);
@@ -50,15 +50,10 @@ export function BreathingPlayer({
   const availableDiameter = Math.min(width - 2 * SPACING.xxl, height - reservedHeight);
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          leading="close"
-          onLeadingPress={onClose}
-          title={exercise.title}
-          subtitle={`Breath ${clock.breathNumber} of ${exercise.breathCount}`}
-        />
-      }
+    <PlayerScreen
+      exercise={exercise}
+      subtitle={`Breath ${clock.breathNumber} of ${exercise.breathCount}`}
+      onClose={onClose}
       footer={
         <>
           <View style={styles.controls}>
@@ -98,17 +93,20 @@ export function BreathingPlayer({
         progress={clock.progress}
       />
       <View style={styles.cue}>
-        <AppText variant="display" align="center">
+        {/* Text that wrapped in some phases would move the ring at each breath. */}
+        <AppText variant="display" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {cue}
         </AppText>
-        <AppText variant="handwriting" align="center">
-          {hint}
-        </AppText>
+        {!isLargeText && (
+          <AppText variant="handwriting" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {hint}
+          </AppText>
+        )}
       </View>
       {hasHolds(exercise) && (
         <Chip label="Skip the holds" selected={clock.skipsHolds} onPress={clock.toggleHolds} />
       )}
-    </Screen>
+    </PlayerScreen>
   );
 }
 

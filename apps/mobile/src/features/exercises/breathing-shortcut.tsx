@@ -5,12 +5,13 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { CompanionAvatar } from '@/components/companion-avatar';
 import { IconBadge } from '@/components/icon-badge';
-import { useIsCompactLayout } from '@/constants/theme';
+import { useIsCompactLayout, useIsLargeTextLayout } from '@/constants/theme';
 
 import { openExercise } from './open-exercise';
 
 export function BreathingShortcut(): ReactElement {
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeTextLayout();
 
   return (
     <Card
@@ -20,7 +21,7 @@ export function BreathingShortcut(): ReactElement {
       accessibilityHint="Starts two minutes of slow breathing"
       onPress={() => openExercise('long-exhale')}
     >
-      <CompanionAvatar pose="breathing" />
+      {!isLargeText && <CompanionAvatar pose="breathing" />}
       <View style={styles.labels}>
         <AppText variant="quote">Breathe with Pip</AppText>
         <AppText variant="caption">Not sure? Start here. It takes two minutes.</AppText>

@@ -7,8 +7,6 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { CompanionAvatar } from '@/components/companion-avatar';
 import { Heading } from '@/components/heading';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
 import type { PressHandler } from '@/components/touchable';
 import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import { playHaptic } from '@/lib/haptics';
@@ -16,6 +14,7 @@ import { useUid } from '@/lib/signed-in-user';
 import { useAnnouncement } from '@/lib/use-announcement';
 
 import { FeedbackQuestion } from './feedback-question';
+import { PlayerScreen } from './player-screen';
 
 interface ExerciseCompletionProps {
   exercise: Exercise;
@@ -35,15 +34,10 @@ export function ExerciseCompletion({
   useEffect(() => playHaptic('success'), []);
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          leading="close"
-          onLeadingPress={onDone}
-          title={exercise.title}
-          subtitle={isWrittenExercise(exercise) ? 'Saved to your journal' : 'Finished'}
-        />
-      }
+    <PlayerScreen
+      exercise={exercise}
+      subtitle={isWrittenExercise(exercise) ? 'Saved to your journal' : 'Finished'}
+      onClose={onDone}
       footer={<Button label="Done" onPress={onDone} />}
     >
       <Card variant="ruled" style={styles.card}>
@@ -57,7 +51,7 @@ export function ExerciseCompletion({
       </Card>
       {children}
       {isSignedIn && <FeedbackQuestion exerciseId={exercise.id} />}
-    </Screen>
+    </PlayerScreen>
   );
 }
 

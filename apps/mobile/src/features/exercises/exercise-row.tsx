@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsLargeTextLayout } from '@/constants/theme';
 
 import { ExerciseIllustration } from './exercise-illustration';
 import { describeExercise } from './exercise-labels';
@@ -21,6 +21,7 @@ interface ExerciseRowProps {
 export function ExerciseRow({ exerciseId, isSuggestion = false }: ExerciseRowProps): ReactElement {
   const exercise = EXERCISES[exerciseId];
   const description = describeExercise(exercise);
+  const isLargeText = useIsLargeTextLayout();
 
   return (
     <Card
@@ -29,9 +30,9 @@ export function ExerciseRow({ exerciseId, isSuggestion = false }: ExerciseRowPro
       aria-label={`${exercise.title}, ${description}`}
       accessibilityHint={exercise.summary}
       onPress={() => openExercise(exerciseId)}
-      style={styles.card}
+      style={!isLargeText && styles.card}
     >
-      <ExerciseIllustration exerciseId={exerciseId} />
+      {!isLargeText && <ExerciseIllustration exerciseId={exerciseId} />}
       <View style={styles.labels}>
         <AppText variant="bodyStrong">{exercise.title}</AppText>
         {!isSuggestion && <AppText variant="caption">{exercise.summary}</AppText>}

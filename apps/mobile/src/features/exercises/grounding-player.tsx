@@ -1,6 +1,6 @@
 import { getStep, type GroundingExercise } from '@tendril/domain/exercises/exercise';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { AppText } from '@/components/app-text';
@@ -8,15 +8,11 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { CompanionAvatar } from '@/components/companion-avatar';
 import { Heading } from '@/components/heading';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
-import { StepProgress } from '@/components/step-progress';
 import { DURATIONS_MS, SPACING, useIsCompactLayout } from '@/constants/theme';
 import { useAnnouncement } from '@/lib/use-announcement';
 
-import { ExerciseCaution } from './exercise-caution';
 import { ItemTally } from './item-tally';
-import { StepControls } from './step-controls';
+import { StepScreen } from './step-screen';
 
 interface GroundingPlayerProps {
   exercise: GroundingExercise;
@@ -31,9 +27,8 @@ export function GroundingPlayer({
 }: GroundingPlayerProps): ReactElement {
   const isCompact = useIsCompactLayout();
   const [stepIndex, setStepIndex] = useState(0);
-  const stepCount = exercise.steps.length;
   const step = getStep(exercise.steps, stepIndex);
-  const isLastStep = stepIndex === stepCount - 1;
+  const isLastStep = stepIndex === exercise.steps.length - 1;
   useAnnouncement(`${step.title}. ${step.instruction}`);
 
   function advanceStep(): void {
@@ -42,23 +37,22 @@ export function GroundingPlayer({
   }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          leading="close"
-          onLeadingPress={onClose}
-          title={exercise.title}
-          subtitle={`Step ${stepIndex + 1} of ${stepCount}`}
-        />
-      }
-      footer={
-        <StepControls stepIndex={stepIndex} onStepChange={setStepIndex}>
-          <Button label="Skip" variant="tinted" onPress={advanceStep} />
-          <Button label={isLastStep ? 'Finish' : 'Next'} onPress={advanceStep} />
-        </StepControls>
+    <StepScreen
+      exercise={exercise}
+      stepIndex={stepIndex}
+      onStepChange={setStepIndex}
+      onClose={onClose}
+      action={
+        <View style={styles.actions}>
+          <Button label="Skip" variant="tinted" style={styles.action} onPress={advanceStep} />
+          <Button
+            label={isLastStep ? 'Finish' : 'Next'}
+            style={styles.action}
+            onPress={advanceStep}
+          />
+        </View>
       }
     >
-      <StepProgress stepNumber={stepIndex + 1} stepCount={stepCount} />
       <Card variant="ruled" style={styles.card}>
         <CompanionAvatar
           pose={step.itemCount ? 'idle' : 'breathing'}
@@ -69,7 +63,7 @@ export function GroundingPlayer({
           entering={FadeIn.duration(DURATIONS_MS.slow)}
           style={styles.step}
         >
-          <Heading variant={isCompact ? 'title' : 'headline'} align="center">
+          <Heading variant="headline" align="center">
             {step.title}
           </Heading>
           <AppText color="textMuted" align="center">
@@ -78,12 +72,13 @@ export function GroundingPlayer({
           {step.itemCount ? <ItemTally itemCount={step.itemCount} /> : null}
         </Animated.View>
       </Card>
-      <ExerciseCaution exercise={exercise} />
-    </Screen>
+    </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
   step: { alignSelf: 'stretch', gap: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
 });

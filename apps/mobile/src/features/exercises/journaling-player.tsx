@@ -1,4 +1,3 @@
-import type { WrittenExercise } from '@tendril/domain/exercises/exercise';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,20 +5,12 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { CompanionAvatar } from '@/components/companion-avatar';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
 import { SPACING, useIsCompactLayout } from '@/constants/theme';
 
 import { AnswerField } from './answer-field';
 import { describeExercise } from './exercise-labels';
-import type { AnswerDrafts } from './use-answer-drafts';
-
-interface JournalingPlayerProps {
-  exercise: WrittenExercise;
-  drafts: AnswerDrafts;
-  onSave: () => void;
-  onClose: () => void;
-}
+import { PlayerScreen } from './player-screen';
+import type { AnswerFormProps } from './use-answer-drafts';
 
 /** Shows every question on one page. They can be answered in any order, or left blank. */
 export function JournalingPlayer({
@@ -27,20 +18,15 @@ export function JournalingPlayer({
   drafts,
   onSave,
   onClose,
-}: JournalingPlayerProps): ReactElement {
+}: AnswerFormProps): ReactElement {
   const isCompact = useIsCompactLayout();
 
   return (
-    <Screen
+    <PlayerScreen
+      exercise={exercise}
+      subtitle={describeExercise(exercise)}
+      onClose={onClose}
       contentStyle={styles.content}
-      header={
-        <ScreenHeader
-          leading="close"
-          onLeadingPress={onClose}
-          title={exercise.title}
-          subtitle={describeExercise(exercise)}
-        />
-      }
       footer={<Button label="Save to journal" disabled={!drafts.isValid} onPress={onSave} />}
     >
       <Card variant="tinted" direction="row">
@@ -61,7 +47,7 @@ export function JournalingPlayer({
           <AnswerField step={step} draftKey={drafts.getDraftKey(stepIndex)} />
         </View>
       ))}
-    </Screen>
+    </PlayerScreen>
   );
 }
 

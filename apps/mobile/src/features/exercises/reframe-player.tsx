@@ -1,4 +1,4 @@
-import { getStep, type WrittenExercise } from '@tendril/domain/exercises/exercise';
+import { getStep } from '@tendril/domain/exercises/exercise';
 import { MAX_ANSWER_LENGTH } from '@tendril/domain/exercises/written-answers';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,25 +7,17 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { CompanionAvatar } from '@/components/companion-avatar';
 import { Heading } from '@/components/heading';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
-import { StepProgress } from '@/components/step-progress';
 import { SPACING, useIsCompactLayout } from '@/constants/theme';
 import { useAnnouncement } from '@/lib/use-announcement';
 
 import { AnswerField } from './answer-field';
-import { ExerciseCaution } from './exercise-caution';
-import { StepControls } from './step-controls';
+import { StepScreen } from './step-screen';
 import { ThoughtCard } from './thought-card';
-import type { AnswerDrafts } from './use-answer-drafts';
+import type { AnswerFormProps } from './use-answer-drafts';
 
-interface ReframePlayerProps {
-  exercise: WrittenExercise;
-  drafts: AnswerDrafts;
+interface ReframePlayerProps extends AnswerFormProps {
   /** Called before each step after the first. */
   onAdvance: () => void;
-  onSave: () => void;
-  onClose: () => void;
 }
 
 /** Asks one question at a time about the thought from the first step, which stays in view. */
@@ -39,7 +31,6 @@ export function ReframePlayer({
   const isCompact = useIsCompactLayout();
   const lastAnsweredIndex = drafts.answers.findLastIndex((text) => text !== '');
   const [stepIndex, setStepIndex] = useState(Math.max(0, lastAnsweredIndex));
-  const stepCount = exercise.steps.length;
   const step = getStep(exercise.steps, stepIndex);
   const answer = drafts.answers[stepIndex] ?? '';
   const isBlank = answer.trim() === '';
@@ -52,32 +43,24 @@ export function ReframePlayer({
   }
 
   return (
-    <Screen
-      contentStyle={styles.content}
-      header={
-        <ScreenHeader
-          leading="close"
-          onLeadingPress={onClose}
-          title={exercise.title}
-          subtitle={`Step ${stepIndex + 1} of ${stepCount}`}
-        />
-      }
-      footer={
-        <StepControls stepIndex={stepIndex} onStepChange={setStepIndex}>
-          {stepIndex === stepCount - 1 ? (
-            <Button label="Save to journal" disabled={!drafts.isValid} onPress={onSave} />
-          ) : (
-            <Button
-              label={isBlank && isSkippable ? 'Skip' : 'Next'}
-              variant={isBlank && isSkippable ? 'tinted' : 'primary'}
-              disabled={(isBlank && !isSkippable) || answer.length > MAX_ANSWER_LENGTH}
-              onPress={advanceStep}
-            />
-          )}
-        </StepControls>
+    <StepScreen
+      exercise={exercise}
+      stepIndex={stepIndex}
+      onStepChange={setStepIndex}
+      onClose={onClose}
+      action={
+        stepIndex === exercise.steps.length - 1 ? (
+          <Button label="Save to journal" disabled={!drafts.isValid} onPress={onSave} />
+        ) : (
+          <Button
+            label={isBlank && isSkippable ? 'Skip' : 'Next'}
+            variant={isBlank && isSkippable ? 'tinted' : 'primary'}
+            disabled={(isBlank && !isSkippable) || answer.length > MAX_ANSWER_LENGTH}
+            onPress={advanceStep}
+          />
+        )
       }
     >
-      <StepProgress stepNumber={stepIndex + 1} stepCount={stepCount} />
       {stepIndex > 0 && <ThoughtCard kind="original" text={drafts.answers[0]} />}
       <View style={styles.prompt}>
         {!isCompact && <CompanionAvatar />}
@@ -93,13 +76,17 @@ export function ReframePlayer({
         // In a compact layout the keyboard would hide the unread question.
         autoFocus={!isCompact}
       />
-      <ExerciseCaution exercise={exercise} />
-    </Screen>
+    </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg },
-  prompt: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.sm },
+  prompt: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
   question: { flex: 1, gap: SPACING.xs },
 });

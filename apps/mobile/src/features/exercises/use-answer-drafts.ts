@@ -4,13 +4,21 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { deleteDraft, saveDraftText, selectDraftText, useDraftStore } from '@/lib/drafts';
 
-export interface AnswerDrafts {
+interface AnswerDrafts {
   /** Indexed by step. */
   answers: string[];
   /** True when at least one answer is written and none is too long. */
   isValid: boolean;
   getDraftKey: (stepIndex: number) => string;
   deleteDrafts: () => void;
+}
+
+/** The props of a player in which the answers are written. */
+export interface AnswerFormProps {
+  exercise: WrittenExercise;
+  drafts: AnswerDrafts;
+  onSave: () => void;
+  onClose: () => void;
 }
 
 function getAnswerKey(exercise: WrittenExercise, dayId: string | null, stepIndex: number): string {
