@@ -27,6 +27,11 @@ export const JOURNAL_SEQUENCES: Sequence[] = [
         'Discard this note?',
         (app) => app.enterText('Slept until six.', 'Discard'),
       ],
+      [
+        'journal-not-found',
+        'This page isn’t here',
+        (app) => app.openRoute('/journal/entry/unknown'),
+      ],
       ['recap-early', 'Still growing', (app) => app.openRoute('/recap')],
     ],
   },
@@ -36,6 +41,13 @@ export const JOURNAL_SEQUENCES: Sequence[] = [
       ['home-finished', 'See your recap'],
       ['recap', 'Look what you grew', (app) => app.pressControls('See your recap')],
       ['check-in', 'Pip: ', (app) => app.pressControls('Plan my next ten days')],
+    ],
+  },
+  {
+    login: 'finished',
+    scenes: [
+      ['journal-finished', 'Look back on all ten days', (app) => app.pressControls('Journal')],
+      ['journal-offline', 'You can still write', (app) => app.network.setOffline()],
     ],
   },
   {

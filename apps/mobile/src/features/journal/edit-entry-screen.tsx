@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { EntryEditor } from './entry-editor';
 import { useJournalEntry } from './journal-data';
@@ -8,9 +8,12 @@ import { JournalStatusScreen } from './journal-status-screen';
 export function EditEntryScreen(): ReactElement {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const { data: entry, status, retryQuery } = useJournalEntry(entryId);
+  // The editor stays open when another phone deletes the entry, and Save then restores it.
+  const [openedEntry, setOpenedEntry] = useState(entry);
+  if (entry && !openedEntry) setOpenedEntry(entry);
 
-  return entry ? (
-    <EntryEditor entry={entry} />
+  return openedEntry ? (
+    <EntryEditor entry={entry ?? openedEntry} />
   ) : (
     <JournalStatusScreen status={status} onRetry={retryQuery} />
   );

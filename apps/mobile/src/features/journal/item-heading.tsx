@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsLargeTextLayout } from '@/constants/theme';
 
 interface ItemHeadingProps {
   illustration: ReactNode;
@@ -13,15 +13,21 @@ interface ItemHeadingProps {
 
 /** The first row of a pressable journal card. */
 export function ItemHeading({ illustration, caption, title }: ItemHeadingProps): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
+  const titleText = <AppText variant="bodyStrong">{title}</AppText>;
+
   return (
-    <View style={styles.row}>
-      {illustration}
-      <View style={styles.labels}>
-        <AppText variant="caption">{caption}</AppText>
-        <AppText variant="bodyStrong">{title}</AppText>
+    <>
+      <View style={styles.row}>
+        {illustration}
+        <View style={styles.labels}>
+          <AppText variant="caption">{caption}</AppText>
+          {!isLargeText && titleText}
+        </View>
+        <Icon name="chevronRight" color="textMuted" size="small" />
       </View>
-      <Icon name="chevronRight" color="textMuted" size="small" />
-    </View>
+      {isLargeText && titleText}
+    </>
   );
 }
 

@@ -14,9 +14,9 @@ export function formatJournalDate(date: Date): string {
   return formatPastDate(date, 'shortWithWeekday');
 }
 
-/** For a `noun` whose plural ends in "s". */
+/** For a `noun` whose plural ends in "s". A line never breaks after the number. */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count.toLocaleString('en')}\u00A0${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function getDayLabel({ day, planNumber }: DayItem): string {

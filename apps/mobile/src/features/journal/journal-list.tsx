@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListCell } from '@/components/list-cell';
-import { BORDER_WIDTHS, createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
+import { GUTTER, SPACING } from '@/constants/theme';
 
 import type { JournalItem } from './journal-items';
 import { JournalRow } from './journal-row';
@@ -21,7 +21,6 @@ interface JournalListProps {
 }
 
 export function JournalList({ items, header }: JournalListProps): ReactElement {
-  const styles = useStyles();
   const isFocused = useIsFocused();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
@@ -46,14 +45,12 @@ export function JournalList({ items, header }: JournalListProps): ReactElement {
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      style={styles.list}
       contentContainerStyle={styles.content}
     />
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  list: { borderBottomWidth: BORDER_WIDTHS.thin, borderColor: colors.border },
+const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
   row: { paddingBottom: SPACING.md },
-}));
+});

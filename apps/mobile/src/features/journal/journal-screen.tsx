@@ -6,6 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StateView } from '@/components/state-view';
+import { BORDER_WIDTHS, createThemedStyles } from '@/constants/theme';
 import { useDraft } from '@/lib/drafts';
 
 import { getEntryDraftKey, useJournalRecords } from './journal-data';
@@ -15,6 +16,7 @@ import { JournalStatusView } from './journal-status-view';
 import { JournalSummary } from './journal-summary';
 
 export function JournalScreen(): ReactElement {
+  const styles = useStyles();
   const journal = useJournalRecords();
   const [draft] = useDraft(getEntryDraftKey(null));
   const items = buildJournalItems(journal.data);
@@ -23,6 +25,7 @@ export function JournalScreen(): ReactElement {
   return (
     <Screen
       scroll={!hasItems}
+      contentStyle={hasItems && styles.list}
       header={
         <ScreenHeader
           leading="back"
@@ -59,3 +62,7 @@ export function JournalScreen(): ReactElement {
     </Screen>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { borderBottomWidth: BORDER_WIDTHS.thin, borderColor: colors.border },
+}));

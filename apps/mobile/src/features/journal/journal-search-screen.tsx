@@ -38,7 +38,7 @@ export function JournalSearchScreen(): ReactElement {
               label="Search your journal"
               isLabelHidden
               icon="search"
-              placeholder="A word you remember writing"
+              placeholder="Any word"
               returnKeyType="search"
               autoFocus
               autoCapitalize="none"

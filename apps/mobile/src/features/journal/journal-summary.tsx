@@ -14,6 +14,9 @@ import type { QueryResult } from '@/lib/mirror/use-mirrored-query';
 import { buildDayItems, listDoneSteps, type JournalRecords } from './journal-items';
 import { formatCount } from './journal-labels';
 
+/** A longer name would push the first page off a small screen. */
+const MAX_TITLE_NAME_LENGTH = 20;
+
 /** Never counts zero of anything. */
 function getHeadingParts(dayCount: number, stepCount: number): [lead: string, highlight: string] {
   if (dayCount === 0) return ['In your', 'own words'];
@@ -26,7 +29,8 @@ export function JournalSummary({
 }: {
   journal: QueryResult<JournalRecords>;
 }): ReactElement {
-  const displayName = useProfile().data?.displayName;
+  const displayName = useProfile().data?.displayName ?? '';
+  const showsName = displayName !== '' && displayName.length <= MAX_TITLE_NAME_LENGTH;
   const isOffline = !useIsOnline() || journal.status === 'offline';
   const dayItems = buildDayItems(journal.data);
   const [lead, highlight] = getHeadingParts(dayItems.length, listDoneSteps(dayItems).length);
@@ -35,7 +39,7 @@ export function JournalSummary({
     <View style={styles.summary}>
       <View>
         <AppText variant="handwriting">
-          {displayName ? `${displayName}’s journal` : 'Your journal'}
+          {showsName ? `${displayName}’s journal` : 'Your journal'}
         </AppText>
         <Heading highlight={highlight}>{`${lead} ${highlight}`}</Heading>
       </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsLargeTextLayout } from '@/constants/theme';
 
 import { MoodFace } from './mood-face';
 import { describeSessionMood, isRated, MOOD_LABELS, type SessionMood } from './session-mood';
@@ -12,10 +12,12 @@ import { describeSessionMood, isRated, MOOD_LABELS, type SessionMood } from './s
 const FACE_SIZE = 36;
 
 function Rating({ phase, value }: { phase: MoodPhase; value: MoodValue }): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
+
   return (
-    <View style={styles.rating}>
+    <View style={[styles.rating, isLargeText && styles.stacked]}>
       <MoodFace value={value} size={FACE_SIZE} />
-      <View>
+      <View style={isLargeText && styles.stacked}>
         <AppText variant="labelSmall">{MOOD_LABELS[value]}</AppText>
         <AppText variant="caption">{phase}</AppText>
       </View>
@@ -50,4 +52,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   rating: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stacked: { flexDirection: 'column', alignItems: 'center' },
 });
