@@ -9,6 +9,7 @@ import {
   pressButton,
   pressControl,
   readRecords,
+  readStoredText,
   renderApp,
   seedPlan,
   seedRecords,
@@ -130,6 +131,36 @@ describe('with 500 entries', () => {
 
     expect(await screen.findByText(NOTE)).toBeOnTheScreen();
     expect(screen.getByText('1 page')).toBeOnTheScreen();
+  });
+});
+
+describe('with more entries than a launch reads', () => {
+  const notes = [NOTE, ...Array.from({ length: 20 }, (_, index) => `Walk number ${index}`)];
+
+  it('does not read the oldest entry at launch', async () => {
+    const user = await createTestMember();
+    await seedRecords(user, 'journalEntries', notes.map(buildNote));
+
+    await renderApp({ user });
+
+    await waitForStoredText('Walk number 19');
+    expect(await readStoredText()).not.toContain(NOTE);
+  });
+
+  it('finds the oldest and a later entry offline once the journal has been opened', async () => {
+    const user = await openJournal(notes);
+    await waitForStoredText(NOTE);
+    await killApp();
+    await seedRecords(user, 'journalEntries', [buildNote('Back at the café', notes.length)]);
+    await renderApp();
+    await waitForStoredText('Back at the café');
+    await killApp();
+    setDeviceState({ isConnected: false });
+    await renderApp({ initialUrl: '/journal/search' });
+
+    await typeText('Search your journal', 'cafe');
+
+    expect(await screen.findByText('2 pages')).toBeOnTheScreen();
   });
 });
 
