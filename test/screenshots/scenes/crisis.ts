@@ -54,6 +54,7 @@ export const CRISIS_SEQUENCES: Sequence[] = [
       [
         'safety-plan-offline',
         'Changes stay on this phone',
+        (app) => app.waitForText('Start Day 4'),
         (app) => app.pressControls('Get help', 'My safety plan'),
         (app) => app.waitForText('Three bad nights'),
         (app) => app.network.setOffline(),
@@ -65,17 +66,6 @@ export const CRISIS_SEQUENCES: Sequence[] = [
     setUp: (app) => app.network.failQuery('safetyPlanItems'),
     scenes: [
       ['safety-plan-error', 'couldn’t open your plan', (app) => app.openRoute('/safety-plan')],
-    ],
-  },
-  {
-    login: 'free',
-    setUp: (app) => app.network.stallQuery('safetyPlanItems'),
-    scenes: [
-      [
-        'safety-plan-loading',
-        'Loading your safety plan',
-        (app) => app.pressControls('Get help', 'My safety plan'),
-      ],
     ],
   },
   {

@@ -20,7 +20,8 @@ const PAUSED_TEXT = { cue: 'Paused', hint: 'take all the time you need' };
 
 /** The height of the header, the cue and the controls. */
 const RESERVED_HEIGHT = 344;
-const MIN_RING_DIAMETER = 160;
+const LARGE_TEXT_RESERVED_HEIGHT = 384;
+const MIN_RING_DIAMETER = 144;
 
 interface BreathingPlayerProps {
   exercise: BreathingExercise;
@@ -46,7 +47,9 @@ export function BreathingPlayer({
   useBreathCues(clock.activePhase, { hasHaptics, hasSpeech });
 
   const { cue, hint } = clock.activePhase ?? (clock.isPaused ? PAUSED_TEXT : LEAD_IN_TEXT);
-  const reservedHeight = RESERVED_HEIGHT + (hasHolds(exercise) ? SIZES.touchTarget : 0);
+  const reservedHeight =
+    (isLargeText ? LARGE_TEXT_RESERVED_HEIGHT : RESERVED_HEIGHT) +
+    (hasHolds(exercise) ? SIZES.touchTarget : 0);
   const availableDiameter = Math.min(width - 2 * SPACING.xxl, height - reservedHeight);
 
   return (

@@ -67,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADII.pill,
     borderWidth: BORDER_WIDTHS.thick,
-    borderColor: colors.ruledLine,
+    borderColor: colors.control,
     backgroundColor: colors.surface,
   },
   checkedMark: { borderColor: colors.onHighlight, backgroundColor: colors.highlight },

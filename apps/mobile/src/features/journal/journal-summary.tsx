@@ -8,14 +8,12 @@ import { Notice } from '@/components/notice';
 import { SPACING } from '@/constants/theme';
 import { useProfile } from '@/features/account/profile-data';
 import { MoodChart } from '@/features/mood/mood-chart';
+import { formatPossessive } from '@/features/plan/format-possessive';
 import { useIsOnline } from '@/lib/connectivity';
 import type { QueryResult } from '@/lib/mirror/use-mirrored-query';
 
 import { buildDayItems, listDoneSteps, type JournalRecords } from './journal-items';
 import { formatCount } from './journal-labels';
-
-/** A longer name would push the first page off a small screen. */
-const MAX_TITLE_NAME_LENGTH = 20;
 
 /** Never counts zero of anything. */
 function getHeadingParts(dayCount: number, stepCount: number): [lead: string, highlight: string] {
@@ -29,8 +27,7 @@ export function JournalSummary({
 }: {
   journal: QueryResult<JournalRecords>;
 }): ReactElement {
-  const displayName = useProfile().data?.displayName ?? '';
-  const showsName = displayName !== '' && displayName.length <= MAX_TITLE_NAME_LENGTH;
+  const displayName = useProfile().data?.displayName;
   const isOffline = !useIsOnline() || journal.status === 'offline';
   const dayItems = buildDayItems(journal.data);
   const [lead, highlight] = getHeadingParts(dayItems.length, listDoneSteps(dayItems).length);
@@ -38,9 +35,7 @@ export function JournalSummary({
   return (
     <View style={styles.summary}>
       <View>
-        <AppText variant="handwriting">
-          {showsName ? `${displayName}’s journal` : 'Your journal'}
-        </AppText>
+        <AppText variant="handwriting">{formatPossessive(displayName, 'journal')}</AppText>
         <Heading highlight={highlight}>{`${lead} ${highlight}`}</Heading>
       </View>
       {isOffline && (

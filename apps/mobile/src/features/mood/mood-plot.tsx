@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line } from 'react-native-svg';
 
-import { BORDER_WIDTHS, useColors } from '@/constants/theme';
+import { BORDER_WIDTHS, SPACING, useColors } from '@/constants/theme';
 
 import { MoodFace } from './mood-face';
 import type { SessionMood } from './session-mood';
 
-export const AXIS_WIDTH = 22;
+const FACE_SIZE = 22;
+export const AXIS_WIDTH = FACE_SIZE + SPACING.xs;
 const ROW_HEIGHT = 25;
 const PLOT_HEIGHT = 5 * ROW_HEIGHT;
 const CONNECTOR_WIDTH = 7;
@@ -50,7 +51,7 @@ export function MoodPlot({ moods }: { moods: SessionMood[] }): ReactElement {
     <View style={styles.row}>
       <View style={styles.axis}>
         {AXIS_VALUES.map((value) => (
-          <MoodFace key={value} value={value} size={AXIS_WIDTH} />
+          <MoodFace key={value} value={value} size={FACE_SIZE} />
         ))}
       </View>
       <View style={styles.plot}>
@@ -85,6 +86,10 @@ export function MoodPlot({ moods }: { moods: SessionMood[] }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  axis: { justifyContent: 'space-between', paddingVertical: (ROW_HEIGHT - AXIS_WIDTH) / 2 },
+  axis: {
+    width: AXIS_WIDTH,
+    justifyContent: 'space-between',
+    paddingVertical: (ROW_HEIGHT - FACE_SIZE) / 2,
+  },
   plot: { flex: 1 },
 });
