@@ -27,17 +27,21 @@ function useDeferredStage(stage: AccountStage): AccountStage {
 export function RootNavigator(): ReactElement {
   const accountStage = useAccountStage();
   const stage = useDeferredStage(accountStage);
-  const isAccountLoading =
-    stage === 'loading' || (stage !== 'signedOut' && accountStage === 'signedOut');
   const screenOptions = useStackOptions();
   // The routes stay open while the account loads, so a deep link is kept.
   const canBeReady = stage === 'ready' || stage === 'loading';
+
+  function isAwaitingAccount(routeName: string): boolean {
+    if (accountStage === 'signedOut') return stage !== 'signedOut';
+    // The safety plan needs no profile, and the Crisis sheet beneath it holds the stage.
+    return stage === 'loading' && routeName !== 'safety-plan';
+  }
 
   return (
     <Stack
       screenOptions={screenOptions}
       screenLayout={({ route, children }) => (
-        <RootScreenFrame routeName={route.name} isAccountLoading={isAccountLoading}>
+        <RootScreenFrame routeName={route.name} isAccountLoading={isAwaitingAccount(route.name)}>
           {children}
         </RootScreenFrame>
       )}
