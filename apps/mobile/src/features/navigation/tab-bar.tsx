@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import {
@@ -59,6 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
+      <DoubleTapGuard />
     </View>
   );
 }
