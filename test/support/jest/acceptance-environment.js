@@ -2,15 +2,15 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 const logger = require('firebase-functions/logger');
 const { JSDOM, VirtualConsole } = require('jsdom');
 
+// Handlers log expected failures. They copy these functions when they are loaded.
+for (const level of ['debug', 'info', 'warn', 'error']) logger[level] = () => undefined;
+
 const { startTestBackend } = require('./test-backend');
 
 /** Hosts the functions outside the sandbox, where packages resolve to their Node builds. */
 module.exports = class AcceptanceEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    for (const level of ['debug', 'info', 'warn', 'error']) {
-      logger[level] = () => undefined;
-    }
     // `renderRouter` turns fake timers on, and a timer that the app sets at mount would never fire.
     for (const method of ['useFakeTimers', 'setSystemTime']) {
       this.fakeTimersModern[method] = () => undefined;
