@@ -28,6 +28,10 @@ function renameFirstDay(user: TestMember, title: string) {
   return getDaysCollection(user, user.plan.id).doc(getDayId(user.plan.id, 1)).update({ title });
 }
 
+async function listMirrorKeys() {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.includes(':mirror:'));
+}
+
 async function relaunchOffline(initialUrl = '/') {
   await killApp();
   setDeviceState({ isConnected: false });
@@ -56,9 +60,7 @@ it('catches up with the server on reconnect', async () => {
 it('offers crisis help offline when nothing is mirrored', async () => {
   await launchUntilMirrored();
   await killApp();
-  await AsyncStorage.multiRemove(
-    (await AsyncStorage.getAllKeys()).filter((key) => key.includes(':mirror:')),
-  );
+  await AsyncStorage.multiRemove(await listMirrorKeys());
 
   await relaunchOffline();
 
@@ -69,7 +71,7 @@ it('offers crisis help offline when nothing is mirrored', async () => {
 it('loads from the server when the mirror is corrupt', async () => {
   await launchUntilMirrored();
   await killApp();
-  const mirrorKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(':mirror:'));
+  const mirrorKeys = await listMirrorKeys();
   await AsyncStorage.multiSet(mirrorKeys.map((key) => [key, '[{"id":']));
 
   await renderApp();
