@@ -1,19 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  BORDER_WIDTHS,
-  createThemedStyles,
-  getOffsetShadow,
-  RADII,
-  SIZES,
-  SPACING,
-} from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { AppTextInput, type AppTextInputProps } from './app-text-input';
 import { CharacterCounter } from './character-counter';
 import { FieldError } from './field-error';
+import { FieldFrame } from './field-frame';
 import { Icon, type IconName } from './icon';
 
 const MULTILINE_MIN_HEIGHT = 112;
@@ -40,7 +34,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const { length } = inputProps.value;
   const isInvalid = Boolean(error) || length > (characterLimit ?? Infinity);
@@ -48,7 +41,7 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && <AppText variant="labelSmall">{label}</AppText>}
-      <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      <FieldFrame isFocused={isFocused} isInvalid={isInvalid} style={styles.frame}>
         {icon && <Icon name={icon} color="textMuted" />}
         <AppTextInput
           aria-label={label}
@@ -63,27 +56,21 @@ export function TextField({
           }}
           {...inputProps}
         />
-      </View>
+      </FieldFrame>
       {error ? <FieldError message={error} /> : null}
       {characterLimit !== undefined && <CharacterCounter length={length} limit={characterLimit} />}
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    borderRadius: RADII.md,
-    borderWidth: BORDER_WIDTHS.thick,
-    borderColor: colors.control,
-    backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.primary, boxShadow: getOffsetShadow(colors.highlight) },
-  invalid: { borderColor: colors.danger },
   input: { flex: 1, minWidth: 0, minHeight: SIZES.touchTarget, paddingVertical: SPACING.md },
   multiline: { minHeight: MULTILINE_MIN_HEIGHT, textAlignVertical: 'top' },
-}));
+});
