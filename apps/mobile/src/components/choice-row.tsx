@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { OPACITY, SPACING } from '@/constants/theme';
 
 import { Chip } from './chip';
 import { ChipRow } from './chip-row';
@@ -26,7 +26,9 @@ export function ChoiceRow<Value extends string>({
 }: ChoiceRowProps<Value>): ReactElement {
   return (
     <>
-      <ListRow {...rowProps} />
+      <View aria-disabled={disabled} style={disabled && styles.disabled}>
+        <ListRow {...rowProps} />
+      </View>
       <ChipRow role="radiogroup" aria-label={rowProps.label} style={styles.options}>
         {options.map((option) => (
           <Chip
@@ -45,6 +47,7 @@ export function ChoiceRow<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  disabled: { opacity: OPACITY.disabled },
   options: { gap: SPACING.xs, paddingBottom: SPACING.lg },
   option: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.sm },
 });

@@ -7,15 +7,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  BORDER_WIDTHS,
-  createThemedStyles,
-  GUTTER,
-  SPACING,
-  useIsShortLayout,
-} from '@/constants/theme';
+import { createThemedStyles, GUTTER, SPACING, useIsShortLayout } from '@/constants/theme';
 
 import { DoubleTapGuard } from './double-tap-guard';
+import { Hairline } from './hairline';
 
 // Keeps the error or counter under a focused field above the keyboard too.
 const FOCUSED_FIELD_MARGIN = 56;
@@ -34,7 +29,6 @@ interface ScrollingBodyProps extends BodyProps {
   reachesBottomEdge: boolean;
 }
 
-/** A hairline marks each edge at which the header or the footer cuts the content. */
 function ScrollingBody({
   children,
   footer,
@@ -51,7 +45,7 @@ function ScrollingBody({
 
   return (
     <>
-      {isScrolled && <View style={styles.hairline} />}
+      {isScrolled && <Hairline />}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
@@ -74,7 +68,7 @@ function ScrollingBody({
           setFooterHeight(nativeEvent.layout.height);
         }}
       >
-        {Boolean(footer) && hasOverflow && <View style={styles.hairline} />}
+        {Boolean(footer) && hasOverflow && <Hairline />}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardStickyView>
     </>
@@ -147,13 +141,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.xs,
     paddingBottom: CONTENT_END_PADDING,
-  },
-  // The negative margin keeps the layout still when a hairline appears.
-  hairline: {
-    zIndex: 1,
-    height: BORDER_WIDTHS.thin,
-    marginTop: -BORDER_WIDTHS.thin,
-    backgroundColor: colors.border,
   },
   inlineFooter: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: 'auto' },
   footer: {
