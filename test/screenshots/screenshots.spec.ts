@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { expect, test } from '@playwright/test';
 
-import { findAxeViolations, findSmallTargets } from './accessibility';
+import { findAxeViolations, findBrokenWords, findSmallTargets } from './accessibility';
 import { playSequence } from './play-sequence';
 import { SEQUENCES } from './sequences';
 import { applyVariant, expandViewport, STANDARD_VARIANT, VARIANTS } from './variants';
@@ -27,9 +27,11 @@ for (const sequence of SEQUENCES) {
       for (const variant of VARIANTS) {
         await applyVariant(page, variant);
         await saveScreenshot(variant.name);
-        problems.push(...(await findSmallTargets(page)));
+        problems.push(...(await findSmallTargets(page)), ...(await findBrokenWords(page)));
+        if (variant.expandedName && (await expandViewport(page, variant))) {
+          await saveScreenshot(variant.expandedName);
+        }
       }
-      if (await expandViewport(page)) await saveScreenshot('full');
       problems.push(...(await findAxeViolations(page)));
       await applyVariant(page, STANDARD_VARIANT);
 

@@ -11,16 +11,22 @@ const MAX_FRAME_COUNT = 30;
 interface Variant extends Partial<PreviewDisplay> {
   name: string;
   phone: typeof REGULAR_PHONE;
+  /** Names a second picture, as tall as the screen's content. */
+  expandedName?: string;
 }
 
-export const STANDARD_VARIANT: Variant = { name: 'light', phone: REGULAR_PHONE };
+export const STANDARD_VARIANT: Variant = {
+  name: 'light',
+  phone: REGULAR_PHONE,
+  expandedName: 'full',
+};
 
 /** Ends with the variant in which scenes are played. */
 export const VARIANTS: Variant[] = [
   { name: 'dark', phone: REGULAR_PHONE, appearance: 'dark' },
   { name: 'small-dark', phone: SMALL_PHONE, appearance: 'dark' },
   { name: 'small-light', phone: SMALL_PHONE },
-  { name: 'small-largest', phone: SMALL_PHONE, fontScale: 2 },
+  { name: 'small-largest', phone: SMALL_PHONE, fontScale: 2, expandedName: 'small-largest-full' },
   { name: 'largest', phone: REGULAR_PHONE, fontScale: 2 },
   STANDARD_VARIANT,
 ];
@@ -70,7 +76,7 @@ export async function applyVariant(
 }
 
 /** Makes the viewport as tall as the screen's content. Returns false if nothing overflows. */
-export async function expandViewport(page: Page): Promise<boolean> {
+export async function expandViewport(page: Page, { phone }: Variant): Promise<boolean> {
   const overflowHeight = await page.evaluate(() =>
     Math.max(
       ...Array.from(document.querySelectorAll('div'), (element) =>
@@ -82,7 +88,7 @@ export async function expandViewport(page: Page): Promise<boolean> {
   );
   if (overflowHeight === 0 || (await page.getByRole('dialog').count()) > 0) return false;
 
-  const { width, height } = REGULAR_PHONE.size;
+  const { width, height } = phone.size;
   await page.setViewportSize({
     width,
     height: Math.min(height + overflowHeight, MAX_EXPANDED_HEIGHT),
