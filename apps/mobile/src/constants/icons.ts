@@ -3,7 +3,6 @@ import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 /** Each icon's SF Symbol and Material Symbol. */
 export const ICONS = {
   add: { ios: 'plus', android: 'add' },
-  apple: { ios: 'apple.logo', android: 'account_circle' },
   arrowDown: { ios: 'arrow.down', android: 'arrow_downward' },
   arrowRight: { ios: 'arrow.right', android: 'arrow_forward' },
   arrowUp: { ios: 'arrow.up', android: 'arrow_upward' },
