@@ -8,7 +8,7 @@ interface PromptChip {
 }
 
 const PROMPT_CHIPS: PromptChip[] = [
-  // Openers, for Home and an empty chat.
+  // Openers, for Home and for a chat that is empty or was left hours ago.
   { id: 'racing-mind', label: 'My mind is racing', context: 'home' },
   { id: 'vent', label: 'I need to vent', context: 'home' },
   { id: 'sleep', label: 'I can’t sleep', context: 'home' },

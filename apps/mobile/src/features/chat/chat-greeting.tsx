@@ -6,7 +6,7 @@ import { Chip } from '@/components/chip';
 import { ChipRow } from '@/components/chip-row';
 import { CompanionAvatar } from '@/components/companion-avatar';
 import { Heading } from '@/components/heading';
-import { SPACING, useIsCompactLayout } from '@/constants/theme';
+import { SPACING, useIsCompactLayout, useIsLargeTextLayout } from '@/constants/theme';
 import { getPromptChips } from '@/data/prompt-chips';
 import { getShortName } from '@/features/account/get-short-name';
 import { useProfile } from '@/features/account/profile-data';
@@ -16,18 +16,21 @@ import type { ComposerControls } from '@/features/conversation/composer/use-comp
 export function ChatGreeting({ composer }: { composer: ComposerControls }): ReactElement {
   const displayName = useProfile().data?.displayName;
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeTextLayout();
   return (
     <View style={styles.container}>
-      <CompanionAvatar size={isCompact ? 'medium' : 'xlarge'} pose="happy" />
+      {!isLargeText && <CompanionAvatar size={isCompact ? 'medium' : 'xlarge'} pose="happy" />}
       <Heading variant={isCompact ? 'title' : 'display'} align="center" highlight="mind">
         {`${displayName ? `Hi ${getShortName(displayName)}` : 'Hi there'}.\nWhat’s on your mind?`}
       </Heading>
-      <AppText variant="handwriting" align="center">
-        big, small or messy is all fine
-      </AppText>
+      {!isLargeText && (
+        <AppText variant="handwriting" align="center">
+          big, small or messy is all fine
+        </AppText>
+      )}
       {composer.canSend && (
         <ChipRow
-          layout={isCompact ? 'scroll' : 'center'}
+          layout={isCompact && !isLargeText ? 'scroll' : 'center'}
           style={[styles.chips, !isCompact && styles.wide]}
         >
           {getPromptChips('home').map(({ id, label }) => (

@@ -1,15 +1,15 @@
 import { FREE_CONVERSATION_ID } from '@tendril/domain/ids';
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { useIsCompactLayout } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, useIsCompactLayout } from '@/constants/theme';
 import { Composer } from '@/features/conversation/composer/composer';
 import { SuggestionRow } from '@/features/conversation/composer/suggestion-row';
 import { useComposer } from '@/features/conversation/composer/use-composer';
-import { ASSISTANT_INDENT } from '@/features/conversation/list/bubble-styles';
+import { AssistantIndent } from '@/features/conversation/list/assistant-row';
 import { ThreadView } from '@/features/conversation/thread-view';
 import { useMemoryExtraction } from '@/features/conversation/use-memory-extraction';
 import { useThread } from '@/features/conversation/use-thread';
@@ -18,7 +18,8 @@ import { useIsOnline } from '@/lib/connectivity';
 
 import { useMessageQuota } from './chat-data';
 import { ChatGreeting } from './chat-greeting';
-import { OfflineCard } from './offline-card';
+import { PauseCard } from './pause-card';
+import { hasRecentCrisis } from './recent-crisis';
 import { useChatIntent } from './use-chat-intent';
 import { useSuggestions } from './use-suggestions';
 
@@ -29,7 +30,8 @@ function formatRemainingCount(count: number): string {
 export function ChatScreen(): ReactElement {
   const thread = useThread(FREE_CONVERSATION_ID);
   const { remainingCount, isLoading: isQuotaLoading } = useMessageQuota();
-  const composer = useComposer(FREE_CONVERSATION_ID, { isQuotaUsedUp: remainingCount === 0 });
+  const isQuotaUsedUp = remainingCount === 0;
+  const composer = useComposer(FREE_CONVERSATION_ID, { isQuotaUsedUp });
   const suggestions = useSuggestions(thread);
   const isOnline = useIsOnline();
   const isCompact = useIsCompactLayout();
@@ -43,11 +45,22 @@ export function ChatScreen(): ReactElement {
     else inputRef.current?.focus();
   });
 
-  const exerciseCard = suggestions?.exerciseId && (
-    <View style={styles.exercise}>
-      <ExerciseRow exerciseId={suggestions.exerciseId} isSuggestion />
-    </View>
-  );
+  // A user in crisis is neither shown a count that runs down nor told to return tomorrow.
+  const isAfterCrisis = hasRecentCrisis(thread.latestPage.data);
+  const isCountShown = composer.canSend && (isQuotaUsedUp || !isAfterCrisis);
+
+  function getTrailingCard(): ReactNode {
+    if (!isOnline) return <PauseCard reason="offline" />;
+    if (suggestions?.exerciseId) {
+      return (
+        <AssistantIndent>
+          <ExerciseRow exerciseId={suggestions.exerciseId} isSuggestion />
+        </AssistantIndent>
+      );
+    }
+    const isPaused = isQuotaUsedUp && !isAfterCrisis && !thread.isReplyPending;
+    return isPaused && <PauseCard reason="quota" />;
+  }
 
   return (
     <Screen
@@ -63,12 +76,12 @@ export function ChatScreen(): ReactElement {
       }
       footer={
         <>
-          {composer.canSend && suggestions && remainingCount !== 0 && (
+          {composer.canSend && suggestions && !isQuotaUsedUp && (
             <SuggestionRow labels={suggestions.followUps} onSelect={composer.sendChip} />
           )}
           <Composer composer={composer} inputRef={inputRef} />
-          {composer.canSend && remainingCount !== null && (
-            <AppText variant="caption" align="center">
+          {isCountShown && remainingCount !== null && (
+            <AppText variant="caption" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {formatRemainingCount(remainingCount)}
             </AppText>
           )}
@@ -78,10 +91,8 @@ export function ChatScreen(): ReactElement {
       <ThreadView
         thread={thread}
         emptyState={<ChatGreeting composer={composer} />}
-        trailing={isOnline ? exerciseCard : <OfflineCard />}
+        trailing={getTrailingCard()}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ exercise: { paddingStart: ASSISTANT_INDENT } });

@@ -7,7 +7,7 @@ import { StateView } from '@/components/state-view';
 import { SPACING } from '@/constants/theme';
 import type { QueryStatus } from '@/lib/mirror/mirrored-query';
 
-import { ASSISTANT_INDENT } from './list/bubble-styles';
+import { AssistantRow } from './list/assistant-row';
 
 interface ConversationPlaceholderProps {
   status: Exclude<QueryStatus, 'ready'>;
@@ -16,7 +16,7 @@ interface ConversationPlaceholderProps {
   onRetry: () => void;
 }
 
-/** Stands in for a thread that is loading or cannot be loaded. */
+/** Replaces a thread that is loading or cannot be loaded. */
 export function ConversationPlaceholder({
   status,
   errorMessage = 'Nothing is lost. Check your connection and try again.',
@@ -43,21 +43,20 @@ export function ConversationPlaceholder({
   }
   return (
     <SkeletonGroup label="Loading the conversation" style={styles.skeleton}>
-      <Skeleton shape="row" width="70%" />
+      <AssistantRow>
+        <Skeleton shape="row" width="65%" />
+      </AssistantRow>
       <View style={styles.userSide}>
         <Skeleton shape="row" width="55%" />
       </View>
-      <Skeleton shape="row" width="88%" />
+      <AssistantRow>
+        <Skeleton shape="row" width="80%" />
+      </AssistantRow>
     </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    paddingStart: ASSISTANT_INDENT,
-    paddingBottom: SPACING.sm,
-  },
+  skeleton: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: SPACING.sm },
   userSide: { alignItems: 'flex-end' },
 });

@@ -9,7 +9,7 @@ function openPaywall(): void {
   navigateUnlessCrisisOpen('/paywall');
 }
 
-/** Stands in for a paid conversation that a deep link reached, and opens the Paywall over it. */
+/** Replaces a paid conversation that a deep link reached, and opens the Paywall over it. */
 export function SubscriptionPrompt({ title }: { title: string }): ReactElement {
   // The mirrored profile may predate a purchase on another device.
   const { isSynced } = useProfile();

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { warmUpCrisisDetector } from '@tendril/domain/safety/detect-crisis';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { GUTTER } from '@/constants/theme';
@@ -16,6 +17,7 @@ interface ThreadViewProps extends MessageListProps {
 /** The body of every conversation screen. */
 export function ThreadView({ emptyState, ...listProps }: ThreadViewProps): ReactElement {
   const { latestPage, rows } = listProps.thread;
+  useEffect(warmUpCrisisDetector, []);
   useCrisisFlag(latestPage.data);
   useReplyNarration(latestPage);
 

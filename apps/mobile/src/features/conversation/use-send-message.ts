@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from '@tendril/domain/limits';
 import type { CrisisCategory, InputMode } from '@tendril/domain/records';
-import { detectCrisis, warmUpCrisisDetector } from '@tendril/domain/safety/detect-crisis';
+import { detectCrisis } from '@tendril/domain/safety/detect-crisis';
 import { normalizeText } from '@tendril/domain/text';
 import { randomUUID } from 'expo-crypto';
 import { router, usePathname } from 'expo-router';
@@ -48,7 +48,6 @@ export function useSendMessage(conversationId: string, isQuotaUsedUp: boolean): 
   const closePaywall = useClosePaywall();
   const lastAttempt = useRef({ text: '', timeMs: 0 });
   const [isScreening, setIsScreening] = useState(false);
-  useEffect(warmUpCrisisDetector, []);
 
   async function acceptMessage(
     message: OutgoingMessage,

@@ -21,7 +21,11 @@ export interface Thread {
 }
 
 /** Settles the stored messages that an earlier launch or another device left unfinished. */
-function useTurnRecovery(conversationId: string, stored: Message[], outbox: Message[]): void {
+function useTurnRecovery(
+  conversationId: string,
+  storedMessages: Message[],
+  outbox: Message[],
+): void {
   const { resumeTurn } = useTurns(conversationId);
   const isOnline = useIsOnline();
   const recoverTurn = useEffectEvent((message: Message) => {
@@ -31,8 +35,8 @@ function useTurnRecovery(conversationId: string, stored: Message[], outbox: Mess
   });
   useEffect(() => {
     if (!isOnline) return;
-    for (const message of stored) recoverTurn(message);
-  }, [stored, isOnline]);
+    for (const message of storedMessages) recoverTurn(message);
+  }, [storedMessages, isOnline]);
 }
 
 export function useThread(conversationId: string): Thread {
@@ -43,8 +47,10 @@ export function useThread(conversationId: string): Thread {
   const isOnline = useIsOnline();
   useTurnRecovery(conversationId, latestPage.data, outbox);
 
-  const unsent = outbox.filter(({ id }) => !history.messages.some((stored) => stored.id === id));
-  const rows = buildThreadRows([...history.messages.toReversed(), ...unsent], {
+  const unsentMessages = outbox.filter(
+    ({ id }) => !history.messages.some((stored) => stored.id === id),
+  );
+  const rows = buildThreadRows([...history.messages.toReversed(), ...unsentMessages], {
     turns,
     isOnline,
     isHistoryComplete: history.status === 'complete',

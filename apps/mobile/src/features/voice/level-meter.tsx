@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 
 import { AppText } from '@/components/app-text';
-import { createThemedStyles, RADII, SPACING } from '@/constants/theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 
 import { normalizeLevel, type RecordingProgress } from './recording-levels';
 
@@ -43,6 +43,7 @@ export function LevelMeter({
       <AppText
         role="timer"
         color={totalSeconds >= WARNING_SECONDS ? 'danger' : 'textMuted'}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.timer}
       >
         {formatDuration(totalSeconds)}

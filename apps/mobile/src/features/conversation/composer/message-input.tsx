@@ -6,18 +6,20 @@ import { AppText } from '@/components/app-text';
 import { AppTextInput } from '@/components/app-text-input';
 import { CharacterCounter } from '@/components/character-counter';
 import {
-  BORDER_WIDTHS,
-  createThemedStyles,
-  RADII,
+  MAX_BAR_FONT_SCALE,
+  SIZES,
   SPACING,
+  useIsLargeTextLayout,
   useTypography,
 } from '@/constants/theme';
 import { useDraft } from '@/lib/drafts';
 
+import { ComposerFrame } from './composer-frame';
 import { SubmitButton } from './submit-button';
 import type { ComposerControls } from './use-composer';
 
-const MAX_VISIBLE_LINES = 4;
+const MAX_LINE_COUNT = 4;
+const MAX_LARGE_TEXT_LINE_COUNT = 2;
 // With one 22-point line, the field is a 48-point target.
 const VERTICAL_PADDING = 13;
 
@@ -32,22 +34,25 @@ export function MessageInput({
   placeholder = 'Message Pip…',
   inputRef,
 }: MessageInputProps): ReactElement {
-  const styles = useStyles();
-  const typography = useTypography('body');
   const [draft, setDraft] = useDraft(composer.draftKey);
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeTextLayout();
+  // The placeholder grows less than typed text, so that it fits one line.
+  const maxScale = draft === '' ? MAX_BAR_FONT_SCALE : undefined;
+  const typography = useTypography('body', maxScale);
   const { length } = composer.formatMessage(draft);
-  const isTooLong = length > MAX_MESSAGE_LENGTH;
+  const focusState = isFocused ? 'focused' : 'idle';
   return (
     <>
       <CharacterCounter length={length} limit={MAX_MESSAGE_LENGTH} />
       <View style={styles.row}>
-        <View style={[styles.frame, isFocused && styles.focused, isTooLong && styles.invalid]}>
+        <ComposerFrame state={length > MAX_MESSAGE_LENGTH ? 'invalid' : focusState}>
           {/* An invisible copy sets the height, so it also follows a draft that code changes. */}
           <AppText
             aria-hidden
-            numberOfLines={MAX_VISIBLE_LINES}
-            style={[styles.text, styles.sizer]}
+            numberOfLines={isLargeText ? MAX_LARGE_TEXT_LINE_COUNT : MAX_LINE_COUNT}
+            maxFontSizeMultiplier={maxScale}
+            style={styles.sizer}
           >
             {`${draft || placeholder}\u200B`}
           </AppText>
@@ -64,26 +69,21 @@ export function MessageInput({
             onBlur={() => {
               setIsFocused(false);
             }}
-            style={[StyleSheet.absoluteFill, typography.style, styles.text]}
+            maxFontSizeMultiplier={typography.maxFontSizeMultiplier}
+            style={[StyleSheet.absoluteFill, typography.style, styles.input]}
           />
+        </ComposerFrame>
+        <View style={styles.submit}>
+          <SubmitButton composer={composer} hasContent={length > 0} />
         </View>
-        <SubmitButton composer={composer} hasContent={length > 0} />
       </View>
     </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  frame: {
-    flex: 1,
-    borderRadius: RADII.md,
-    borderWidth: BORDER_WIDTHS.thick,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  focused: { borderColor: colors.primary },
-  invalid: { borderColor: colors.danger },
-  text: { paddingHorizontal: SPACING.md, paddingVertical: VERTICAL_PADDING },
-  sizer: { opacity: 0 },
-}));
+  sizer: { flex: 1, paddingVertical: VERTICAL_PADDING, opacity: 0 },
+  input: { paddingHorizontal: SPACING.md, paddingVertical: VERTICAL_PADDING },
+  submit: { justifyContent: 'center', minHeight: SIZES.button },
+});

@@ -22,7 +22,7 @@ export function SubmitButton({ composer, hasContent }: SubmitButtonProps): React
     composer.sendDraft();
   }
 
-  // The microphone takes the position of Send, where the second half of a double tap lands.
+  // The microphone takes the position of Send, where the second tap of a double tap lands.
   function startRecording(): void {
     if (Date.now() - sentAtMs.current < DOUBLE_TAP_INTERVAL_MS) return;
     composer.voiceInput.startRecording();

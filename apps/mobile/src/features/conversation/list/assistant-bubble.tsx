@@ -1,12 +1,12 @@
 import type { Message } from '@tendril/domain/records';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { CompanionAvatar } from '@/components/companion-avatar';
 import { Touchable } from '@/components/touchable';
 import { playHaptic } from '@/lib/haptics';
 
+import { AssistantRow } from './assistant-row';
 import { useBubbleStyles } from './bubble-styles';
 import { useRevealedLength } from './use-revealed-length';
 
@@ -39,8 +39,7 @@ export function AssistantBubble({ message, onSelect }: AssistantBubbleProps): Re
   }
 
   return (
-    <View style={styles.assistantRow}>
-      <CompanionAvatar size="tiny" pose={message.crisisFlag ? 'concerned' : 'idle'} />
+    <AssistantRow pose={message.crisisFlag ? 'concerned' : 'idle'}>
       <Touchable
         aria-label={`Pip: ${message.text}`}
         accessibilityHint="Opens Copy, Read aloud and Report"
@@ -53,7 +52,7 @@ export function AssistantBubble({ message, onSelect }: AssistantBubbleProps): Re
         {/* The list recycles rows, and the key keeps the reveal from carrying over. */}
         <GrowingText key={message.id} text={message.text} />
       </Touchable>
-    </View>
+    </AssistantRow>
   );
 }
 

@@ -6,19 +6,15 @@ import {
   RADII,
   SIZES,
   SPACING,
+  useIsLargeTextLayout,
 } from '@/constants/theme';
 
-/** Aligns content with the assistant's bubbles. */
-export const ASSISTANT_INDENT = AVATAR_DIAMETERS.tiny + SPACING.sm;
+/** The width that the avatar takes before an assistant bubble. Large text has no avatar. */
+export function useAssistantIndent(): number {
+  return useIsLargeTextLayout() ? 0 : AVATAR_DIAMETERS.tiny + SPACING.sm;
+}
 
 export const useBubbleStyles = createThemedStyles((colors) => ({
-  assistantRow: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: SPACING.sm,
-    paddingEnd: SPACING.xl,
-  },
-  userRow: { alignItems: 'flex-end', paddingStart: ASSISTANT_INDENT + SPACING.xl },
   bubble: {
     flexShrink: 1,
     justifyContent: 'center',
@@ -36,6 +32,7 @@ export const useBubbleStyles = createThemedStyles((colors) => ({
     boxShadow: getOffsetShadow(colors.ruledLine),
   },
   user: {
+    alignSelf: 'flex-end',
     borderBottomEndRadius: RADII.xs,
     backgroundColor: colors.primary,
     boxShadow: getOffsetShadow(colors.highlight),

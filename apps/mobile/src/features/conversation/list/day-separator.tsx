@@ -1,18 +1,11 @@
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { formatPastDate } from '@/lib/format-date';
 
-const REFRESH_INTERVAL_MS = 60_000;
-
-function subscribeToClock(listener: () => void): () => void {
-  const timer = setInterval(listener, REFRESH_INTERVAL_MS);
-  return () => {
-    clearInterval(timer);
-  };
-}
+import { useClockValue } from '../use-clock-value';
 
 function formatDay(date: Date): string {
   if (isToday(date)) return 'Today';
@@ -22,7 +15,7 @@ function formatDay(date: Date): string {
 
 export function DaySeparator({ date }: { date: Date }): ReactElement {
   // "Today" becomes "Yesterday" in a thread that stays open over midnight.
-  const label = useSyncExternalStore(subscribeToClock, () => formatDay(date));
+  const label = useClockValue(() => formatDay(date));
   return (
     <AppText role="heading" variant="captionStrong" color="textMuted" align="center">
       {label}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
-import { SPACING } from '@/constants/theme';
 import { stopSpeaking, useIsSpeaking } from '@/lib/speech';
 
 interface ListControlsProps {
@@ -22,7 +21,6 @@ export function ListControls({ isFollowing, onResumeFollowing }: ListControlsPro
           icon="stop"
           variant="highlight"
           size="small"
-          style={styles.stop}
           onPress={stopSpeaking}
         />
       )}
@@ -42,6 +40,5 @@ export function ListControls({ isFollowing, onResumeFollowing }: ListControlsPro
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', pointerEvents: 'box-none' },
-  stop: { paddingHorizontal: SPACING.lg },
   latest: { marginTop: 'auto' },
 });

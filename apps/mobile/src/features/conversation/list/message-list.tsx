@@ -64,7 +64,7 @@ export function MessageList({ thread, leading, trailing }: MessageListProps): Re
   }, [lastUserMessageId]);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isFollowing && styles.scrolledUp]}>
       <FlashList<ListItem>
         CellRendererComponent={ListCell}
         // A new width, as on a foldable, changes each row's height. The list restarts at its end.
@@ -118,7 +118,14 @@ export function MessageList({ thread, leading, trailing }: MessageListProps): Re
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flex: 1, borderTopWidth: BORDER_WIDTHS.thin, borderColor: colors.border },
+  container: {
+    flex: 1,
+    borderTopWidth: BORDER_WIDTHS.thin,
+    borderBottomWidth: BORDER_WIDTHS.thin,
+    borderTopColor: colors.border,
+    borderBottomColor: colors.background,
+  },
+  scrolledUp: { borderBottomColor: colors.border },
   item: {
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.sm,

@@ -9,7 +9,7 @@ import { openCrisisSheet } from '@/features/crisis/open-crisis-sheet';
 
 import type { ThreadRow } from '../thread-rows';
 import { AssistantBubble } from './assistant-bubble';
-import { ASSISTANT_INDENT } from './bubble-styles';
+import { AssistantIndent } from './assistant-row';
 import { DaySeparator } from './day-separator';
 import { TurnFailure } from './turn-failure';
 import { TypingIndicator } from './typing-indicator';
@@ -48,25 +48,23 @@ export const MessageRow = memo(function MessageRow({
       return <TurnFailure conversationId={conversationId} message={message} />;
     case 'crisisHelp':
       return (
-        <Button
-          label="Talk to a person now"
-          icon="phone"
-          variant="dangerTinted"
-          size="small"
-          style={styles.crisisHelp}
-          onPress={() => {
-            openCrisisSheet(message.crisisCategory);
-          }}
-        />
+        <AssistantIndent>
+          <Button
+            label="Talk to a person now"
+            icon="phone"
+            variant="dangerTinted"
+            size="small"
+            style={styles.crisisHelp}
+            onPress={() => {
+              openCrisisSheet(message.crisisCategory);
+            }}
+          />
+        </AssistantIndent>
       );
   }
 });
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.xxl },
-  crisisHelp: {
-    alignSelf: 'flex-start',
-    marginStart: ASSISTANT_INDENT,
-    paddingHorizontal: SPACING.lg,
-  },
+  crisisHelp: { alignSelf: 'flex-start' },
 });

@@ -12,7 +12,6 @@ import { useAnnouncement } from '@/lib/use-announcement';
 import { useConversation } from '../conversation-data';
 import { useTurnStore } from '../turn-store';
 import { useTurns } from '../use-turns';
-import { ASSISTANT_INDENT } from './bubble-styles';
 
 interface TurnFailureProps {
   conversationId: string;
@@ -28,10 +27,12 @@ export function TurnFailure({ conversationId, message }: TurnFailureProps): Reac
   useAnnouncement(turn ? explanation : null);
   return (
     <View style={styles.row}>
-      <Icon name="error" color="danger" size="small" />
-      <AppText variant="caption" style={styles.explanation}>
-        {explanation}
-      </AppText>
+      <View style={styles.status}>
+        <Icon name="error" color="danger" size="small" />
+        <AppText variant="caption" style={styles.explanation}>
+          {explanation}
+        </AppText>
+      </View>
       {!isReadOnly && (
         <Button
           label="Retry"
@@ -51,10 +52,11 @@ export function TurnFailure({ conversationId, message }: TurnFailureProps): Reac
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: SPACING.sm,
-    paddingStart: ASSISTANT_INDENT,
   },
+  status: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   explanation: { flexShrink: 1 },
 });

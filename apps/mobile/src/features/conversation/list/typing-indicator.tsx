@@ -6,10 +6,10 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { CompanionAvatar } from '@/components/companion-avatar';
 import { createThemedStyles, RADII, SPACING } from '@/constants/theme';
 import { useOscillation } from '@/lib/use-oscillation';
 
+import { AssistantRow } from './assistant-row';
 import { useBubbleStyles } from './bubble-styles';
 
 const WAVE_PERIOD_MS = 1400;
@@ -36,8 +36,7 @@ export function TypingIndicator(): ReactElement {
   const styles = useStyles();
   const phase = useOscillation(WAVE_PERIOD_MS, 'fade');
   return (
-    <View style={bubbleStyles.assistantRow}>
-      <CompanionAvatar size="tiny" />
+    <AssistantRow>
       <View
         accessible
         role="progressbar"
@@ -48,7 +47,7 @@ export function TypingIndicator(): ReactElement {
           <Dot key={peakPhase} phase={phase} peakPhase={peakPhase} />
         ))}
       </View>
-    </View>
+    </AssistantRow>
   );
 }
 

@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { SPACING } from '@/constants/theme';
 
-import { useBubbleStyles } from './bubble-styles';
+import { useAssistantIndent, useBubbleStyles } from './bubble-styles';
 
 export function UserBubble({ text }: { text: string }): ReactElement {
   const styles = useBubbleStyles();
+  const indent = useAssistantIndent();
   return (
-    <View style={styles.userRow}>
+    <View style={{ paddingStart: indent + SPACING.xl }}>
       <View
         accessible
         role="group"

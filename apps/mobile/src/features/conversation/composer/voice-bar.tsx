@@ -1,26 +1,24 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
-import {
-  BORDER_WIDTHS,
-  createThemedStyles,
-  RADII,
-  SIZES,
-  SPACING,
-  useColors,
-} from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, SPACING, useColors } from '@/constants/theme';
+import { LevelMeter } from '@/features/voice/level-meter';
+import type { VoiceInput } from '@/features/voice/use-voice-input';
+import { useAnnouncement } from '@/lib/use-announcement';
 
-import { LevelMeter } from './level-meter';
-import type { VoiceInput } from './use-voice-input';
+import { ComposerFrame } from './composer-frame';
+
+const STATUS_TEXTS = { transcribing: 'Listening back…', failed: 'Not sent yet' };
 
 /** Replaces the composer's row while `voiceInput.status` is not `idle`. */
 export function VoiceBar({ voiceInput }: { voiceInput: VoiceInput }): ReactElement {
   const colors = useColors();
-  const styles = useStyles();
   const { status, progressStore, discardRecording, stopRecording, retryTranscription } = voiceInput;
+  useAnnouncement(status === 'transcribing' ? STATUS_TEXTS.transcribing : null);
 
   return (
     <View style={styles.row}>
@@ -30,16 +28,21 @@ export function VoiceBar({ voiceInput }: { voiceInput: VoiceInput }): ReactEleme
         variant="tinted"
         onPress={discardRecording}
       />
-      <View style={styles.frame}>
+      <ComposerFrame>
         {status === 'recording' && <LevelMeter progressStore={progressStore} />}
         {status === 'transcribing' && <ActivityIndicator aria-hidden color={colors.primary} />}
         {status === 'failed' && <Icon name="error" color="danger" />}
-        {status !== 'recording' && (
-          <AppText role="status" color="textMuted" style={styles.statusText}>
-            {status === 'failed' ? 'Not sent yet' : 'Listening back…'}
+        {(status === 'transcribing' || status === 'failed') && (
+          <AppText
+            role="status"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.statusText}
+          >
+            {STATUS_TEXTS[status]}
           </AppText>
         )}
-      </View>
+      </ComposerFrame>
       {status === 'recording' && (
         <IconButton
           icon="stop"
@@ -56,23 +59,13 @@ export function VoiceBar({ voiceInput }: { voiceInput: VoiceInput }): ReactEleme
           onPress={retryTranscription}
         />
       )}
+      {/* Finish takes the position of the microphone. */}
+      <DoubleTapGuard />
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  frame: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.md,
-    borderWidth: BORDER_WIDTHS.thick,
-    borderColor: colors.outline,
-    borderRadius: RADII.md,
-    backgroundColor: colors.surface,
-  },
   statusText: { flex: 1 },
-}));
+});

@@ -8,12 +8,26 @@ import { CompanionAvatar } from '@/components/companion-avatar';
 import { Icon } from '@/components/icon';
 import { SIZES, SPACING, useIsCompactLayout } from '@/constants/theme';
 
-export function OfflineCard(): ReactElement {
+const TEXTS = {
+  offline: {
+    title: 'Your words are saved',
+    message: 'Exercises and crisis lines still work without a connection.',
+  },
+  quota: {
+    title: 'Let’s talk more tomorrow',
+    message: 'Exercises and crisis lines are always free, day or night.',
+  },
+};
+
+/** Ends the thread while the chat cannot continue, and opens the exercises. */
+export function PauseCard({ reason }: { reason: keyof typeof TEXTS }): ReactElement {
   const isCompact = useIsCompactLayout();
+  const { title, message } = TEXTS[reason];
   return (
     <Card
       variant="tinted"
       direction="row"
+      accessibilityHint="Opens the exercises"
       style={styles.card}
       onPress={() => {
         router.navigate('/exercises');
@@ -21,10 +35,8 @@ export function OfflineCard(): ReactElement {
     >
       {!isCompact && <CompanionAvatar size={SIZES.button} pose="sleeping" />}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">Your words are saved</AppText>
-        <AppText variant="caption">
-          Exercises and crisis lines still work without a connection.
-        </AppText>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption">{message}</AppText>
       </View>
       <Icon name="chevronRight" color="textMuted" size="small" />
     </Card>
