@@ -1,5 +1,5 @@
 import { getDayId } from '@tendril/domain/ids';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { saveDraft, useDraftStore } from '@/lib/drafts';
 
@@ -11,6 +11,7 @@ import {
   readRecords,
   renderApp,
   setDeviceState,
+  typeText,
 } from '../support/acceptance';
 import { findReply, openSmallStepStage, sendMessage } from './conversation-actions';
 
@@ -133,6 +134,22 @@ describe('a session', () => {
     expect(await screen.findByLabelText('Your own small step')).toBeVisible();
   });
 
+  it('keeps an exercise that was finished offline, without an error', async () => {
+    const day = { prompts: ['What is on your mind?'], exerciseId: 'notice-and-refocus' as const };
+    await renderApp({
+      user: await createTestMember({}, { days: { 1: day } }),
+      initialUrl: '/session/1',
+    });
+    await pressButton('Skip');
+    await screen.findByRole('button', { name: 'Begin' });
+    setDeviceState({ isConnected: false });
+
+    await finishGroundingExercise();
+
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
+    expect(screen.queryByText(/didn’t go through/)).toBeNull();
+  });
+
   it('offers no second Skip during a double tap', async () => {
     await renderApp({ user: await createTestMember(), initialUrl: '/session/1' });
 
@@ -143,7 +160,7 @@ describe('a session', () => {
 
   it('resumes at the same stage after a restart', async () => {
     await openSmallStepStage();
-    fireEvent.changeText(screen.getByLabelText('Your own small step'), 'Water the fern');
+    await typeText('Your own small step', 'Water the fern');
 
     await renderApp({ initialUrl: '/session/1' });
 
@@ -152,7 +169,7 @@ describe('a session', () => {
 
   it('stores the user’s own small step', async () => {
     const user = await openSmallStepStage();
-    fireEvent.changeText(screen.getByLabelText('Your own small step'), '  Water   the fern ');
+    await typeText('Your own small step', '  Water   the fern ');
 
     await pressButton('Complete Day 1');
 
@@ -165,7 +182,7 @@ describe('a session', () => {
     ['too long', 'a'.repeat(141), /Keep your step to 140 characters/],
   ])('explains that the small step is %s', async (_problem, text, expectedMessage) => {
     await openSmallStepStage();
-    fireEvent.changeText(screen.getByLabelText('Your own small step'), text);
+    await typeText('Your own small step', text);
 
     await pressButton('Complete Day 1');
 
@@ -174,7 +191,7 @@ describe('a session', () => {
 
   it('is read-only once its day is completed', async () => {
     await openSmallStepStage();
-    fireEvent.press(screen.getByRole('radio', { name: 'Text a friend' }));
+    await pressControl('radio', 'Text a friend');
     await pressButton('Complete Day 1');
     await screen.findByText('You showed up today');
 
@@ -212,6 +229,7 @@ it('keeps only exercise answers from the drafts of finished conversations', asyn
   await screen.findByRole('tab', { name: 'Home' });
   act(() => {
     saveDraft('composer:intro', 'Unsent');
+    saveDraft('chips:intro', 'Tired');
     saveDraft(`composer:session-${dayId}`, 'Unsent');
     saveDraft(`small-step:${dayId}`, 'Unsent');
     saveDraft(`exercise:${dayId}:values:0`, 'Kindness');

@@ -28,6 +28,7 @@ export const LONGEST_TEXT_SEQUENCES: Sequence[] = [
       ['journal-longest', 'How you felt', (app) => app.pressControls('Journal')],
       ['journal-entry-longest', 'Delete', (app) => app.openRoute('/journal/entry/longest')],
       ['safety-plan-longest', 'My warning signs', (app) => app.openRoute('/safety-plan')],
+      ['session-longest', 'Your small step', (app) => app.openRoute('/session/3')],
       ['day-complete-longest', 'Walk to the river', (app) => app.openRoute('/day-complete/3')],
       [
         'chat-empty-longest',

@@ -1,3 +1,4 @@
+import { LONGEST_STEP } from '../long-texts';
 import type { Sequence } from '../scene';
 
 const ANSWERS = [
@@ -11,17 +12,38 @@ export const SESSION_SEQUENCES: Sequence[] = [
     login: 'subscriber',
     scenes: [
       ['session', 'Skip', (app) => app.home.startDay(4)],
+      ['session-rated', 'Skip', (app) => app.pressControls(/^Low$/)],
       ['session-exercise', 'Not today', (app) => app.session.answerPrompts(ANSWERS)],
       [
         'session-small-step',
         'Suggested small steps',
         (app) => app.pressControls('Not today', 'Skip'),
       ],
+      ['session-step-missing', 'Pick a step', (app) => app.pressControls('Complete Day 4')],
       ['session-mood', 'Complete Day 4', (app) => app.session.selectSuggestedStep()],
       ['day-complete', 'You showed up today', (app) => app.session.completeDay(4)],
       ['home-done', 'Day 4 is done', (app) => app.pressControls('Back to Home')],
       ['session-completed', 'Day 3, planted', (app) => app.pressControls(/^Plan$/, 'Day 3,')],
       ['session-locked', 'isn’t ready yet', (app) => app.openRoute('/session/5')],
+    ],
+  },
+  {
+    login: 'subscriber',
+    scenes: [
+      [
+        'session-step-too-long',
+        'Keep your step',
+        (app) => app.home.startDay(4),
+        (app) => app.session.skipToSmallStep(),
+        (app) => app.session.writeSmallStep(`${LONGEST_STEP}!`),
+        (app) => app.pressControls('Complete Day 4'),
+      ],
+      [
+        'session-step-offline',
+        'You’re offline',
+        (app) => app.session.writeSmallStep('Water the fern'),
+        (app) => app.network.setOffline(),
+      ],
     ],
   },
   {

@@ -6,15 +6,16 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { DayIllustration } from '@/components/day-illustration';
 import { Heading } from '@/components/heading';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsLargeTextLayout } from '@/constants/theme';
 import { useSmallSteps } from '@/features/plan/plan-data';
 
 /** Ends the read-only thread of a completed day. */
 export function CompletedCard({ day }: { day: PlanDay }): ReactElement {
   const smallStep = useSmallSteps().data.find(({ dayId }) => dayId === day.id);
+  const isLargeText = useIsLargeTextLayout();
   return (
     <Card variant="tinted" direction="row">
-      <DayIllustration dayNumber={day.dayNumber} />
+      {!isLargeText && <DayIllustration dayNumber={day.dayNumber} />}
       <View style={styles.texts}>
         <Heading variant="title" highlight="planted">{`Day ${day.dayNumber}, planted`}</Heading>
         {smallStep && <AppText color="textMuted">{`Your small step: ${smallStep.text}`}</AppText>}

@@ -2,14 +2,17 @@ import { getSessionConversationId } from '@tendril/domain/ids';
 import type { PlanDay } from '@tendril/domain/records';
 import { Redirect } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
+import { GUTTER, SPACING, useIsShortLayout } from '@/constants/theme';
 import { useConversation } from '@/features/conversation/conversation-data';
 import { ConversationStarter } from '@/features/conversation/conversation-starter';
 import { ThreadView } from '@/features/conversation/thread-view';
 import { useMemoryExtraction } from '@/features/conversation/use-memory-extraction';
 import { useThread } from '@/features/conversation/use-thread';
+import { MoodPicker } from '@/features/mood/mood-picker';
 import { navigateHome } from '@/lib/navigate-home';
 
 import { CompleteButton } from './complete-button';
@@ -20,6 +23,7 @@ import { SessionComposer } from './session-composer';
 import { SessionHeader } from './session-header';
 import { SessionOpening } from './session-opening';
 import { SmallStepPicker } from './small-step-picker';
+import { useIsMoodPinned } from './use-is-mood-pinned';
 import { useSkipStep } from './use-skip-step';
 import { useSmallStepForm } from './use-small-step-form';
 
@@ -36,6 +40,8 @@ function Session({ day }: { day: PlanDay }): ReactElement {
   const thread = useThread(conversationId);
   const form = useSmallStepForm(day);
   const { isSkipping, skipStep } = useSkipStep(day.id, conversation);
+  const isMoodPinned = useIsMoodPinned(day.id, conversation);
+  const isShort = useIsShortLayout();
   useMemoryExtraction(conversationId);
 
   function getStageContent(): StageContent {
@@ -48,14 +54,23 @@ function Session({ day }: { day: PlanDay }): ReactElement {
     if (!conversation) return {};
     const { stage } = conversation;
     if (stage === 'smallStep' || stage === 'done') {
-      return {
-        trailing: <SmallStepPicker day={day} form={form} />,
-        footer: <CompleteButton dayNumber={dayNumber} form={form} />,
-      };
+      const picker = <SmallStepPicker day={day} form={form} />;
+      const button = <CompleteButton dayNumber={dayNumber} form={form} />;
+      // The button's error can be taller than a short layout, where it scrolls with the choices.
+      if (isShort)
+        return {
+          trailing: (
+            <View style={styles.form}>
+              {picker}
+              {button}
+            </View>
+          ),
+        };
+      return { trailing: picker, footer: button };
     }
     const isBusy = thread.isReplyPending || isSkipping;
     return {
-      leading: stage === 'prompt' && <SessionOpening day={day} />,
+      leading: stage === 'prompt' && <SessionOpening day={day} hasMoodPicker={!isMoodPinned} />,
       trailing: stage === 'exercise' && !isBusy && <ExerciseCard day={day} onSkip={skipStep} />,
       footer: <SessionComposer conversation={conversation} isBusy={isBusy} onSkip={skipStep} />,
     };
@@ -69,6 +84,11 @@ function Session({ day }: { day: PlanDay }): ReactElement {
       header={<SessionHeader day={day} conversation={conversation} />}
       footer={footer}
     >
+      {isMoodPinned && (
+        <View style={styles.pinned}>
+          <MoodPicker dayId={day.id} phase="before" />
+        </View>
+      )}
       <ThreadView
         thread={thread}
         leading={leading}
@@ -85,3 +105,8 @@ function Session({ day }: { day: PlanDay }): ReactElement {
 export function SessionScreen(): ReactElement {
   return <DayGate>{(day) => <Session key={day.id} day={day} />}</DayGate>;
 }
+
+const styles = StyleSheet.create({
+  pinned: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  form: { gap: SPACING.md, paddingBottom: SPACING.sm },
+});

@@ -6,7 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { RadioCard } from '@/components/radio-card';
 import { TextField } from '@/components/text-field';
-import { SPACING } from '@/constants/theme';
+import { SPACING, useIsLargeTextLayout } from '@/constants/theme';
 import { MoodPicker } from '@/features/mood/mood-picker';
 
 import type { SmallStepForm } from './use-small-step-form';
@@ -19,6 +19,7 @@ interface SmallStepPickerProps {
 export function SmallStepPicker({ day, form }: SmallStepPickerProps): ReactElement {
   // The list follows its end, so the field must be last while the keyboard is open.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isLargeText = useIsLargeTextLayout();
   const hasStep = form.selectedSuggestion !== null || form.customText !== '';
   return (
     <View style={styles.sections}>
@@ -39,7 +40,7 @@ export function SmallStepPicker({ day, form }: SmallStepPickerProps): ReactEleme
           label="Your own small step"
           isLabelHidden
           icon="edit"
-          placeholder="Or write your own…"
+          placeholder={isLargeText ? 'Your own…' : 'Or write your own…'}
           returnKeyType="done"
           value={form.customText}
           characterLimit={MAX_SMALL_STEP_LENGTH}

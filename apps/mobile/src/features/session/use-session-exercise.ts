@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { useIsOnline } from '@/lib/connectivity';
 import { useUid } from '@/lib/signed-in-user';
 
 import { useAdvanceSession } from './session-data';
@@ -18,12 +19,14 @@ interface SessionExercise {
 
 export function useSessionExercise(dayId: string): SessionExercise {
   const advanceSession = useAdvanceSession(dayId);
+  const isOnline = useIsOnline();
   const key = JSON.stringify([useUid(), dayId]);
   return {
     isFinished: useFinishedExercises((finished) => finished[key] === true),
-    finishExercise: () => {
+    finishExercise: async () => {
       markFinished(key);
-      return advanceSession({ stage: 'exercise', promptIndex: 0, outcome: 'finished' });
+      if (isOnline)
+        await advanceSession({ stage: 'exercise', promptIndex: 0, outcome: 'finished' });
     },
   };
 }

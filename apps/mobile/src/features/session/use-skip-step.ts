@@ -7,7 +7,7 @@ import { waitMs } from '@/lib/wait-ms';
 import { useAdvanceSession } from './session-data';
 
 interface StepSkipper {
-  /** Outlasts a double tap, whose second half would otherwise skip the next step too. */
+  /** Lasts longer than a double tap, whose second tap would otherwise skip the next step too. */
   isSkipping: boolean;
   skipStep: () => Promise<void>;
 }
