@@ -145,7 +145,7 @@ export const SETTINGS_SEQUENCES: Sequence[] = [
       ['memories-no-match', 'No notes match', (app) => app.enterText('piano')],
       [
         'settings-sign-out-drafts',
-        'isn’t saved yet',
+        'You have unsent words',
         (app) => app.pressControls(/^Back$/, /^Chat$/),
         (app) => app.enterText('Half a thought', 'Settings', 'Sign out'),
         scrollToTop,

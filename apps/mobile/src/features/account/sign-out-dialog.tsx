@@ -11,9 +11,9 @@ const DIALOG_TEXTS = {
 };
 
 const DRAFT_DIALOG_TEXTS = {
-  title: 'Some writing isn’t saved yet',
+  title: 'You have unsent words',
   message:
-    'You have unsent words that are only on this phone. Signing out deletes them. To keep them, send or save them while you’re online.',
+    'They’re only on this phone, and signing out deletes them. To keep them, send or save them while you’re online.',
   confirmLabel: 'Delete them and sign out',
 };
 

@@ -9,6 +9,7 @@ import { Heading } from '@/components/heading';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { showToast } from '@/components/toast';
+import { useIsLargeTextLayout } from '@/constants/theme';
 import { useServices } from '@/lib/services';
 
 import { unlockApp, useAppLockStore } from './app-lock-store';
@@ -18,6 +19,7 @@ export function LockScreen(): ReactElement {
   const isPromptDue = useAppLockStore((state) => state.autoPrompt === 'due');
   // Under the Crisis sheet no lock screen has the focus, so no prompt covers the sheet.
   const isFocused = useIsFocused();
+  const isLargeText = useIsLargeTextLayout();
 
   function requestUnlock(): void {
     unlockApp(deviceAuthenticator).catch((error: unknown) => {
@@ -51,7 +53,7 @@ export function LockScreen(): ReactElement {
       footer={<Button label="Unlock" icon="lock" onPress={requestUnlock} />}
       contentStyle={styles.content}
     >
-      <CompanionAvatar pose="sleeping" size="xlarge" />
+      <CompanionAvatar pose="sleeping" size={isLargeText ? 'medium' : 'xlarge'} />
       <Heading align="center">Tendril is locked</Heading>
       <AppText color="textMuted" align="center">
         Unlock it the way you unlock your phone.

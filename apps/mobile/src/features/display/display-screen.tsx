@@ -12,6 +12,7 @@ import { ListGroup } from '@/components/list-group';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { SwitchRow } from '@/components/switch-row';
+import { useIsLargeTextLayout } from '@/constants/theme';
 import {
   DEFAULT_DISPLAY_PREFERENCES,
   updateDisplayPreferences,
@@ -32,12 +33,13 @@ const TEXT_SIZE_OPTIONS = [
 
 export function DisplayScreen(): ReactElement {
   const preferences = useDisplayPreferences();
+  const isLargeText = useIsLargeTextLayout();
 
   return (
     <Screen header={<ScreenHeader leading="back" title="Display" />}>
       <Heading highlight="eyes">Easy on your eyes</Heading>
       <Card variant="tinted" direction="row">
-        <CompanionAvatar />
+        {!isLargeText && <CompanionAvatar />}
         <View style={styles.sample}>
           <AppText variant="quote">One small step is plenty.</AppText>
           <AppText variant="caption">This is how Tendril looks on this phone.</AppText>

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     paddingEnd: SPACING.xs,
     borderRadius: RADII.md,
   },
-  compactCard: { paddingBottom: 0 },
+  compactCard: { paddingBottom: SPACING.xs },
   fullWidthFact: { paddingEnd: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1, gap: SPACING.xxs },

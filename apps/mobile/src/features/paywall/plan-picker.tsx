@@ -16,12 +16,14 @@ import { PLAN_TERMS } from './plan-terms';
 import type { BillingPlans } from './use-billing-plans';
 
 const PLAN_CARD_HEIGHT = 68;
+// Keeps "Subscriptions" on one line of a narrow phone.
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 const EMPTY_STATES = {
   unavailable: {
     icon: 'leaf',
     title: 'Subscriptions aren’t available right now',
-    message: `Your finished days, your journal, every exercise and ${FREE_MESSAGES_PER_DAY} messages a day are still yours.`,
+    message: `You keep your finished days, your journal, every exercise and ${FREE_MESSAGES_PER_DAY} messages a day.`,
   },
   offline: {
     icon: 'offline',
@@ -62,7 +64,7 @@ export function PlanPicker({
     return (
       <Card variant="tinted" style={styles.emptyState}>
         <IconBadge icon={icon} variant="primary" />
-        <Heading variant="title" align="center">
+        <Heading variant="title" align="center" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {title}
         </Heading>
         <AppText color="textMuted" align="center">

@@ -7,7 +7,7 @@ import { Button } from '@/components/button';
 import { Heading } from '@/components/heading';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { useIsCompactLayout } from '@/constants/theme';
+import { useIsCompactLayout, useIsLargeTextLayout } from '@/constants/theme';
 import { navigateBack } from '@/lib/navigate-back';
 
 import { BenefitList } from './benefit-list';
@@ -24,10 +24,14 @@ export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactEl
   const [preferredPlanId, setPreferredPlanId] = useState<BillingPlanId>('monthly');
   const plan = plans.find(({ id }) => id === preferredPlanId) ?? plans[0];
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeTextLayout();
+  const expectsPlans = status === 'ready' || status === 'loading';
+  // The list gives up its height to a notice, and with large text to the reason for having no plans.
+  const showsBenefits = !hasPurchaseNotice(purchase.status) && (expectsPlans || !isLargeText);
 
   const terms = (
     <>
-      {(plan !== undefined || status === 'loading') && (
+      {expectsPlans && (
         <AppText variant="caption" align="center">
           Renews automatically until you cancel.
         </AppText>
@@ -62,8 +66,7 @@ export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactEl
       <Heading highlight="growing" align="center">
         Keep growing
       </Heading>
-      {/* A notice in the footer needs the list's height, or it would cover a plan. */}
-      {!hasPurchaseNotice(purchase.status) && <BenefitList />}
+      {showsBenefits && <BenefitList />}
       <PlanPicker
         plans={plans}
         status={status}

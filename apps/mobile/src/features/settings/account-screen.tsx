@@ -8,7 +8,7 @@ import { CompanionAvatar } from '@/components/companion-avatar';
 import { Heading } from '@/components/heading';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { useIsCompactLayout } from '@/constants/theme';
+import { useIsCompactLayout, useIsShortLayout } from '@/constants/theme';
 import { navigateBack } from '@/lib/navigate-back';
 
 import { AccountActions } from './account-actions';
@@ -16,6 +16,7 @@ import { AccountActions } from './account-actions';
 /** Offers sign-out and deletion before the first plan, when Settings is not reachable. */
 export function AccountScreen(): ReactElement {
   const isCompact = useIsCompactLayout();
+  const isShort = useIsShortLayout();
 
   return (
     <Screen
@@ -24,10 +25,12 @@ export function AccountScreen(): ReactElement {
     >
       <Heading highlight="no rush">There’s no rush</Heading>
       <AppText color="textMuted">You can close Tendril and pick up where you left off.</AppText>
-      {!isCompact && (
+      {!isShort && (
         <Card variant="ruled" style={styles.illustration}>
-          <CompanionAvatar size="xlarge" pose="happy" />
-          <AppText variant="handwriting">whenever you’re ready</AppText>
+          <CompanionAvatar size={isCompact ? 'medium' : 'xlarge'} pose="happy" />
+          <AppText variant="handwriting" align="center">
+            whenever you’re ready
+          </AppText>
         </Card>
       )}
       <AccountActions />
