@@ -5,14 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { AppTextInput } from '@/components/app-text-input';
 import { FieldError } from '@/components/field-error';
-import {
-  BORDER_WIDTHS,
-  createThemedStyles,
-  getOffsetShadow,
-  RADII,
-  SIZES,
-  SPACING,
-} from '@/constants/theme';
+import { FieldFrame } from '@/components/field-frame';
+import { SIZES, SPACING } from '@/constants/theme';
 
 const LABEL = `${SIGN_IN_CODE_LENGTH}-digit code`;
 
@@ -24,7 +18,6 @@ interface CodeFieldProps {
 
 /** One transparent input lies over the digit boxes, so paste and autofill work as usual. */
 export function CodeField({ code, error, onChangeText }: CodeFieldProps): ReactElement {
-  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? code.length : null;
 
@@ -34,16 +27,14 @@ export function CodeField({ code, error, onChangeText }: CodeFieldProps): ReactE
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
-            <View
+            <FieldFrame
               key={index}
-              style={[
-                styles.box,
-                index === activeIndex && styles.activeBox,
-                error !== null && styles.invalidBox,
-              ]}
+              isFocused={index === activeIndex}
+              isInvalid={error !== null}
+              style={styles.box}
             >
               <AppText variant="digit">{code[index]}</AppText>
-            </View>
+            </FieldFrame>
           ))}
         </View>
         <AppTextInput
@@ -64,7 +55,7 @@ export function CodeField({ code, error, onChangeText }: CodeFieldProps): ReactE
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   boxes: { flexDirection: 'row', gap: SPACING.sm },
   box: {
@@ -72,13 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: SIZES.button + SPACING.sm,
-    borderRadius: RADII.md,
-    borderWidth: BORDER_WIDTHS.thick,
-    borderColor: colors.control,
-    backgroundColor: colors.surface,
   },
-  activeBox: { borderColor: colors.primary, boxShadow: getOffsetShadow(colors.highlight) },
-  invalidBox: { borderColor: colors.danger },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: 'transparent' },
-}));
+});

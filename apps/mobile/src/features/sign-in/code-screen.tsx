@@ -42,10 +42,12 @@ export function CodeScreen(): ReactElement {
   }
 
   if (!isValidEmail(email)) return <Redirect href="/sign-in" />;
+  // With a zero-width space, a long address wraps before its "@" and not inside the domain.
+  const wrappableEmail = email.replace('@', '\u200B@');
   return (
     <Screen header={<ScreenHeader leading="back" />}>
       <SignInHeading title="Check your inbox" highlight="inbox">
-        We sent a code to <AppText variant="bodyStrong">{email}</AppText>. It works for{' '}
+        We sent a code to <AppText variant="bodyStrong">{wrappableEmail}</AppText>. It works for{' '}
         {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
       </SignInHeading>
       <CodeField code={code} error={errorMessage} onChangeText={handleChangeText} />

@@ -31,7 +31,7 @@ export function ResendButton({ email, onResent }: ResendButtonProps): ReactEleme
   if (remainingSeconds > 0) {
     return (
       <AppText variant="caption" align="center">
-        Nothing yet? Check spam, or resend in {remainingSeconds} s.
+        Nothing yet? Check spam, or resend in {remainingSeconds}&nbsp;s.
       </AppText>
     );
   }
