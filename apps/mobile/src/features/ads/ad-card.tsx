@@ -7,7 +7,7 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { showToast } from '@/components/toast';
-import { createThemedStyles, RADII, SPACING } from '@/constants/theme';
+import { createThemedStyles, RADII, SPACING, useIsLargeTextLayout } from '@/constants/theme';
 
 import { useAds } from './ads-data';
 import { selectAd } from './select-ad';
@@ -19,6 +19,7 @@ const SUBSCRIPTION_AD = {
 
 export function AdCard({ now }: { now: Date }): ReactElement | null {
   const styles = useStyles();
+  const isLargeText = useIsLargeTextLayout();
   const ads = useAds();
   if (ads.status === 'loading') return null;
 
@@ -39,30 +40,33 @@ export function AdCard({ now }: { now: Date }): ReactElement | null {
     <Card
       role="link"
       aria-label={`Ad: ${title}. ${body}`}
-      direction="row"
+      direction={isLargeText ? 'column' : 'row'}
       onPress={openAd}
-      style={styles.card}
+      style={[styles.card, isLargeText && styles.stacked]}
     >
       <View style={styles.badge}>
         <AppText variant="captionStrong" color="primary">
           Ad
         </AppText>
       </View>
-      <View style={styles.texts}>
-        <AppText variant="labelSmall" numberOfLines={2}>
+      <View style={!isLargeText && styles.texts}>
+        <AppText variant="labelSmall" numberOfLines={isLargeText ? undefined : 2}>
           {title}
         </AppText>
-        <AppText variant="caption" numberOfLines={3}>
+        <AppText variant="caption" numberOfLines={isLargeText ? undefined : 3}>
           {body}
         </AppText>
       </View>
-      <Icon name={operatorAd ? 'externalLink' : 'chevronRight'} color="textMuted" size="small" />
+      {!isLargeText && (
+        <Icon name={operatorAd ? 'externalLink' : 'chevronRight'} color="textMuted" size="small" />
+      )}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: SPACING.sm, borderRadius: RADII.md },
+  stacked: { alignItems: 'flex-start', paddingVertical: SPACING.md },
   badge: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xxs,

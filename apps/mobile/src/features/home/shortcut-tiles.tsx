@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SIZES, SPACING, useIsLargeTextLayout } from '@/constants/theme';
 
 const SHORTCUTS = [
   { label: 'Plan', icon: 'calendar', href: '/plan' },
@@ -14,14 +14,17 @@ const SHORTCUTS = [
 ] as const;
 
 export function ShortcutTiles(): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
+
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       {SHORTCUTS.map(({ label, icon, href }) => (
         <Card
           key={href}
           aria-label={label}
+          direction={isLargeText ? 'row' : 'column'}
           onPress={() => router.navigate(href)}
-          style={styles.tile}
+          style={isLargeText ? styles.wideTile : styles.tile}
         >
           <Icon name={icon} />
           <AppText variant="captionStrong">{label}</AppText>
@@ -32,13 +35,15 @@ export function ShortcutTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  column: { gap: SPACING.sm },
   tile: {
-    flexGrow: 1,
-    minWidth: '30%',
+    flex: 1,
     alignItems: 'center',
     gap: SPACING.xxs,
-    padding: SPACING.sm,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.md,
   },
+  wideTile: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.sm, borderRadius: RADII.md },
 });

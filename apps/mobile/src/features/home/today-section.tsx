@@ -12,6 +12,9 @@ import { getHomeState, hasSkippedDay } from './home-state';
 import { EmptySmallStepCard, SmallStepCard } from './small-step-card';
 import { TodayCard } from './today-card';
 
+// The model's intention can hold a 16-letter word, which must fit a 320-point screen.
+const MAX_HEADING_SCALE = 1.5;
+
 export function TodaySection({ plan, days }: PlanWithDays): ReactElement {
   const isSubscribed = useIsSubscribed();
   const now = useServerNow();
@@ -22,7 +25,7 @@ export function TodaySection({ plan, days }: PlanWithDays): ReactElement {
 
   return (
     <>
-      <Heading variant="headline" highlight={highlight}>
+      <Heading variant="headline" highlight={highlight} maxFontSizeMultiplier={MAX_HEADING_SCALE}>
         {heading}
       </Heading>
       {days.length > 0 && <DayStrip days={days} />}

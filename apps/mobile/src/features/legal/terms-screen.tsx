@@ -20,7 +20,7 @@ const SECTIONS: LegalSection[] = [
   {
     title: 'Free and paid',
     paragraphs: [
-      `The intro, Day 1, ${FREE_MESSAGES_PER_DAY} chat messages a day, the exercises, your journal and crisis help are free, with a labeled ad on Home. A subscription opens every day and further plans, lifts the daily message limit and removes ads.`,
+      `The intro, your first day, ${FREE_MESSAGES_PER_DAY} chat messages a day, the exercises, your journal and crisis help are free, with a labeled ad on Home. A subscription opens every day and further plans, lifts the daily message limit and removes ads.`,
       'Your app store charges the price shown when you subscribe, and again each period until you cancel there. Cancel at least 24 hours before a renewal. The store handles refunds. Deleting the app or your account doesn’t cancel a subscription.',
       'When a subscription ends you keep your completed days, your journal and your export.',
     ],

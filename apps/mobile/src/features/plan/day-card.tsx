@@ -10,7 +10,7 @@ import { DayIllustration } from '@/components/day-illustration';
 import { Icon } from '@/components/icon';
 import { IconBadge } from '@/components/icon-badge';
 import { showToast } from '@/components/toast';
-import { SPACING, useIsCompactLayout } from '@/constants/theme';
+import { SPACING, useIsCompactLayout, useIsLargeTextLayout } from '@/constants/theme';
 
 import { describeUnlockTime } from './describe-unlock-time';
 
@@ -35,6 +35,7 @@ interface DayCardProps {
 export function DayCard({ plan, day, isSubscribed, now }: DayCardProps): ReactElement {
   const { dayNumber, topic, title } = day;
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeTextLayout();
   const access = getDayAccess(plan, day, isSubscribed);
   const isOpen = access === 'ready' || access === 'inProgress';
   const isLocked = access === 'locked' || access === 'needsSubscription';
@@ -43,6 +44,14 @@ export function DayCard({ plan, day, isSubscribed, now }: DayCardProps): ReactEl
     access === 'needsSubscription'
       ? 'with a subscription'
       : describeUnlockTime(plan, dayNumber, now);
+  const indicator = ACCESS_INDICATORS[access];
+  const illustration = (
+    <DayIllustration
+      dayNumber={dayNumber}
+      size={isCompact ? 'small' : 'medium'}
+      isEmpty={isLocked}
+    />
+  );
 
   function handlePress(): void {
     if (access === 'needsSubscription') router.navigate('/paywall');
@@ -52,20 +61,23 @@ export function DayCard({ plan, day, isSubscribed, now }: DayCardProps): ReactEl
 
   return (
     <Card
-      aria-label={`Day ${dayNumber}, ${topic}, ${title}, ${ACCESS_INDICATORS[access].label}`}
+      aria-label={`Day ${dayNumber}, ${topic}, ${title}, ${indicator.label}`}
       accessibilityHint={isLocked ? `Opens ${unlockCondition}` : undefined}
       variant={isOpen ? 'featured' : 'plain'}
-      direction="row"
+      direction={isLargeText ? 'column' : 'row'}
       onPress={handlePress}
       style={styles.card}
     >
-      <DayIllustration
-        dayNumber={dayNumber}
-        size={isCompact ? 'small' : 'medium'}
-        isEmpty={isLocked}
-      />
-      <View style={styles.labels}>
-        <AppText variant="caption">{`Day ${dayNumber} · ${topic}${isOpen ? ' · Today' : ''}`}</AppText>
+      {isLargeText ? (
+        <View style={styles.topRow}>
+          {illustration}
+          {indicator.icon}
+        </View>
+      ) : (
+        illustration
+      )}
+      <View style={!isLargeText && styles.labels}>
+        <AppText variant="caption">{`Day ${dayNumber} · ${topic}${isOpen && !isCompact ? ' · Today' : ''}`}</AppText>
         <AppText variant="bodyStrong">{title}</AppText>
         {isLocked && isNextDay && (
           <AppText variant="captionStrong" color="primary">
@@ -73,12 +85,13 @@ export function DayCard({ plan, day, isSubscribed, now }: DayCardProps): ReactEl
           </AppText>
         )}
       </View>
-      {ACCESS_INDICATORS[access].icon}
+      {!isLargeText && indicator.icon}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md },
+  topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   labels: { flex: 1 },
 });

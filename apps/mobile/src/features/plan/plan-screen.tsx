@@ -19,7 +19,9 @@ import { formatPossessive } from './format-possessive';
 import { PlanPlaceholder } from './plan-placeholder';
 import { usePlanWithDays, type PlanWithDays } from './use-plan-with-days';
 
-const SKELETON_CARD_COUNT = 6;
+const SKELETON_CARD_COUNT = 7;
+// The model's title can hold a 16-letter word, which must fit a 320-point screen.
+const MAX_TITLE_SCALE = 1.3;
 
 /** The last two words, but never the first word. */
 function getTitleHighlight(title: string): string {
@@ -47,7 +49,9 @@ function PlanOverview({ plan, days }: PlanWithDays): ReactElement {
     <>
       <View>
         <AppText variant="handwriting">{formatPossessive(displayName, 'ten days')}</AppText>
-        <Heading highlight={getTitleHighlight(plan.title)}>{plan.title}</Heading>
+        <Heading highlight={getTitleHighlight(plan.title)} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          {plan.title}
+        </Heading>
       </View>
       {!isOnline && <Notice kind="offline" message="You’re offline. This is your saved plan." />}
       {plan.status === 'finished' && (

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { DayIllustration } from '@/components/day-illustration';
 import { SectionLabel } from '@/components/section-label';
-import { SPACING } from '@/constants/theme';
+import { ItemHeading } from '@/features/journal/item-heading';
 import type { DayItem } from '@/features/journal/journal-items';
 import { getExcerpt } from '@/features/journal/journal-labels';
 import { openDayPage } from '@/features/journal/open-day-page';
@@ -26,26 +25,18 @@ export function RecapReflections({ dayItems }: { dayItems: DayItem[] }): ReactEl
         <Card
           key={day.id}
           variant={day === quotedDays.at(-1) ? 'featured' : 'tinted'}
-          direction="row"
           onPress={() => openDayPage(day.id)}
-          style={styles.card}
         >
-          <DayIllustration dayNumber={day.dayNumber} size="small" />
-          <View style={styles.text}>
-            <AppText variant="caption">
-              Day {day.dayNumber} · {day.title}
-            </AppText>
-            <AppText variant="quote" numberOfLines={MAX_LINE_COUNT}>
-              “{getExcerpt(day.reflection ?? '')}”
-            </AppText>
-          </View>
+          <ItemHeading
+            illustration={<DayIllustration dayNumber={day.dayNumber} size="small" />}
+            caption={`Day ${day.dayNumber}`}
+            title={day.title}
+          />
+          <AppText variant="quote" numberOfLines={MAX_LINE_COUNT}>
+            “{getExcerpt(day.reflection ?? '')}”
+          </AppText>
         </Card>
       ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { alignItems: 'flex-start' },
-  text: { flex: 1, gap: SPACING.xs },
-});
