@@ -1,3 +1,4 @@
+import { addFailedPlan, seedLongestPlanTexts } from '../plan-seeds';
 import type { Sequence } from '../scene';
 import { corruptPlan, renewSubscription } from '../seeds';
 
@@ -57,7 +58,35 @@ export const HOME_SEQUENCES: Sequence[] = [
   {
     login: 'lapsed',
     seed: renewSubscription,
-    scenes: [['home-welcome-back', 'Welcome back']],
+    scenes: [
+      ['home-welcome-back', 'Welcome back'],
+      ['home-step-done', 'Your small step, done', (app) => app.pressControls('Your small step')],
+      ['day-complete-early', 'Not planted yet', (app) => app.openRoute('/day-complete/9')],
+    ],
+  },
+  {
+    login: 'subscriber',
+    seed: seedLongestPlanTexts,
+    scenes: [
+      ['home-longest-plan', 'Start Day 4'],
+      ['plan-longest-plan', 'Your ten days', (app) => app.pressControls(/^Plan$/)],
+    ],
+  },
+  {
+    login: 'finished',
+    scenes: [
+      ['plan-finished', 'Sam’s ten days', (app) => app.pressControls(/^Plan$/)],
+      ['day-complete-last', 'All ten are in', (app) => app.openRoute('/day-complete/10')],
+      ['creating-plan-early', 'Start the check-in', (app) => app.openRoute('/creating-plan')],
+    ],
+  },
+  {
+    login: 'finished',
+    seed: addFailedPlan,
+    scenes: [
+      ['home-plan-failed', 'Finish my plan'],
+      ['plan-empty', 'isn’t ready yet', (app) => app.pressControls(/^Plan$/)],
+    ],
   },
   {
     login: 'subscriber',

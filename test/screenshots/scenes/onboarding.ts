@@ -18,7 +18,7 @@ export const ONBOARDING_SEQUENCES: Sequence[] = [
       [
         'sign-in-code',
         'Check your inbox',
-        (app) => app.signIn.requestCode(`sam.${Date.now()}@example.com`),
+        (app) => app.signIn.requestCode(`sam.${Date.now() % 1000}@example.com`),
       ],
       ['sign-in-code-error', 'doesn’t match', (app) => app.signIn.enterCode('000000')],
       ['sign-in-offline', 'offline', (app) => app.network.setOffline()],
@@ -37,7 +37,13 @@ export const ONBOARDING_SEQUENCES: Sequence[] = [
         (app) => app.conversation.sendMessage(FEELINGS),
         (app) => app.pressControls(/^Work$/, /^Sleep$/),
       ],
-      ['account', 'Delete account', (app) => app.pressControls('Close')],
+      ['intro-offline', 'You’re offline', (app) => app.network.setOffline()],
+      [
+        'account',
+        'Delete account',
+        (app) => app.network.setOffline(false),
+        (app) => app.pressControls('Close'),
+      ],
     ],
   },
   {
