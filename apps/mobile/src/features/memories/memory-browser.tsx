@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { MAX_PINNED_MEMORIES } from '@tendril/domain/limits';
 import type { Memory } from '@tendril/domain/records';
 import { useState, type ReactElement } from 'react';
@@ -7,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { showFailureToast } from '@/components/failure-toast';
-import { ListCell } from '@/components/list-cell';
 import { Notice } from '@/components/notice';
+import { ScreenList } from '@/components/screen-list';
 import { StateView } from '@/components/state-view';
 import { TextField } from '@/components/text-field';
 import { showToast } from '@/components/toast';
-import { GUTTER, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/lib/connectivity';
 import { playHaptic } from '@/lib/haptics';
 import { useConfirmation } from '@/lib/use-confirmation';
@@ -81,8 +80,7 @@ export function MemoryBrowser({ memories }: { memories: Memory[] }): ReactElemen
 
   return (
     <>
-      <FlashList
-        CellRendererComponent={ListCell}
+      <ScreenList
         data={selectMemories(memories, searchText)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -92,11 +90,6 @@ export function MemoryBrowser({ memories }: { memories: Memory[] }): ReactElemen
         ListEmptyComponent={
           <StateView kind="empty" title="No notes match" message="Try a different word." />
         }
-        // By default the list would scroll after a row that pinning has moved.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
       />
       {memoryToDelete && (
         <ConfirmDialog
@@ -113,6 +106,5 @@ export function MemoryBrowser({ memories }: { memories: Memory[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: GUTTER },
   header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
 });

@@ -33,7 +33,7 @@ const EMPTY_STATES = {
   error: {
     icon: 'error',
     title: 'We couldn’t load the plans',
-    message: 'Your app store didn’t answer. Try again in a moment.',
+    message: 'Your app store didn’t answer.',
   },
 } as const;
 

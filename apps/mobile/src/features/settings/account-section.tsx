@@ -6,13 +6,12 @@ import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { SectionLabel } from '@/components/section-label';
 import { useIsSubscribed } from '@/features/account/profile-data';
-import { formatDate } from '@/lib/format-date';
 
 import { AccountActions } from './account-actions';
 
 function describeSubscription(isSubscribed: boolean, expiresAt: Date | null): string {
   if (isSubscribed) return 'Active';
-  return expiresAt ? `Ended ${formatDate(expiresAt, 'short')}` : 'Free';
+  return expiresAt ? 'Ended' : 'Free';
 }
 
 export function AccountSection({ profile }: { profile: Profile }): ReactElement {
