@@ -37,6 +37,7 @@ export function ChatGreeting({ composer }: { composer: ComposerControls }): Reac
             <Chip
               key={id}
               label={label}
+              style={isLargeText && styles.stackedChip}
               onPress={() => {
                 composer.sendChip(label);
               }}
@@ -51,5 +52,6 @@ export function ChatGreeting({ composer }: { composer: ComposerControls }): Reac
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   chips: { alignSelf: 'stretch', marginTop: SPACING.xs },
+  stackedChip: { width: '100%' },
   wide: { marginHorizontal: -SPACING.sm },
 });
