@@ -226,6 +226,14 @@ describe('after a crash', () => {
 });
 
 describe('the safety plan', () => {
+  it('opens from a sheet that was opened before the account loaded', async () => {
+    await renderApp({ user: await createMemberWithSafetyPlan(), initialUrl: '/crisis' });
+
+    await pressButton('My safety plan');
+
+    expect(await screen.findByText(WARNING_SIGN)).toBeVisible();
+  });
+
   it('is readable offline before it was ever opened', async () => {
     await renderApp({ user: await createMemberWithSafetyPlan() });
     await screen.findByRole('tab', { name: 'Home' });

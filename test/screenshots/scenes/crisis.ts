@@ -70,6 +70,13 @@ export const CRISIS_SEQUENCES: Sequence[] = [
   },
   {
     login: 'free',
+    setUp: (app) => app.network.stallQuery('safetyPlanItems'),
+    scenes: [
+      ['safety-plan-loading', 'Loading your safety plan', (app) => app.openRoute('/safety-plan')],
+    ],
+  },
+  {
+    login: 'free',
     scenes: [
       [
         'crisis-from-chat',

@@ -34,7 +34,7 @@ export const EXERCISE_SEQUENCES: Sequence[] = [
       [
         'exercise-reframe',
         'Step 2 of',
-        (app) => app.pressControls('Close', /^A second look/),
+        (app) => app.enterText('', 'Close', /^A second look/),
         (app) => app.enterText('I’m going to freeze in the review', 'Next'),
       ],
       [

@@ -67,6 +67,7 @@ export function CountryPicker({ onSelect }: CountryPickerProps): ReactElement {
         data={countries}
         keyExtractor={({ code }) => code}
         renderItem={renderCountry}
+        contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -81,9 +82,6 @@ export function CountryPicker({ onSelect }: CountryPickerProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1 },
   search: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
-  row: {
-    marginHorizontal: GUTTER,
-    borderBottomWidth: BORDER_WIDTHS.thin,
-    borderColor: colors.border,
-  },
+  list: { paddingHorizontal: GUTTER },
+  row: { borderBottomWidth: BORDER_WIDTHS.thin, borderColor: colors.border },
 }));

@@ -1,7 +1,7 @@
 import { findExercise } from '@tendril/domain/exercises/catalog';
 import { isWrittenExercise } from '@tendril/domain/exercises/exercise';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
@@ -13,7 +13,14 @@ import { useUid } from '@/lib/signed-in-user';
 
 import { ExercisePlayer } from './exercise-player';
 
-function UnavailableExercise({ title, message }: { title: string; message: string }): ReactElement {
+interface UnavailableExerciseProps {
+  title: string;
+  message: string;
+  /** Another button. */
+  children?: ReactNode;
+}
+
+function UnavailableExercise({ title, message, children }: UnavailableExerciseProps): ReactElement {
   return (
     <Screen header={<ScreenHeader leading="close" />}>
       <StateView kind="empty" title={title} message={message}>
@@ -22,6 +29,7 @@ function UnavailableExercise({ title, message }: { title: string; message: strin
           icon="wind"
           onPress={() => router.setParams({ exerciseId: 'long-exhale' })}
         />
+        {children}
       </StateView>
     </Screen>
   );
@@ -57,6 +65,8 @@ export function ExerciseScreen(): ReactElement {
     <UnavailableExercise
       title="Sign in to write"
       message="This exercise is saved to your journal, so it needs an account. Breathing doesn’t."
-    />
+    >
+      <Button label="Sign in" variant="tinted" onPress={navigateBack} />
+    </UnavailableExercise>
   );
 }

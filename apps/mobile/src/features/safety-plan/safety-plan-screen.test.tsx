@@ -172,14 +172,19 @@ describe('contacts', () => {
     );
   });
 
-  it.each(['', 'ask mum', '12', '1'.repeat(31)])('refuses the number %j', async (phoneNumber) => {
+  it.each([
+    ['', /Add their number/],
+    ['ask mum', /doesn’t look like/],
+    ['12', /doesn’t look like/],
+    ['1'.repeat(31), /doesn’t look like/],
+  ])('refuses the number %j', async (phoneNumber, expectedError) => {
     renderPlan();
     await pressButton('Edit Ana');
     typeText('Phone number', phoneNumber);
 
     await pressButton('Save');
 
-    expect(screen.getByText('That doesn’t look like a phone number.')).toBeOnTheScreen();
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
     expect(saveSafetyPlanItem).not.toHaveBeenCalled();
   });
 });

@@ -21,8 +21,10 @@ export function SafetyPlanSections({ items }: { items: SafetyPlanItem[] }): Reac
         For the hard moments
       </Heading>
       <AppText color="textMuted">
-        {items.length === 0 ? 'Fill it in when you feel steadier.' : 'Start anywhere.'} Pip never
-        reads it.
+        {items.length === 0
+          ? 'Fill it in when you feel steadier, a line at a time.'
+          : 'Start anywhere.'}{' '}
+        Pip never reads it.
       </AppText>
       {firstContact && <CallShortcut contact={firstContact} />}
       {!isOnline && (

@@ -37,6 +37,7 @@ export function findContactNameError(name: string): string | null {
 }
 
 export function findPhoneNumberError(phoneNumber: string): string | null {
+  if (phoneNumber === '') return 'Add their number.';
   const isValid =
     PHONE_NUMBER_PATTERN.test(phoneNumber) &&
     phoneNumber.length <= MAX_PHONE_NUMBER_LENGTH &&
