@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/icon';
-import { ListCell } from '@/components/list-cell';
 import { ListRow } from '@/components/list-row';
+import { ScreenList } from '@/components/screen-list';
 import { StateView } from '@/components/state-view';
 import { TextField } from '@/components/text-field';
 import { BORDER_WIDTHS, createThemedStyles, GUTTER, SPACING } from '@/constants/theme';
@@ -60,17 +59,12 @@ export function CountryPicker({ onSelect }: CountryPickerProps): ReactElement {
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
-        CellRendererComponent={ListCell}
+      <ScreenList
         role="radiogroup"
         aria-label="Countries"
         data={countries}
         keyExtractor={({ code }) => code}
         renderItem={renderCountry}
-        contentContainerStyle={styles.list}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <StateView kind="empty" title="No country matches that" message="Try its English name." />
         }
@@ -82,6 +76,5 @@ export function CountryPicker({ onSelect }: CountryPickerProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1 },
   search: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
-  list: { paddingHorizontal: GUTTER },
   row: { borderBottomWidth: BORDER_WIDTHS.thin, borderColor: colors.border },
 }));

@@ -1,16 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListCell } from '@/components/list-cell';
-import { GUTTER, SPACING } from '@/constants/theme';
+import { ScreenList } from '@/components/screen-list';
+import { SPACING } from '@/constants/theme';
 
 import type { JournalItem } from './journal-items';
 import { JournalRow } from './journal-row';
-
-// FlashList would otherwise keep the scroll offset on the old first row, and hide a new entry.
-const SCROLL_ANCHORING = { disabled: true };
 
 // A covered screen can measure each row as 0 high, and FlashList then mounts every row it has.
 const PAGE_SIZE = 30;
@@ -29,7 +25,7 @@ export function JournalList({ items, header }: JournalListProps): ReactElement {
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={items.slice(0, rowCount)}
       onEndReached={addPage}
       onEndReachedThreshold={2}
@@ -38,19 +34,15 @@ export function JournalList({ items, header }: JournalListProps): ReactElement {
           <JournalRow item={item} />
         </View>
       )}
-      CellRendererComponent={ListCell}
       keyExtractor={(item) => `${item.kind}:${item.id}`}
       getItemType={(item) => item.kind}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.header}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+  header: { paddingTop: SPACING.xs },
   row: { paddingBottom: SPACING.md },
 });

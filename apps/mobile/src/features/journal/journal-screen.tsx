@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
+import { Hairline } from '@/components/hairline';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StateView } from '@/components/state-view';
-import { BORDER_WIDTHS, createThemedStyles } from '@/constants/theme';
 import { useDraft } from '@/lib/drafts';
 
 import { getEntryDraftKey, useJournalRecords } from './journal-data';
@@ -16,7 +16,6 @@ import { JournalStatusView } from './journal-status-view';
 import { JournalSummary } from './journal-summary';
 
 export function JournalScreen(): ReactElement {
-  const styles = useStyles();
   const journal = useJournalRecords();
   const [draft] = useDraft(getEntryDraftKey(null));
   const items = buildJournalItems(journal.data);
@@ -25,7 +24,6 @@ export function JournalScreen(): ReactElement {
   return (
     <Screen
       scroll={!hasItems}
-      contentStyle={hasItems && styles.list}
       header={
         <ScreenHeader
           leading="back"
@@ -49,6 +47,7 @@ export function JournalScreen(): ReactElement {
       }
     >
       {hasItems && <JournalList items={items} header={<JournalSummary journal={journal} />} />}
+      {hasItems && <Hairline />}
       {!hasItems && journal.status !== 'ready' && (
         <JournalStatusView status={journal.status} onRetry={journal.retryQuery} />
       )}
@@ -62,7 +61,3 @@ export function JournalScreen(): ReactElement {
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  list: { borderBottomWidth: BORDER_WIDTHS.thin, borderColor: colors.border },
-}));

@@ -42,7 +42,7 @@ export function MoodPicker({ dayId, phase }: MoodPickerProps): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <AppText variant="labelSmall" align="center">
+      <AppText variant="labelSmall" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {QUESTIONS[phase]}
       </AppText>
       <View role="radiogroup" aria-label={QUESTIONS[phase]} style={styles.options}>
