@@ -29,7 +29,8 @@ export function HelplineFinderCard({ isPrimary }: { isPrimary: boolean }): React
       <Button
         role="link"
         label="Find a helpline"
-        icon="externalLink"
+        icon={isLargeText ? undefined : 'externalLink'}
+        size={isLargeText ? 'small' : 'medium'}
         variant={isPrimary ? 'primary' : 'tinted'}
         onPress={() => openLink({ method: 'web', address: HELPLINE_FINDER_URL })}
       />
