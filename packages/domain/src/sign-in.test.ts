@@ -40,7 +40,7 @@ describe('isValidEmail', () => {
 });
 
 describe('normalizeCode', () => {
-  it.each(['012345', ' 012 345\n', '012-345', '012–345', '０１２３４５'])(
+  it.each(['012345', ' 012 345\n', '012-345', '012–345', '０１２３４５', '٠١٢٣٤٥', '०१२३४५'])(
     'reads %j as 012345',
     (input) => {
       expect(normalizeCode(input)).toBe('012345');

@@ -1,4 +1,5 @@
 import { SIGN_IN_CODE_LENGTH } from './limits';
+import { convertDigitsToAscii } from './text';
 
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
@@ -29,9 +30,9 @@ export function isValidEmail(input: string): boolean {
   return email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email);
 }
 
-/** Removes the spaces and dashes of a pasted code. */
+/** Gives ASCII digits, without the spaces and dashes of a pasted code. */
 export function normalizeCode(input: string): string {
-  return normalizeCharacters(input).replace(/[\s\p{Pd}]/gu, '');
+  return convertDigitsToAscii(normalizeCharacters(input)).replace(/[\s\p{Pd}]/gu, '');
 }
 
 /** Accepts the code as typed or normalized. */

@@ -23,3 +23,14 @@ export function normalizeText(text: string): string {
 export function splitSearchTerms(query: string): string[] {
   return normalizeText(query).split(' ').filter(Boolean);
 }
+
+/** The code point of zero in Arabic-Indic, Persian, Devanagari and Bengali digits. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
+
+/** A phone's number pad can type the digits of the phone's language. */
+export function convertDigitsToAscii(text: string): string {
+  return text.replace(/\p{Nd}/gu, (digit) => {
+    const values = ZERO_CODE_POINTS.map((zero) => digit.charCodeAt(0) - zero);
+    return String(values.find((value) => value >= 0 && value <= 9) ?? digit);
+  });
+}

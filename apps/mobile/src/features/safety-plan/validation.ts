@@ -1,26 +1,13 @@
 import { MAX_NAME_LENGTH } from '@tendril/domain/limits';
 import { MAX_PHONE_NUMBER_LENGTH, MAX_SAFETY_PLAN_ITEM_LENGTH } from '@tendril/domain/records';
-import { normalizeText } from '@tendril/domain/text';
+import { convertDigitsToAscii, normalizeText } from '@tendril/domain/text';
 
 const PHONE_NUMBER_PATTERN = /^\(?\+?[\d ()./-]+$/;
 const MIN_PHONE_DIGIT_COUNT = 3;
 
-/** The code point of zero in Arabic-Indic, Persian, Devanagari and Bengali digits. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
-
-function convertToAsciiDigit(digit: string): string {
-  const values = ZERO_CODE_POINTS.map((zero) => digit.charCodeAt(0) - zero);
-  return String(values.find((value) => value >= 0 && value <= 9) ?? digit);
-}
-
-/**
- * A number copied from Contacts carries invisible direction marks and typographic hyphens, and a
- * phone keypad can type the digits of the phone's language.
- */
+/** A number copied from Contacts carries invisible direction marks and typographic hyphens. */
 export function normalizePhoneNumber(input: string): string {
-  return normalizeText(input)
-    .replace(/\p{Pd}/gu, '-')
-    .replace(/\p{Nd}/gu, convertToAsciiDigit);
+  return convertDigitsToAscii(normalizeText(input)).replace(/\p{Pd}/gu, '-');
 }
 
 // Each function takes normalized input, and returns a message for the user or null.
