@@ -1,5 +1,5 @@
 import { isValidEmail, normalizeEmail } from '@tendril/domain/sign-in';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,6 @@ import { ScreenHeader } from '@/components/screen-header';
 import { TextField } from '@/components/text-field';
 import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/lib/connectivity';
-import { navigateUnlessCrisisOpen } from '@/lib/crisis-route';
 
 import { ProviderList } from './provider-list';
 import { useRequestCode } from './sign-in-data';
@@ -20,11 +19,14 @@ import { useSignInAction } from './use-sign-in-action';
 export function EmailScreen(): ReactElement {
   const [email, setEmail] = useState('');
   const isOnline = useIsOnline();
+  const navigation = useNavigation();
   const requestCode = useRequestCode();
   const { isRunning, errorMessage, setErrorMessage, runAction } = useSignInAction(
     async (address: string) => {
       await requestCode(address);
-      navigateUnlessCrisisOpen({ pathname: '/sign-in/code', params: { email: address } });
+      // During the request, the user can go back or open the Crisis sheet.
+      if (!navigation.isFocused()) return;
+      router.navigate({ pathname: '/sign-in/code', params: { email: address } });
     },
   );
 
