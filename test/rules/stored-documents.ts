@@ -4,13 +4,15 @@ import type {
   Memory,
   MoodRating,
   Profile,
-  RecordFields,
   ReplyReport,
   SafetyContact,
   SafetyNote,
   SmallStep,
 } from '@tendril/domain/records';
 import { serverTimestamp } from 'firebase/firestore';
+
+/** The id is the document's name, not a field. */
+type RecordFields<T> = Omit<T, 'id'>;
 
 export const INSTANT = new Date('2027-01-09T10:00Z');
 

@@ -12,14 +12,12 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   /** When set, the chip is a checkbox, or a radio with `role="radio"`. */
   selected?: boolean;
   icon?: IconName;
-  trailingIcon?: IconName;
 }
 
 export function Chip({
   label,
   selected,
   icon,
-  trailingIcon,
   onPress,
   style,
   ...touchableProps
@@ -46,7 +44,6 @@ export function Chip({
       <AppText variant="labelSmall" color={color} style={styles.label}>
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} color={color} size="small" />}
     </Touchable>
   );
 }

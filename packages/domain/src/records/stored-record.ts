@@ -2,9 +2,6 @@ export interface StoredRecord {
   id: string;
 }
 
-/** The fields of a record as they are written: the id is the document's name. */
-export type RecordFields<T extends StoredRecord> = Omit<T, 'id'>;
-
 function isTimestamp(value: unknown): value is { toDate: () => Date } {
   return typeof value === 'object' && value !== null && 'toDate' in value;
 }
