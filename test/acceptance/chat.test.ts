@@ -22,6 +22,7 @@ import {
   seedMessages,
   setDeviceState,
 } from '../support/acceptance';
+import { tapAt } from '../support/tap-at';
 import { recorder } from '../support/device/audio-mock';
 import { findReply, openChat, sendMessage, typeMessage } from './conversation-actions';
 
@@ -87,9 +88,9 @@ describe('sending', () => {
     await openChat(user);
     await typeMessage('Long day');
 
-    const button = screen.getByLabelText('Send');
-    fireEvent.press(button);
-    fireEvent.press(button);
+    const tap = { pageX: 350, pageY: 700, timestamp: 0 };
+    tapAt(screen.getByLabelText('Send'), tap);
+    tapAt(screen.getByLabelText(/^(Send|Record a voice message)$/), { ...tap, timestamp: 150 });
 
     await findReply();
     expect(await readMessages(user)).toHaveLength(2);

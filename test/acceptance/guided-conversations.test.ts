@@ -150,7 +150,7 @@ describe('a session', () => {
     expect(screen.queryByText(/didn’t go through/)).toBeNull();
   });
 
-  it('offers no second Skip during a double tap', async () => {
+  it('offers no second Skip until the first is done', async () => {
     await renderApp({ user: await createTestMember(), initialUrl: '/session/1' });
 
     await pressButton('Skip');

@@ -28,7 +28,7 @@ test('takes a new user from Welcome through Day 1 to a chat reply', async ({ app
   });
 
   await test.step('completes Day 1', async () => {
-    await app.plan.getAvailableDay(1).click();
+    await app.plan.openDay(1);
     await app.session.answerPrompts([
       'Right after lunch, when the emails pile up',
       'That I should be faster',

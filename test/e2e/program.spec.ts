@@ -13,7 +13,7 @@ test('completes all ten days', async ({ app }) => {
   await app.devMenu.signInAs('New user');
   await app.intro.giveConsent();
   await app.intro.answerQuestions(['Kai', 'Lonely', 'Money', 'Worry less', 'Direct', 'Short']);
-  await app.plan.getAvailableDay(1).click();
+  await app.plan.openDay(1);
   await completeSession(1);
 
   await test.step('Day 2 opens after the Paywall', async () => {

@@ -32,10 +32,7 @@ export class SceneApp extends AppPage {
     for (const name of names) {
       const roles = ['button', 'tab', 'link', 'switch', 'checkbox', 'radio'] as const;
       const matches = roles.map((role) => this.page.getByRole(role, { name }));
-      await matches
-        .reduce((union, match) => union.or(match))
-        .last()
-        .click();
+      await this.pressControl(matches.reduce((union, match) => union.or(match)).last());
     }
   }
 
@@ -71,6 +68,6 @@ export class SceneApp extends AppPage {
   }
 
   async openReplyMenu(): Promise<void> {
-    await this.conversation.replies.last().click({ delay: LONG_PRESS_MS });
+    await this.pressControl(this.conversation.replies.last(), { delay: LONG_PRESS_MS });
   }
 }

@@ -5,7 +5,7 @@ import { AppPage } from './app-page';
 export class DevMenuPage extends AppPage {
   private async runCommand(label: string): Promise<void> {
     await this.pressButton('Dev menu');
-    await this.page.getByRole('dialog').getByRole('button', { name: label }).click();
+    await this.pressControl(this.page.getByRole('dialog').getByRole('button', { name: label }));
     await expect(this.getControl('heading', 'Dev menu')).toBeHidden();
   }
 

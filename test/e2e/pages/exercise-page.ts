@@ -14,7 +14,8 @@ export class ExercisePage extends AppPage {
       await this.page.clock.setSystemTime(new Date());
     }
     if (await this.answerField.isVisible()) await this.answerField.fill('A walk by the river');
-    if (await this.nextButton.isVisible()) await this.nextButton.click({ timeout: 5000 });
+    if (await this.nextButton.isVisible())
+      await this.pressControl(this.nextButton, { timeout: 5000 });
   }
 
   /** Plays an exercise of any type to its end, because in a session the model chooses the type. */
@@ -23,6 +24,6 @@ export class ExercisePage extends AppPage {
       await this.advanceExercise();
       await expect(this.doneButton).toBeVisible({ timeout: 1000 });
     }).toPass();
-    await this.doneButton.click();
+    await this.pressControl(this.doneButton);
   }
 }

@@ -13,6 +13,6 @@ export class HomePage extends AppPage {
   }
 
   async openTab(name: 'Home' | 'Chat' | 'Settings'): Promise<void> {
-    await this.page.getByRole('tab', { name }).click();
+    await this.pressControl(this.page.getByRole('tab', { name }));
   }
 }

@@ -30,17 +30,19 @@ export class SessionPage extends ConversationPage {
   }
 
   async skipToSmallStep(): Promise<void> {
-    await this.passPrompts(() => this.skipButton.click());
+    await this.passPrompts(() => this.pressControl(this.skipButton));
     await this.pressButton('Not today');
-    await this.skipButton.click();
+    await this.pressControl(this.skipButton);
   }
 
   async beginExercise(): Promise<void> {
-    await this.beginButton.click();
+    await this.pressControl(this.beginButton);
   }
 
   async selectSuggestedStep(): Promise<void> {
-    await this.getControl('radiogroup', 'Suggested small steps').getByRole('radio').first().click();
+    await this.pressControl(
+      this.getControl('radiogroup', 'Suggested small steps').getByRole('radio').first(),
+    );
   }
 
   async writeSmallStep(text: string): Promise<void> {

@@ -6,7 +6,7 @@ export class SignInPage extends AppPage {
   private readonly codeField = this.getControl('textbox', '6-digit code');
 
   async acceptDisclaimer(): Promise<void> {
-    await this.getControl('checkbox', 'I understand').click();
+    await this.pressControl(this.getControl('checkbox', 'I understand'));
     await this.pressButton('Continue');
   }
 

@@ -21,7 +21,6 @@ import {
   useIsCompactLayout,
 } from '@/constants/theme';
 
-import { DoubleTapGuard } from './double-tap-guard';
 import { Heading } from './heading';
 import { Touchable } from './touchable';
 
@@ -66,7 +65,6 @@ function Panel({ title, position = 'bottom', onClose, children }: PanelProps): R
           {children}
         </ScrollView>
       </Animated.View>
-      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }

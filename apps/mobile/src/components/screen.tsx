@@ -9,7 +9,6 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createThemedStyles, GUTTER, SPACING, useIsShortLayout } from '@/constants/theme';
 
-import { DoubleTapGuard } from './double-tap-guard';
 import { Hairline } from './hairline';
 
 // Keeps the error or counter under a focused field above the keyboard too.
@@ -127,7 +126,6 @@ export function Screen({
           {children}
         </FixedBody>
       )}
-      <DoubleTapGuard />
     </SafeAreaView>
   );
 }

@@ -2,25 +2,28 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
 import { OPACITY } from '@/constants/theme';
-
-import { recordPress } from './double-tap-guard';
+import { acceptTap, type Tap } from '@/lib/double-tap';
 
 /** Further presses are ignored until a returned promise settles. */
 export type PressHandler = () => unknown;
 
-export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'children' | 'onPress' | 'onPressIn' | 'style'
+> {
   children?: ReactNode;
   onPress?: PressHandler;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, pressed and disabled states, and one press at a time. */
+/** The base of every control: a role, pressed and disabled states, and a double-tap guard. */
 export function Touchable({
   onPress,
   style,
@@ -29,11 +32,20 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const isPendingRef = useRef(false);
+  // A screen reader can press without a tap.
+  const tapRef = useRef<Tap | null>(null);
   const isBusy = pressableProps['aria-busy'];
 
+  function handlePressIn({
+    nativeEvent: { pageX, pageY, timestamp },
+  }: GestureResponderEvent): void {
+    tapRef.current = { pageX, pageY, timestamp };
+  }
+
   function handlePress(): void {
-    if (isBusy || isPendingRef.current) return;
-    recordPress();
+    const tap = tapRef.current;
+    tapRef.current = null;
+    if (isBusy || isPendingRef.current || (tap && !acceptTap(tap))) return;
     const result = onPress?.();
     if (!(result instanceof Promise)) return;
     isPendingRef.current = true;
@@ -46,6 +58,7 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={disabled}
+      onPressIn={handlePressIn}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}

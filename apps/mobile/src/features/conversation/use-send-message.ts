@@ -14,7 +14,6 @@ import { navigateUnlessCrisisOpen } from '@/lib/crisis-route';
 import { useTurns } from './use-turns';
 
 const SCREENING_TIMEOUT_MS = 2000;
-export const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface OutgoingMessage {
   text: string;
@@ -46,7 +45,6 @@ export function useSendMessage(conversationId: string, isQuotaUsedUp: boolean): 
   const { startTurn } = useTurns(conversationId);
   const screenCrisis = useCallable('screenCrisis');
   const closePaywall = useClosePaywall();
-  const lastAttempt = useRef({ text: '', timeMs: 0 });
   const [isScreening, setIsScreening] = useState(false);
 
   async function acceptMessage(
@@ -80,10 +78,7 @@ export function useSendMessage(conversationId: string, isQuotaUsedUp: boolean): 
   function sendMessage(untrimmedMessage: OutgoingMessage): void {
     const text = untrimmedMessage.text.trim();
     const message = { ...untrimmedMessage, text };
-    const elapsedMs = Date.now() - lastAttempt.current.timeMs;
-    const isDoubleTap = text === lastAttempt.current.text && elapsedMs < DOUBLE_TAP_INTERVAL_MS;
-    if (normalizeText(text) === '' || isDoubleTap) return;
-    lastAttempt.current = { text, timeMs: Date.now() };
+    if (normalizeText(text) === '') return;
 
     const crisisCategory = detectCrisis(text);
     if (text.length > MAX_MESSAGE_LENGTH) {

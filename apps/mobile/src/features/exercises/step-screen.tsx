@@ -2,7 +2,6 @@ import type { GroundingExercise, WrittenExercise } from '@tendril/domain/exercis
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { IconButton } from '@/components/icon-button';
 import { StepProgress } from '@/components/step-progress';
 import { SPACING, useIsCompactLayout } from '@/constants/theme';
@@ -50,7 +49,6 @@ export function StepScreen({
             />
           )}
           <View style={styles.action}>{action}</View>
-          <DoubleTapGuard key={stepIndex} />
         </View>
       }
     >

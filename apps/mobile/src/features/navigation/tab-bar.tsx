@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import {
@@ -60,7 +59,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-      <DoubleTapGuard />
     </View>
   );
 }

@@ -1,13 +1,9 @@
 import type { Conversation } from '@tendril/domain/records';
 import { useState } from 'react';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@/features/conversation/use-send-message';
-import { waitMs } from '@/lib/wait-ms';
-
 import { useAdvanceSession } from './session-data';
 
 interface StepSkipper {
-  /** Lasts longer than a double tap, whose second tap would otherwise skip the next step too. */
   isSkipping: boolean;
   skipStep: () => Promise<void>;
 }
@@ -21,10 +17,7 @@ export function useSkipStep(dayId: string, conversation: Conversation | null): S
     const { stage, promptIndex } = conversation;
     if (stage !== 'prompt' && stage !== 'exercise' && stage !== 'reflection') return;
     setIsSkipping(true);
-    await Promise.all([
-      advanceSession({ stage, promptIndex, outcome: 'skipped' }),
-      waitMs(DOUBLE_TAP_INTERVAL_MS),
-    ]);
+    await advanceSession({ stage, promptIndex, outcome: 'skipped' });
     setIsSkipping(false);
   }
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { MAX_BAR_FONT_SCALE, SPACING, useColors } from '@/constants/theme';
@@ -59,8 +58,6 @@ export function VoiceBar({ voiceInput }: { voiceInput: VoiceInput }): ReactEleme
           onPress={retryTranscription}
         />
       )}
-      {/* Finish takes the position of the microphone. */}
-      <DoubleTapGuard />
     </View>
   );
 }
