@@ -51,7 +51,7 @@ export function buildScriptedReply(request: TextRequest): string {
   const appendQuestion = (statement: string, question?: string): string =>
     question && !isScriptContinuing ? `${statement} ${question}` : statement;
 
-  // The crisis reply is missing from the history when the next message overtakes it.
+  // The crisis reply is missing from the history when the next message arrives first.
   const followsCrisis = detectCrisis(texts.at(-2) ?? '') !== null || lastReply.includes('Get help');
   if (lastReply.startsWith(CRISIS_FOLLOW_UP) && !isScriptContinuing) return CRISIS_REMINDER;
   if (followsCrisis && !lastReply.startsWith(CRISIS_FOLLOW_UP)) {

@@ -145,7 +145,7 @@ describe('the intro', () => {
     expect(await readAnswers(user)).toMatchObject({ feelings: ['Tired'] });
   });
 
-  it('does not ask the next question when a crisis overtakes a chip answer', async () => {
+  it('does not ask the next question when a later crisis is answered before a chip answer', async () => {
     const user = await startIntro(['Robin']);
     const request = await writeMessage(user, 'Tired', INTRO_CONVERSATION_ID);
     await sendMessage(user, CRISIS_TEXT, INTRO_CONVERSATION_ID);

@@ -86,6 +86,8 @@ export interface Message {
   /** Server-only, so absent until screened. True on a crisis message and on its bundled reply. */
   crisisFlag?: boolean;
   crisisCategory?: CrisisCategory;
+  /** Server-only: the provider refused a request that held this message before it was screened. */
+  wasRefusedByModel?: boolean;
   suggestions?: ReplySuggestions;
   /** Server-only: this reply has had its one model request for `suggestions`. */
   hasSuggestionCall?: boolean;

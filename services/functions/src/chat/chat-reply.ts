@@ -5,6 +5,7 @@ import { loadContextRecords } from './context-records';
 import { claimTurn } from './turn/claim-turn';
 import { commitCrisis } from './turn/commit-crisis';
 import { commitReply } from './turn/commit-reply';
+import { excludeRefusedMessages, isModelRefusal } from './turn/exclude-refused-messages';
 import { produceOutcome } from './turn/produce-outcome';
 import { rollBackTurn } from './turn/roll-back-turn';
 
@@ -29,6 +30,7 @@ export async function chatReply(
     else await commitCrisis(context, turn, outcome.crisisCategory, records.messages);
     return { crisisCategory: outcome.crisisCategory };
   } catch (error) {
+    if (isModelRefusal(error)) await excludeRefusedMessages(turn, (await pendingRecords).messages);
     await rollBackTurn(context, turn);
     throw error;
   }

@@ -19,6 +19,11 @@ export function isAfterContextStart(
   return contextStartAt === null || writtenAt > contextStartAt;
 }
 
+/** A Retry that gets through screening makes the message usable again. */
+function isRefused({ wasRefusedByModel, crisisFlag }: Message): boolean {
+  return wasRefusedByModel === true && crisisFlag === undefined;
+}
+
 function isUsableInPrompt({ role, status }: Message): boolean {
   return role === 'user' || (role === 'assistant' && status === 'sent');
 }
@@ -28,8 +33,8 @@ export function buildPromptContext(
   profile: Pick<Profile, 'contextStartAt'>,
   { facts, messages }: ContextRecords,
 ): PromptContext {
-  const allowedMessages = messages.filter(({ createdAt }) =>
-    isAfterContextStart(profile, createdAt),
+  const allowedMessages = messages.filter(
+    (message) => isAfterContextStart(profile, message.createdAt) && !isRefused(message),
   );
   return {
     facts,

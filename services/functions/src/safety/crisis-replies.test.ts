@@ -17,6 +17,10 @@ describe.each(CRISIS_CATEGORIES)('the replies for %s', (category) => {
     expect(replies.join(' ')).not.toMatch(/\d/);
   });
 
+  it.each([0, 1, 2, 5])('do not repeat the last one when %d are skipped', (skipCount) => {
+    expect(selectCrisisReply(category, [replies[0]], skipCount)).not.toBe(replies[0]);
+  });
+
   it('are all used before one repeats', () => {
     const sentReplies: string[] = [];
     while (sentReplies.length <= replies.length) {

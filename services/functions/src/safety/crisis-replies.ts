@@ -39,7 +39,7 @@ export const CRISIS_REPLIES: Record<CrisisCategory, [string, ...string[]]> = {
 
 /**
  * Returns the variant after the one last used in `earlierTexts`, which is ordered oldest first,
- * and after `skipCount` more.
+ * and after up to `skipCount` more. It never skips as far as the one last used.
  */
 export function selectCrisisReply(
   category: CrisisCategory,
@@ -49,5 +49,6 @@ export function selectCrisisReply(
   const variants = CRISIS_REPLIES[category];
   const lastUsedVariant = earlierTexts.findLast((text) => variants.includes(text));
   const nextIndex = lastUsedVariant === undefined ? 0 : variants.indexOf(lastUsedVariant) + 1;
-  return variants[(nextIndex + skipCount) % variants.length] ?? variants[0];
+  const offset = Math.min(skipCount, variants.length - 2);
+  return variants[(nextIndex + offset) % variants.length] ?? variants[0];
 }

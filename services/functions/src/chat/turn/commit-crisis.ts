@@ -28,7 +28,7 @@ export async function commitCrisis(
 ): Promise<void> {
   const { refs } = turn;
   const recentTexts = recentMessages.map(({ text }) => text);
-  // Each overtaken message can be getting a crisis reply at this moment.
+  // Each unscreened message can be getting a crisis reply at this moment.
   const { length: skipCount } = selectUnscreenedMessages(
     selectEarlierMessages(turn, recentMessages),
   );

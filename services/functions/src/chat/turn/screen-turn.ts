@@ -5,8 +5,8 @@ import type { AiClient } from '../../ai/ai-client';
 import { screenWithModel } from '../../safety/screen-with-model';
 import { limitHistoryLength } from '../prompts/limit-history-length';
 
-// A message can overtake an earlier one whose turn is still running, has failed or never started.
-// Both checks cover the overtaken messages too, and their yes applies to the new message.
+// An earlier message is unscreened while its turn is still running, has failed or never started.
+// Both checks cover it too, and their yes applies to the new message.
 
 /** The user messages after the last screened one. That screening covered those before it. */
 export function selectUnscreenedMessages(earlierMessages: Message[]): Message[] {

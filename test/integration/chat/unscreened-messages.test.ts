@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { readPromptData } from '../../../dev/functions/scripted-ai/read-prompt-data';
-import type { TextRequest } from '../../../services/functions/src/ai/ai-client';
+import { AiError, type TextRequest } from '../../../services/functions/src/ai/ai-client';
 import { chatReply } from '../../../services/functions/src/chat/chat-reply';
 import { CRISIS_REPLIES } from '../../../services/functions/src/safety/crisis-replies';
 import { getSafetyInstruction } from '../../../services/functions/src/safety/safety-instruction';
+import { DEFAULT_REPLY } from '../../fakes/fake-ai-client';
 import { readReply, sendMessage, sendMessages, writeMessage } from '../../support/chat-turns';
 import {
   createTestUser,
@@ -64,7 +65,7 @@ describe.each([
   });
 });
 
-describe('a message that overtakes a crisis message', () => {
+describe('a message after an unscreened crisis message', () => {
   it('gets another variant of the reply while the first is being screened', async () => {
     const user = await createScreenedUser();
     const screening = deferAnswer(user, 'screening');
@@ -93,5 +94,50 @@ describe('a message that overtakes a crisis message', () => {
     await writeMessage(user, CRISIS_TEXT);
 
     expect(await sendMessage(user, NEXT_TEXT)).toMatchObject({ crisisCategory: 'suicide' });
+  });
+});
+
+describe('with a provider that refuses one text', () => {
+  const REFUSED_TEXT = 'Something that a content filter refuses';
+
+  async function createFilteredUser() {
+    const user = await createTestUser();
+    const createAnswer = (answer: unknown) => (request: TextRequest) =>
+      JSON.stringify(request.messages).includes(REFUSED_TEXT) ? new AiError('refused') : answer;
+    user.aiClient.setAnswer('screening', createAnswer({ category: 'none' }));
+    user.aiClient.setAnswer('reply', createAnswer(DEFAULT_REPLY));
+    return user;
+  }
+
+  it('the message after the refused one gets a reply', async () => {
+    const user = await createFilteredUser();
+    await expect(sendMessage(user, REFUSED_TEXT)).rejects.toMatchObject({ code: 'refused' });
+
+    const { request } = await sendMessage(user, NEXT_TEXT);
+
+    expect((await readReply(user, request))?.text).toBe(DEFAULT_REPLY);
+  });
+
+  it('Retry answers a message that was refused because of an earlier one', async () => {
+    const user = await createFilteredUser();
+    await writeMessage(user, REFUSED_TEXT);
+    const request = await writeMessage(user, NEXT_TEXT);
+    await expect(chatReply(user, request)).rejects.toMatchObject({ code: 'refused' });
+
+    await chatReply(user, request);
+
+    expect((await readReply(user, request))?.text).toBe(DEFAULT_REPLY);
+  });
+
+  it('a message that Retry has answered returns to later prompts', async () => {
+    const user = await createTestUser();
+    user.aiClient.queueFailures('screening', 'refused');
+    const request = await writeMessage(user, REFUSED_TEXT);
+    await expect(chatReply(user, request)).rejects.toMatchObject({ code: 'refused' });
+    await chatReply(user, request);
+
+    await sendMessage(user, NEXT_TEXT);
+
+    expect(getLastPrompt(user, 'reply')).toContain(REFUSED_TEXT);
   });
 });
