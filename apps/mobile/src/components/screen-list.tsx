@@ -14,8 +14,8 @@ const SCROLL_ANCHORING = { disabled: true };
 type ScreenListProps<Item> = Omit<FlashListProps<Item>, 'contentContainerStyle' | 'onScroll'>;
 
 /**
- * A long list that ends a `Screen` with `scroll={false}` and no footer. It has the gutters, and
- * scrolls under the home indicator.
+ * A long list that ends a `Screen` with `scroll={false}`. It has the gutters, and scrolls under the
+ * home indicator or the screen's footer.
  */
 export function ScreenList<Item>(listProps: ScreenListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();

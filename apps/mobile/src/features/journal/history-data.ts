@@ -4,6 +4,7 @@ import type { StoredRecord } from '@tendril/domain/records';
 import { useEffect } from 'react';
 
 import { readMirror, writeMirror } from '@/lib/mirror/mirror-storage';
+import { getMirrorKey } from '@/lib/mirror/mirrored-query';
 import type { QueryDescription } from '@/lib/mirror/query-listener';
 import { useMirroredQuery, type QueryResult } from '@/lib/mirror/use-mirrored-query';
 import { useWithPendingWrites } from '@/lib/pending-writes';
@@ -31,31 +32,48 @@ function describeQuery(uid: string, name: HistoryName, scope: HistoryScope): Que
   };
 }
 
-function getFullQueryKey(uid: string, name: HistoryName): string {
-  return JSON.stringify(describeQuery(uid, name, 'all'));
+function readHistory(uid: string, name: HistoryName, scope: HistoryScope): StoredRecord[] | null {
+  return readMirror(getMirrorKey(describeQuery(uid, name, scope)));
 }
 
-function readFullMirror(uid: string, name: HistoryName): StoredRecord[] {
-  return readMirror(getFullQueryKey(uid, name)) ?? [];
-}
-
-function writeFullMirror(uid: string, name: HistoryName, records: StoredRecord[]): void {
+function writeHistory(
+  uid: string,
+  name: HistoryName,
+  scope: HistoryScope,
+  records: StoredRecord[],
+): void {
+  const mirrorKey = getMirrorKey(describeQuery(uid, name, scope));
   // With a full storage the change lasts until the app exits.
-  void Promise.allSettled([writeMirror(uid, getFullQueryKey(uid, name), records)]);
+  void Promise.allSettled([writeMirror(uid, mirrorKey, records)]);
 }
 
-function upsertMirroredRecords(uid: string, name: HistoryName, records: StoredRecord[]): void {
+/** A full mirror counts as the whole collection, so only `isComplete` records can create one. */
+function mergeIntoFullMirror(
+  uid: string,
+  name: HistoryName,
+  records: StoredRecord[],
+  isComplete: boolean,
+): void {
+  const mirroredRecords = readHistory(uid, name, 'all') ?? (isComplete ? [] : null);
+  if (mirroredRecords === null) return;
   const ids = new Set(records.map(({ id }) => id));
-  const otherRecords = readFullMirror(uid, name).filter(({ id }) => !ids.has(id));
-  writeFullMirror(uid, name, [...records, ...otherRecords]);
+  writeHistory(uid, name, 'all', [...records, ...mirroredRecords.filter(({ id }) => !ids.has(id))]);
 }
 
 /** A `recent` query cannot tell a deleted record from an older one, so it never removes any. */
 export function deleteMirroredRecord(name: HistoryName, recordId: string): void {
   const { uid } = useSignedInUser.getState();
   if (!uid) return;
-  const otherRecords = readFullMirror(uid, name).filter(({ id }) => id !== recordId);
-  writeFullMirror(uid, name, otherRecords);
+  for (const scope of ['recent', 'all'] as const) {
+    const otherRecords = readHistory(uid, name, scope)?.filter(({ id }) => id !== recordId);
+    if (otherRecords) writeHistory(uid, name, scope, otherRecords);
+  }
+}
+
+/** The recent records, from whichever mirror exists, for a query that has no result of its own. */
+function readFallbackRecords(uid: string, name: HistoryName): StoredRecord[] {
+  const records = readHistory(uid, name, 'recent') ?? readHistory(uid, name, 'all') ?? [];
+  return records.slice(0, HISTORIES[name].recentCount);
 }
 
 /**
@@ -69,18 +87,21 @@ export function useHistory<T extends StoredRecord>(
   const uid = useUid();
   const result = useMirroredQuery<T>((ownerUid) => describeQuery(ownerUid, name, scope));
   const { isSynced } = result;
+  const isComplete = isSynced && result.data.length < HISTORIES[name].recentCount;
   // The mirror holds only results of this collection.
   const storedRecords =
     result.status === 'ready' || uid === null
       ? result.data
-      : (readFullMirror(uid, name).slice(0, HISTORIES[name].recentCount) as T[]);
+      : (readFallbackRecords(uid, name) as T[]);
   const data = useWithPendingWrites(name, storedRecords);
   const currentRecords = useWithPendingWrites(name, isSynced ? result.data : []);
 
   useEffect(() => {
     if (uid === null || scope === 'all') return;
-    if (isSynced || currentRecords.length > 0) upsertMirroredRecords(uid, name, currentRecords);
-  }, [uid, name, scope, isSynced, currentRecords]);
+    if (isSynced || currentRecords.length > 0) {
+      mergeIntoFullMirror(uid, name, currentRecords, isComplete);
+    }
+  }, [uid, name, scope, isSynced, isComplete, currentRecords]);
 
   return { ...result, data };
 }

@@ -15,6 +15,10 @@ import type { QueryResult } from '@/lib/mirror/use-mirrored-query';
 import { buildDayItems, listDoneSteps, type JournalRecords } from './journal-items';
 import { formatCount } from './journal-labels';
 
+const OFFLINE_MESSAGE = 'You’re offline. You can still write, and it’s saved when you reconnect.';
+const PARTIAL_OFFLINE_MESSAGE =
+  'You’re offline. You can still write, and older pages appear when you reconnect.';
+
 /** Never counts zero of anything. */
 function getHeadingParts(dayCount: number, stepCount: number): [lead: string, highlight: string] {
   if (dayCount === 0) return ['In your', 'own words'];
@@ -41,7 +45,7 @@ export function JournalSummary({
       {isOffline && (
         <Notice
           kind="offline"
-          message="You’re offline. You can still write, and it’s saved when you reconnect."
+          message={journal.status === 'ready' ? OFFLINE_MESSAGE : PARTIAL_OFFLINE_MESSAGE}
         />
       )}
       {!isOffline && journal.status === 'error' && (

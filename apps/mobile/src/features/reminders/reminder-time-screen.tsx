@@ -35,7 +35,7 @@ export function ReminderTimeScreen(): ReactElement {
   const [isSaved, setIsSaved] = useState(false);
   const isFocused = useIsFocused();
   // On iOS the inline picker fills the card.
-  const hasRoomForAvatar = !useIsCompactLayout() && Platform.OS !== 'ios';
+  const showsAvatar = !useIsCompactLayout() && Platform.OS !== 'ios';
   const selectedTime = editedTime ?? reminderTime;
   const { runAction, isRunning, errorMessage } = useAction(async () => {
     await updatePreferences({ reminderTime: selectedTime });
@@ -59,7 +59,7 @@ export function ReminderTimeScreen(): ReactElement {
     >
       <Heading highlight="suits you">What time suits you?</Heading>
       <Card variant="tinted" style={styles.clock}>
-        {hasRoomForAvatar && <CompanionAvatar size="large" pose="happy" />}
+        {showsAvatar && <CompanionAvatar size="large" pose="happy" />}
         <View accessible>
           <AppText color="textMuted" align="center">
             One quiet reminder a day

@@ -17,6 +17,10 @@ export interface QueryState {
 
 export const INITIAL_QUERY_STATE: QueryState = { records: [], status: 'loading', isSynced: false };
 
+export function getMirrorKey(target: ListenerTarget): string {
+  return JSON.stringify(target);
+}
+
 /** One Firestore listener and its mirror entry, shared by every component that reads them. */
 export class MirroredQuery {
   private state = INITIAL_QUERY_STATE;
@@ -29,7 +33,7 @@ export class MirroredQuery {
     private readonly uid: string,
     private readonly target: ListenerTarget,
   ) {
-    const records = readMirror(JSON.stringify(target));
+    const records = readMirror(getMirrorKey(target));
     if (records) this.state = { records, status: 'ready', isSynced: false };
   }
 
@@ -79,7 +83,7 @@ export class MirroredQuery {
     this.hasServerAnswered = true;
     this.updateState({ records, status: 'ready', isSynced: true });
     if (metadata.fromCache || metadata.hasPendingWrites) return;
-    writeMirror(this.uid, JSON.stringify(this.target), records).catch((error: unknown) => {
+    writeMirror(this.uid, getMirrorKey(this.target), records).catch((error: unknown) => {
       this.services.crashReporter.reportError('writeMirror', error);
     });
   }

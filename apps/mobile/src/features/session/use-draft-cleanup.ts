@@ -10,7 +10,7 @@ import { useEffect } from 'react';
 
 import { discardUnsentText } from '@/features/conversation/composer/use-composer';
 import { moveAnswersToLibrary } from '@/features/exercises/use-answer-drafts';
-import { useBackgroundRecords } from '@/features/journal/journal-data';
+import type { JournalRecords } from '@/features/journal/journal-items';
 import { deleteDraft } from '@/lib/drafts';
 
 import { getStepDraftKey } from './use-small-step-form';
@@ -24,17 +24,13 @@ function cleanUpSession({ id, exercise: { exerciseId } }: PlanDay): void {
 
 /**
  * Removes the drafts of conversations that ended, on this phone or another, since no screen shows
- * them any more. Mount it once the first plan exists.
+ * them any more. Call it once the first plan exists.
  */
-export function DraftCleanup(): null {
-  const { plans, days } = useBackgroundRecords();
-
+export function useDraftCleanup({ plans, days }: JournalRecords): void {
   useEffect(() => {
     discardUnsentText(INTRO_CONVERSATION_ID);
     const [, ...earlierPlans] = plans;
     for (const { id } of earlierPlans) discardUnsentText(getCheckInConversationId(id));
     days.filter(({ state }) => state === 'completed').forEach(cleanUpSession);
   }, [plans, days]);
-
-  return null;
 }
