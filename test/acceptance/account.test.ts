@@ -112,7 +112,7 @@ describe('personal data', () => {
 
     await pressButton(/What Pip remembers/);
     await pressButton('Delete: Misses Marguerite');
-    await pressButton('Forget it');
+    await pressButton('Yes, forget');
     await screen.findByText('Pip has forgotten that.');
     await pressButton('Back');
     await pressControl('tab', 'Chat');

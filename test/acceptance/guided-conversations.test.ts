@@ -179,7 +179,7 @@ describe('a session', () => {
 
   it.each([
     ['missing', '', /Pick a step/],
-    ['too long', 'a'.repeat(141), /Keep your step to 140 characters/],
+    ['too long', 'a'.repeat(141), /Shorten your step to 140 characters/],
   ])('explains that the small step is %s', async (_problem, text, expectedMessage) => {
     await openSmallStepStage();
     await typeText('Your own small step', text);

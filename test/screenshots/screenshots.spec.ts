@@ -5,7 +5,13 @@ import { expect, test } from '@playwright/test';
 import { findAxeViolations, findBrokenWords, findSmallTargets } from './accessibility';
 import { playSequence } from './play-sequence';
 import { SEQUENCES } from './sequences';
-import { applyVariant, expandViewport, STANDARD_VARIANT, VARIANTS } from './variants';
+import {
+  applyVariant,
+  expandViewport,
+  STANDARD_VARIANT,
+  VARIANTS,
+  waitForEntrance,
+} from './variants';
 
 const { SCREENSHOT_DIRECTORY = 'test-results', SCENE_PATTERN = '' } = process.env;
 const scenePattern = new RegExp(SCENE_PATTERN);
@@ -23,6 +29,7 @@ for (const sequence of SEQUENCES) {
           path: path.join(SCREENSHOT_DIRECTORY, `${sceneName}.${variantName}.png`),
         });
 
+      await waitForEntrance(page);
       const problems = [];
       for (const variant of VARIANTS) {
         await applyVariant(page, variant);

@@ -4,8 +4,8 @@ import { corruptPlan, renewSubscription } from '../seeds';
 
 const STORE_STATE_SEQUENCES = [
   { name: 'paywall-unavailable', command: 'Has no plans', expectedText: 'aren’t available' },
-  { name: 'paywall-loading', command: 'Never answers', expectedText: 'Loading plans' },
-  { name: 'paywall-store-error', command: 'Is down', expectedText: 'couldn’t load the plans' },
+  { name: 'paywall-loading', command: 'Never answers', expectedText: 'Loading prices' },
+  { name: 'paywall-store-error', command: 'Is down', expectedText: 'couldn’t load the prices' },
 ].map(({ name, command, expectedText }): Sequence => ({
   login: 'free',
   setUp: (app) => app.pressControls('Dev menu', command),

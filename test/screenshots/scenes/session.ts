@@ -32,7 +32,7 @@ export const SESSION_SEQUENCES: Sequence[] = [
     scenes: [
       [
         'session-step-too-long',
-        'Keep your step',
+        'Shorten your step',
         (app) => app.home.startDay(4),
         (app) => app.session.skipToSmallStep(),
         (app) => app.session.writeSmallStep(`${LONGEST_STEP}!`),
@@ -64,7 +64,7 @@ export const SESSION_SEQUENCES: Sequence[] = [
     scenes: [
       [
         'session-free',
-        'needs a subscription',
+        'Day 2 opens with a subscription',
         (app) => app.openRoute('/session/2'),
         (app) => app.waitForText('Subscribe for'),
         (app) => app.pressControls('Close'),

@@ -8,6 +8,7 @@ import {
   SIZES,
   SPACING,
   useColors,
+  useIsLargeTextLayout,
 } from '@/constants/theme';
 
 import { AppText } from './app-text';
@@ -37,8 +38,11 @@ export function Button({
   const colors = useColors();
   const styles = useStyles();
   const { backgroundColor, foreground } = useControlColors(variant);
+  const isLargeText = useIsLargeTextLayout();
   const iconElement =
-    typeof icon === 'string' ? <Icon name={icon} color={foreground} size={size} /> : icon;
+    typeof icon === 'string'
+      ? !isLargeText && <Icon name={icon} color={foreground} size={size} />
+      : icon;
 
   return (
     <Touchable
@@ -75,7 +79,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-    borderRadius: RADII.pill,
+    // A pill on one line. A larger radius would cut into a wrapped label.
+    borderRadius: RADII.lg + SPACING.sm,
   },
   medium: { minHeight: SIZES.button },
   small: { minHeight: SIZES.touchTarget },

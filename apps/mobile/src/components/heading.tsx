@@ -9,6 +9,8 @@ const COMPACT_VARIANTS = { display: 'headline', headline: 'title', title: 'title
 
 // Nested text takes no padding, so narrow no-break spaces widen the highlight.
 const HIGHLIGHT_PADDING = '\u202F';
+// A phrase of this length fits one line at any text size.
+const MAX_UNBROKEN_PHRASE_LENGTH = 10;
 const TRAILING_PUNCTUATION_PATTERN = /^[.,!?]+/;
 
 interface HeadingProps extends AppTextProps {
@@ -16,6 +18,12 @@ interface HeadingProps extends AppTextProps {
   variant?: 'display' | 'headline' | 'title';
   /** A phrase of `children`, whose last occurrence is highlighted. At most one a screen. */
   highlight?: string;
+}
+
+function formatHighlight(phrase: string): string {
+  const isUnbroken = phrase.length <= MAX_UNBROKEN_PHRASE_LENGTH;
+  const text = isUnbroken ? phrase.replaceAll(' ', '\u00A0') : phrase;
+  return HIGHLIGHT_PADDING + text + HIGHLIGHT_PADDING;
 }
 
 export function Heading({
@@ -45,7 +53,7 @@ export function Heading({
       ) : (
         <>
           {children.slice(0, highlightIndex)}
-          <Text style={styles.highlight}>{HIGHLIGHT_PADDING + phrase + HIGHLIGHT_PADDING}</Text>
+          <Text style={styles.highlight}>{formatHighlight(phrase)}</Text>
           {remainder}
         </>
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, useIsLargeTextLayout } from '@/constants/theme';
+import { SPACING, useIsLargeTextLayout, useIsShortLayout } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -38,10 +38,11 @@ export function StateView({
   children,
 }: StateViewProps): ReactElement {
   const isLargeText = useIsLargeTextLayout();
+  const isShort = useIsShortLayout();
 
   return (
     <View style={[styles.container, isLargeText && styles.fullWidth]}>
-      <CompanionAvatar size={isLargeText ? 'medium' : 'large'} pose={POSES[kind]} />
+      {!isShort && <CompanionAvatar size={isLargeText ? 'medium' : 'large'} pose={POSES[kind]} />}
       <Heading variant="title" align="center">
         {title}
       </Heading>

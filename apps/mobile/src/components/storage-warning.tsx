@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BORDER_WIDTHS, createThemedStyles, RADII } from '@/constants/theme';
 import { useStorageWarning } from '@/lib/drafts';
 
 import { Button } from './button';
@@ -10,11 +11,12 @@ import { useToastPosition } from './toast';
 /** Stays until it is dismissed, and takes no focus from the field that the user is typing in. */
 export function StorageWarning(): ReactElement | null {
   const isOpen = useStorageWarning(({ status }) => status === 'open');
+  const styles = useStyles();
   const position = useToastPosition();
 
   if (!isOpen) return null;
   return (
-    <View style={position}>
+    <View style={[styles.frame, position]}>
       <Notice
         kind="error"
         title="Your phone is out of space"
@@ -29,3 +31,12 @@ export function StorageWarning(): ReactElement | null {
     </View>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    borderRadius: RADII.md,
+    borderWidth: BORDER_WIDTHS.thick,
+    borderColor: colors.danger,
+    backgroundColor: colors.dangerTint,
+  },
+}));

@@ -19,7 +19,7 @@ export function ChatGreeting({ composer }: { composer: ComposerControls }): Reac
   const isLargeText = useIsLargeTextLayout();
   return (
     <View style={styles.container}>
-      {!isLargeText && <CompanionAvatar size={isCompact ? 'medium' : 'xlarge'} pose="happy" />}
+      {!isCompact && <CompanionAvatar size="xlarge" pose="happy" />}
       <Heading variant={isCompact ? 'title' : 'display'} align="center" highlight="mind">
         {`${displayName ? `Hi ${getShortName(displayName)}` : 'Hi there'}.\nWhat’s on your mind?`}
       </Heading>
@@ -29,10 +29,7 @@ export function ChatGreeting({ composer }: { composer: ComposerControls }): Reac
         </AppText>
       )}
       {composer.canSend && (
-        <ChipRow
-          layout={isCompact && !isLargeText ? 'scroll' : 'center'}
-          style={[styles.chips, !isCompact && styles.wide]}
-        >
+        <ChipRow layout="center" style={[styles.chips, !isLargeText && styles.wide]}>
           {getPromptChips('home').map(({ id, label }) => (
             <Chip
               key={id}

@@ -1,10 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/button';
 import { Skeleton } from '@/components/skeleton';
 import { SkeletonGroup } from '@/components/skeleton-group';
 import { StateView } from '@/components/state-view';
 import { SPACING } from '@/constants/theme';
+import { useProfile } from '@/features/account/profile-data';
 import type { QueryStatus } from '@/lib/mirror/mirrored-query';
 
 import { AssistantRow } from './list/assistant-row';
@@ -22,13 +25,20 @@ export function ConversationPlaceholder({
   errorMessage = 'Nothing is lost. Check your connection and try again.',
   onRetry,
 }: ConversationPlaceholderProps): ReactElement {
+  // The exercise library opens only once the account has a plan.
+  const hasPlan = Boolean(useProfile().data?.currentPlanId);
+
   if (status === 'offline') {
     return (
       <StateView
         kind="offline"
         title="Pip needs a connection"
         message="This conversation will open as soon as you’re back online."
-      />
+      >
+        {hasPlan && (
+          <Button label="Try an exercise" onPress={() => router.navigate('/exercises')} />
+        )}
+      </StateView>
     );
   }
   if (status === 'error') {

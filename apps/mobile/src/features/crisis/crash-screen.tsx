@@ -39,7 +39,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
         <StateView
           kind="error"
           title="Something went wrong"
-          message="It’s nothing you did. Try again. Get help still works."
+          message="It’s nothing you did. Try again. “Get help” still works."
           onRetry={retry}
         />
       </Screen>

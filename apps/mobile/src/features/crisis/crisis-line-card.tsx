@@ -37,8 +37,8 @@ export function CrisisLineCard({ line, isPrimary = false }: CrisisLineCardProps)
 
   const chatButton = chatUrl && (
     <Button
-      label="Chat"
-      aria-label={`Chat online, ${name}`}
+      label="Web chat"
+      aria-label={`Web chat, ${name}`}
       variant="surface"
       size="small"
       onPress={() => openLink({ method: 'web', address: chatUrl })}

@@ -30,7 +30,7 @@ describe('CrisisSheet', () => {
   it.each([
     [/^Call 988,/, 'tel:988'],
     [/^Text 988,/, 'sms:988'],
-    [/^Chat online, 988/, 'https://988lifeline.org/chat/'],
+    [/^Web chat, 988/, 'https://988lifeline.org/chat/'],
     [/^Call 911,/, 'tel:911'],
     [/^Call 1-800-799-7233,/, 'tel:18007997233'],
   ])('opens the button %s as %s', async (name, expectedUrl) => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { CompanionAvatar } from '@/components/companion-avatar';
+import { Icon } from '@/components/icon';
 import { IconBadge } from '@/components/icon-badge';
 import { useIsCompactLayout, useIsLargeTextLayout } from '@/constants/theme';
 
@@ -26,7 +27,11 @@ export function BreathingShortcut(): ReactElement {
         <AppText variant="quote">Breathe with Pip</AppText>
         <AppText variant="caption">Not sure? Start here. It takes two minutes.</AppText>
       </View>
-      {!isCompact && <IconBadge icon="play" variant="primary" />}
+      {isCompact ? (
+        <Icon name="chevronRight" color="textMuted" size="small" />
+      ) : (
+        <IconBadge icon="play" variant="primary" />
+      )}
     </Card>
   );
 }

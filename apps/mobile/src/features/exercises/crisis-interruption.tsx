@@ -25,7 +25,7 @@ export function CrisisInterruption({
       <StateView
         kind="error"
         title="Let’s set the exercise aside"
-        message="What you wrote sounds really heavy. You deserve to have a real person with you in this. Your words are kept."
+        message="That sounds really heavy. You deserve a real person with you. Your words are kept."
       >
         <Button label="Talk to someone" icon="phone" onPress={() => openCrisisSheet(category)} />
         {children}

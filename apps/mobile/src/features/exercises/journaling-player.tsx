@@ -1,3 +1,4 @@
+import { MAX_ANSWER_LENGTH } from '@tendril/domain/exercises/written-answers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { CompanionAvatar } from '@/components/companion-avatar';
+import { FieldError } from '@/components/field-error';
 import { SPACING, useIsCompactLayout } from '@/constants/theme';
 
 import { AnswerField } from './answer-field';
@@ -20,6 +22,7 @@ export function JournalingPlayer({
   onClose,
 }: AnswerFormProps): ReactElement {
   const isCompact = useIsCompactLayout();
+  const hasLongAnswer = drafts.answers.some((answer) => answer.length > MAX_ANSWER_LENGTH);
 
   return (
     <PlayerScreen
@@ -27,7 +30,12 @@ export function JournalingPlayer({
       subtitle={describeExercise(exercise)}
       onClose={onClose}
       contentStyle={styles.content}
-      footer={<Button label="Save to journal" disabled={!drafts.isValid} onPress={onSave} />}
+      footer={
+        <>
+          {hasLongAnswer && <FieldError message="Shorten an answer to save." />}
+          <Button label="Save to journal" disabled={!drafts.isValid} onPress={onSave} />
+        </>
+      }
     >
       <Card variant="tinted" direction="row">
         {!isCompact && <CompanionAvatar />}

@@ -88,7 +88,7 @@ export function ExportScreen(): ReactElement {
         ))}
       </View>
       <AppText variant="caption" align="center">
-        Keep it private: anyone can read the file.
+        The file has no password, so keep it somewhere private.
       </AppText>
     </Screen>
   );

@@ -69,7 +69,7 @@ export function HomeScreen(): ReactElement {
         <Notice
           kind="offline"
           title="You’re offline"
-          message="Exercises, your journal and Get help still work."
+          message="Exercises, your journal and “Get help” still work."
         />
       )}
       {isOnline && isCompact && <PromptChips />}
@@ -80,5 +80,5 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   regularContent: { gap: SPACING.lg },
-  contentWithAd: { gap: SPACING.sm + SPACING.xxs, paddingBottom: 0 },
+  contentWithAd: { gap: SPACING.sm + SPACING.xxs },
 });

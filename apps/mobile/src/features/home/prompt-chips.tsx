@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { ChipRow } from '@/components/chip-row';
@@ -14,8 +15,15 @@ export function PromptChips(): ReactElement {
   return (
     <ChipRow layout={isLargeText ? 'wrap' : 'scroll'}>
       {getPromptChips('home').map(({ id, label }) => (
-        <Chip key={id} label={label} onPress={() => openChat({ action: 'send', text: label })} />
+        <Chip
+          key={id}
+          label={label}
+          style={isLargeText && styles.stackedChip}
+          onPress={() => openChat({ action: 'send', text: label })}
+        />
       ))}
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({ stackedChip: { width: '100%' } });

@@ -2,8 +2,10 @@ import { formatChipAnswer, INTRO_CHIPS } from '@tendril/domain/conversation/intr
 import type { IntroStage } from '@tendril/domain/records';
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/notice';
 import { Composer } from '@/features/conversation/composer/composer';
 import { useComposer } from '@/features/conversation/composer/use-composer';
+import { useIsOnline } from '@/lib/connectivity';
 
 import { AnswerChips } from './answer-chips';
 import { useSelectedChips } from './use-selected-chips';
@@ -21,6 +23,7 @@ export function AnswerComposer({ conversationId, stage }: AnswerComposerProps): 
     formatMessage: (text) => formatChipAnswer(labels, text),
     onSend: clearLabels,
   });
+  const isOnline = useIsOnline();
   const group = stage && INTRO_CHIPS[stage];
 
   return (
@@ -32,6 +35,9 @@ export function AnswerComposer({ conversationId, stage }: AnswerComposerProps): 
           selectedLabels={labels}
           onPress={group.isMultiSelect ? toggleLabel : composer.sendChip}
         />
+      )}
+      {!isOnline && (
+        <Notice kind="offline" message="Your answers are saved. Connect to carry on." />
       )}
       <Composer
         composer={composer}

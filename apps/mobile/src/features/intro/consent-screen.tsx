@@ -16,7 +16,7 @@ import { ConsentDetails } from '@/features/conversation/consent/consent-details'
 export function ConsentScreen({ onDecline }: { onDecline: () => void }): ReactElement {
   const isCompact = useIsCompactLayout();
   return (
-    <Screen header={<ScreenHeader />}>
+    <Screen header={<ScreenHeader leading="close" onLeadingPress={onDecline} />}>
       <View style={styles.hero}>
         {!isCompact && <CompanionAvatar size="large" pose="happy" />}
         <Heading align="center" highlight="talk">

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/button';
 import { Skeleton } from '@/components/skeleton';
 import { SkeletonGroup } from '@/components/skeleton-group';
 import { StateView } from '@/components/state-view';
 import type { QueryStatus } from '@/lib/mirror/mirrored-query';
+import { navigateBack } from '@/lib/navigate-back';
 
 const LEAD_CARD_HEIGHT = 200;
 const CARD_HEIGHT = 150;
@@ -48,8 +50,10 @@ export function JournalStatusView({ status, onRetry }: JournalStatusViewProps): 
         <StateView
           kind="empty"
           title="This page isn’t here"
-          message="It may have been deleted, or not written yet. Go back to see the rest."
-        />
+          message="It may have been deleted, or not written yet."
+        >
+          <Button label="Take me back" onPress={navigateBack} />
+        </StateView>
       );
   }
 }

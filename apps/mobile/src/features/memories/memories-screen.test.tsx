@@ -118,7 +118,7 @@ it('shows a failed deletion in the dialog', async () => {
   renderMemories(createMemories(1));
 
   await pressButton('Delete: Fact 0');
-  await pressButton('Forget it');
+  await pressButton('Yes, forget');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/didn’t go through/);
   expect(showToast).not.toHaveBeenCalled();

@@ -97,7 +97,7 @@ export function MemoryBrowser({ memories }: { memories: Memory[] }): ReactElemen
           destructive
           title="Forget this note?"
           message={`“${memoryToDelete.fact}”\n\nPip also stops using your earlier messages, so the note can’t come back. You can still read them.`}
-          confirmLabel="Forget it"
+          confirmLabel="Yes, forget"
           cancelLabel="Keep it"
         />
       )}

@@ -38,7 +38,7 @@ describe('plans', () => {
   it('shows a skeleton until the three plans arrive', async () => {
     renderPaywall();
 
-    expect(screen.getByLabelText('Loading plans')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Loading prices')).toBeOnTheScreen();
     expect(await screen.findAllByRole('radio')).toHaveLength(3);
   });
 
@@ -127,6 +127,16 @@ describe('purchase', () => {
     await pressButton(SUBSCRIBE_BUTTON.name);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('offers no second purchase while one awaits approval', async () => {
+    services.billing.purchase.mockResolvedValue('pending');
+    renderPaywall();
+
+    await pressButton(SUBSCRIBE_BUTTON.name);
+
+    await screen.findByRole('button', { name: 'Done' });
+    expect(screen.queryByRole('button', SUBSCRIBE_BUTTON)).toBeNull();
   });
 
   it.each([

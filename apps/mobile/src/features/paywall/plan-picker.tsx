@@ -28,11 +28,11 @@ const EMPTY_STATES = {
   offline: {
     icon: 'offline',
     title: 'You’re offline',
-    message: 'The plans will appear here as soon as you’re connected.',
+    message: 'The prices will appear here as soon as you’re connected.',
   },
   error: {
     icon: 'error',
-    title: 'We couldn’t load the plans',
+    title: 'We couldn’t load the prices',
     message: 'Your app store didn’t answer.',
   },
 } as const;
@@ -52,7 +52,7 @@ export function PlanPicker({
 }: PlanPickerProps): ReactElement {
   if (status === 'loading') {
     return (
-      <SkeletonGroup label="Loading plans" style={styles.plans}>
+      <SkeletonGroup label="Loading prices" style={styles.plans}>
         {Object.keys(PLAN_TERMS).map((planId) => (
           <Skeleton key={planId} shape="row" height={PLAN_CARD_HEIGHT} />
         ))}
@@ -74,7 +74,7 @@ export function PlanPicker({
     );
   }
   return (
-    <View role="radiogroup" aria-label="Plans" style={styles.plans}>
+    <View role="radiogroup" aria-label="Subscriptions" style={styles.plans}>
       {plans.map(({ id, displayPrice }) => (
         <RadioCard
           key={id}

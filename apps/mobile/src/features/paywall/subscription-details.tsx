@@ -44,7 +44,7 @@ export function SubscriptionDetails(): ReactElement {
         {subscription?.subscriptionPlanId && (
           <ListRow
             icon="leaf"
-            label="Your plan"
+            label="Subscription"
             value={PLAN_TERMS[subscription.subscriptionPlanId].name}
           />
         )}

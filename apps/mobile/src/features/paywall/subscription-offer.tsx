@@ -28,6 +28,8 @@ export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactEl
   const expectsPlans = status === 'ready' || status === 'loading';
   // The list gives up its height to a notice, and with large text to the reason for having no plans.
   const showsBenefits = !hasPurchaseNotice(purchase.status) && (expectsPlans || !isLargeText);
+  const isAwaitingApproval = purchase.status === 'pending';
+  const mayBeCharged = purchase.status === 'purchaseFailed' || purchase.status === 'checkFailed';
 
   const terms = (
     <>
@@ -43,7 +45,8 @@ export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactEl
   const footer = (
     <>
       <PurchaseNotice status={purchase.status} />
-      {plan && (
+      {isAwaitingApproval && <Button label="Done" variant="tinted" onPress={navigateBack} />}
+      {plan && !isAwaitingApproval && (
         <Button
           label={`Subscribe for ${plan.displayPrice} ${PLAN_TERMS[plan.id].periodText}`}
           busy={purchase.status === 'purchasing'}
@@ -55,6 +58,14 @@ export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactEl
       {status === 'error' && <Button label="Retry" icon="retry" onPress={reloadPlans} />}
       {(status === 'unavailable' || status === 'offline') && (
         <Button label="Not now" variant="tinted" onPress={navigateBack} />
+      )}
+      {isCompact && mayBeCharged && (
+        <Button
+          label="Restore purchases"
+          variant="plain"
+          size="small"
+          onPress={purchase.restorePurchases}
+        />
       )}
       {!isCompact && terms}
     </>
@@ -71,7 +82,7 @@ export function SubscriptionOffer({ purchase }: { purchase: Purchase }): ReactEl
         plans={plans}
         status={status}
         selectedPlanId={plan?.id}
-        disabled={purchase.isBusy}
+        disabled={purchase.isBusy || isAwaitingApproval}
         onSelect={setPreferredPlanId}
       />
       {isCompact && terms}

@@ -54,7 +54,7 @@ export function DayGate({ children }: { children: (day: PlanDay) => ReactElement
   if (access === 'needsSubscription') {
     return (
       <GateScreen>
-        <SubscriptionPrompt title={`Day ${dayNumber} needs a subscription`} />
+        <SubscriptionPrompt title={`Day ${dayNumber} opens with a subscription`} />
       </GateScreen>
     );
   }

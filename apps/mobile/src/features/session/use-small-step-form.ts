@@ -32,7 +32,7 @@ export function getStepDraftKey(dayId: string): string {
 function findStepError(stepText: string): string | null {
   if (stepText === '') return 'Pick a step, or write your own.';
   if (stepText.length <= MAX_SMALL_STEP_LENGTH) return null;
-  return `Keep your step to ${MAX_SMALL_STEP_LENGTH} characters. Smaller is better here.`;
+  return `Shorten your step to ${MAX_SMALL_STEP_LENGTH} characters.`;
 }
 
 export function useSmallStepForm({ id, planId, dayNumber }: PlanDay): SmallStepForm {

@@ -50,7 +50,7 @@ export function EmailScreen(): ReactElement {
       </SignInHeading>
       <TextField
         label="Email address"
-        placeholder="you@example.com"
+        placeholder="Your email"
         value={email}
         error={errorMessage}
         inputMode="email"

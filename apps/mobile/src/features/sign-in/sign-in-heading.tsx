@@ -40,7 +40,7 @@ export function SignInHeading({ title, highlight, children }: SignInHeadingProps
         <Notice
           kind="offline"
           title="You’re offline"
-          message="Connect to sign in. Get help still works."
+          message="Connect to sign in. “Get help” still works."
         />
       )}
     </>

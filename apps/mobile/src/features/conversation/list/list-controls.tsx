@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
+import { SPACING } from '@/constants/theme';
 import { stopSpeaking, useIsSpeaking } from '@/lib/speech';
 
 interface ListControlsProps {
@@ -40,5 +41,5 @@ export function ListControls({ isFollowing, onResumeFollowing }: ListControlsPro
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', pointerEvents: 'box-none' },
-  latest: { marginTop: 'auto' },
+  latest: { alignSelf: 'flex-end', marginTop: 'auto', marginEnd: SPACING.sm },
 });
