@@ -36,9 +36,7 @@ export function AnswerComposer({ conversationId, stage }: AnswerComposerProps): 
           onPress={group.isMultiSelect ? toggleLabel : composer.sendChip}
         />
       )}
-      {!isOnline && (
-        <Notice kind="offline" message="Your answers are saved. Connect to carry on." />
-      )}
+      {!isOnline && <Notice message="Your answers are saved. Connect to carry on." />}
       <Composer
         composer={composer}
         placeholder={stage && (stage === 'name' ? 'A name or nickname…' : 'Or say it your way…')}

@@ -29,6 +29,14 @@ it('shows a skeleton while loading', () => {
   expect(screen.getByRole('progressbar', { name: 'Loading your journal' })).toBeOnTheScreen();
 });
 
+it('shows the recent entries while the older ones load', () => {
+  const entry = buildJournalEntry();
+
+  renderJournal('loading', [entry]);
+
+  expect(screen.getByText(entry.text)).toBeOnTheScreen();
+});
+
 it('retries after an error', () => {
   renderJournal('error');
 

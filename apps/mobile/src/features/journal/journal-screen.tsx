@@ -19,7 +19,9 @@ export function JournalScreen(): ReactElement {
   const journal = useJournalRecords();
   const [draft] = useDraft(getEntryDraftKey(null));
   const items = buildJournalItems(journal.data);
-  const hasItems = items.length > 0 && journal.status !== 'loading';
+  // The recent entries show while the older ones load.
+  const isLoading = journal.status === 'loading' && journal.data.entries.length === 0;
+  const hasItems = items.length > 0 && !isLoading;
 
   return (
     <Screen

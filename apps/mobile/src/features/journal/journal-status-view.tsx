@@ -47,11 +47,7 @@ export function JournalStatusView({ status, onRetry }: JournalStatusViewProps): 
       );
     case 'ready':
       return (
-        <StateView
-          kind="empty"
-          title="This page isn’t here"
-          message="It may have been deleted, or not written yet."
-        >
+        <StateView kind="empty" title="This page isn’t here" message="It may have been deleted.">
           <Button label="Take me back" onPress={navigateBack} />
         </StateView>
       );
