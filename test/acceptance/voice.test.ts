@@ -1,5 +1,8 @@
+import { FREE_CONVERSATION_ID } from '@tendril/domain/ids';
+import { getMessagesPath } from '@tendril/domain/paths';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
+import { collection, getDocsFromServer } from 'firebase/firestore';
 
 import { DEFAULT_REPLY, DEFAULT_TRANSCRIPT } from '../fakes/fake-ai-client';
 import {
@@ -22,10 +25,10 @@ import { findReply, openChat, sendMessage } from './conversation-actions';
 
 async function startRecording(options?: UserOptions) {
   const user = await createTestMember(options);
-  const { services } = await renderApp({ user, initialUrl: '/chat' });
+  const app = await renderApp({ user, initialUrl: '/chat' });
   await pressButton('Record a voice message');
   await screen.findByRole('button', { name: 'Finish recording' });
-  return { user, services };
+  return { user, ...app };
 }
 
 it('prepares the audio session and records for at most 60 seconds', async () => {
@@ -123,13 +126,16 @@ it('hides the microphone and takes typed text when the permission is denied', as
 });
 
 it('does not speak a reply that was pending when the app went to the background', async () => {
-  const { user } = await startRecording({ voiceEnabled: true });
+  const { user, firebase } = await startRecording({ voiceEnabled: true });
+  const messagesPath = getMessagesPath(user.uid, FREE_CONVERSATION_ID);
   const reply = createDeferred<string>();
   user.aiClient.setAnswer('reply', reply.promise);
   await pressButton('Finish recording');
   await waitFor(() => expect(user.aiClient.getRequests('reply')).toHaveLength(1));
 
   returnFromBackground();
+  // The listeners attach again on foreground, and the emulator can miss a write during that.
+  await waitFor(() => getDocsFromServer(collection(firebase.firestore, messagesPath)));
   reply.resolve(DEFAULT_REPLY);
 
   await screen.findByRole('button', { name: 'Help me untangle this' });
