@@ -29,12 +29,14 @@ export function ChatGreeting({ composer }: { composer: ComposerControls }): Reac
         </AppText>
       )}
       {composer.canSend && (
-        <ChipRow layout="center" style={[styles.chips, !isLargeText && styles.wide]}>
+        <ChipRow
+          layout={isLargeText ? 'stack' : 'center'}
+          style={[styles.chips, !isLargeText && styles.wide]}
+        >
           {getPromptChips('home').map(({ id, label }) => (
             <Chip
               key={id}
               label={label}
-              style={isLargeText && styles.stackedChip}
               onPress={() => {
                 composer.sendChip(label);
               }}
@@ -49,6 +51,5 @@ export function ChatGreeting({ composer }: { composer: ComposerControls }): Reac
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   chips: { alignSelf: 'stretch', marginTop: SPACING.xs },
-  stackedChip: { width: '100%' },
   wide: { marginHorizontal: -SPACING.sm },
 });

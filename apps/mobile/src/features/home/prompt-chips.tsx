@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { ChipRow } from '@/components/chip-row';
@@ -13,17 +12,10 @@ export function PromptChips(): ReactElement {
   const isLargeText = useIsLargeTextLayout();
 
   return (
-    <ChipRow layout={isLargeText ? 'wrap' : 'scroll'}>
+    <ChipRow layout={isLargeText ? 'stack' : 'scroll'}>
       {getPromptChips('home').map(({ id, label }) => (
-        <Chip
-          key={id}
-          label={label}
-          style={isLargeText && styles.stackedChip}
-          onPress={() => openChat({ action: 'send', text: label })}
-        />
+        <Chip key={id} label={label} onPress={() => openChat({ action: 'send', text: label })} />
       ))}
     </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({ stackedChip: { width: '100%' } });
