@@ -1,4 +1,3 @@
-import { MAX_ANSWER_LENGTH } from '@tendril/domain/exercises/written-answers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +21,6 @@ export function JournalingPlayer({
   onClose,
 }: AnswerFormProps): ReactElement {
   const isCompact = useIsCompactLayout();
-  const hasLongAnswer = drafts.answers.some((answer) => answer.length > MAX_ANSWER_LENGTH);
 
   return (
     <PlayerScreen
@@ -32,7 +30,9 @@ export function JournalingPlayer({
       contentStyle={styles.content}
       footer={
         <>
-          {hasLongAnswer && <FieldError message="Shorten an answer to save." />}
+          {drafts.oversizedStepIndexes.length > 0 && (
+            <FieldError message="Shorten an answer to save." />
+          )}
           <Button label="Save to journal" disabled={!drafts.isValid} onPress={onSave} />
         </>
       }

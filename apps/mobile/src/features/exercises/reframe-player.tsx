@@ -1,5 +1,4 @@
 import { getStep } from '@tendril/domain/exercises/exercise';
-import { MAX_ANSWER_LENGTH } from '@tendril/domain/exercises/written-answers';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,8 +31,7 @@ export function ReframePlayer({
   const lastAnsweredIndex = drafts.answers.findLastIndex((text) => text !== '');
   const [stepIndex, setStepIndex] = useState(Math.max(0, lastAnsweredIndex));
   const step = getStep(exercise.steps, stepIndex);
-  const answer = drafts.answers[stepIndex] ?? '';
-  const isBlank = answer.trim() === '';
+  const isBlank = (drafts.answers[stepIndex] ?? '').trim() === '';
   const isSkippable = stepIndex > 0;
   useAnnouncement(step.question);
 
@@ -55,7 +53,7 @@ export function ReframePlayer({
           <Button
             label={isBlank && isSkippable ? 'Skip' : 'Next'}
             variant={isBlank && isSkippable ? 'tinted' : 'primary'}
-            disabled={(isBlank && !isSkippable) || answer.length > MAX_ANSWER_LENGTH}
+            disabled={(isBlank && !isSkippable) || drafts.oversizedStepIndexes.includes(stepIndex)}
             onPress={advanceStep}
           />
         )

@@ -7,6 +7,8 @@ import { deleteDraft, saveDraftText, selectDraftText, useDraftStore } from '@/li
 interface AnswerDrafts {
   /** Indexed by step. */
   answers: string[];
+  /** The steps whose answers are longer than `MAX_ANSWER_LENGTH`. */
+  oversizedStepIndexes: number[];
   /** True when at least one answer is written and none is too long. */
   isValid: boolean;
   getDraftKey: (stepIndex: number) => string;
@@ -45,12 +47,14 @@ export function useAnswerDrafts(exercise: WrittenExercise, dayId: string | null)
   const answers = useDraftStore(
     useShallow((drafts) => draftKeys.map((key) => selectDraftText(drafts, key))),
   );
+  const oversizedStepIndexes = answers.flatMap((answer, stepIndex) =>
+    answer.length > MAX_ANSWER_LENGTH ? [stepIndex] : [],
+  );
 
   return {
     answers,
-    isValid:
-      answers.some((answer) => answer.trim() !== '') &&
-      answers.every((answer) => answer.length <= MAX_ANSWER_LENGTH),
+    oversizedStepIndexes,
+    isValid: answers.some((answer) => answer.trim() !== '') && oversizedStepIndexes.length === 0,
     getDraftKey,
     deleteDrafts: () => draftKeys.forEach(deleteDraft),
   };

@@ -78,6 +78,14 @@ describe('a journaling exercise', () => {
     expect(screen.getByLabelText(WORRY_QUESTION)).toHaveProp('value', answer);
   });
 
+  it('asks to shorten an oversized answer', () => {
+    renderPlayer('worry-postponement');
+
+    typeAnswer(WORRY_QUESTION, 'a'.repeat(MAX_ANSWER_LENGTH + 1));
+
+    expect(screen.getByText('Shorten an answer to save.')).toBeOnTheScreen();
+  });
+
   it('offers help in place of praise when the saved answers are flagged', async () => {
     mockScreenText.mockResolvedValue('abuse');
     renderPlayer('worry-postponement');
@@ -93,6 +101,14 @@ describe('a journaling exercise', () => {
 describe('a reframe exercise', () => {
   it('needs the thought before the other questions', () => {
     renderPlayer('thought-record');
+
+    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  });
+
+  it('stays at a step whose answer is oversized', () => {
+    renderPlayer('thought-record');
+
+    typeAnswer(THOUGHT_QUESTION, 'a'.repeat(MAX_ANSWER_LENGTH + 1));
 
     expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
   });
