@@ -1,3 +1,6 @@
+import type { Plan } from '@tendril/domain/records';
+import { addHours } from 'date-fns/addHours';
+
 import type { SeedScope } from '../../dev/seed/seed-scope';
 import { writeRecords } from '../../dev/seed/write-records';
 import {
@@ -29,19 +32,27 @@ export const seedLongestPlanTexts: Seed = async (scope) => {
   ]);
 };
 
-export const addFailedPlan: Seed = async (scope) => {
-  const id = 'failed-plan';
+async function addSecondPlan(
+  scope: SeedScope,
+  attempt: Pick<Plan, 'status' | 'leaseExpiresAt'>,
+): Promise<unknown> {
+  const id = 'second-plan';
   await writeRecords(getUserCollection(scope, 'plans'), [
     {
       id,
       planNumber: 2,
       title: '',
-      status: 'failed',
       startedAt: scope.clock.getNow(),
       completedDayCount: 0,
       nextUnlockAt: null,
-      leaseExpiresAt: null,
+      ...attempt,
     },
   ]);
   return getProfileRef(scope).update({ currentPlanId: id });
-};
+}
+
+export const addFailedPlan: Seed = (scope) =>
+  addSecondPlan(scope, { status: 'failed', leaseExpiresAt: null });
+
+export const addGeneratingPlan: Seed = (scope) =>
+  addSecondPlan(scope, { status: 'generating', leaseExpiresAt: addHours(scope.clock.getNow(), 1) });

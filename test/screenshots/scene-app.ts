@@ -52,11 +52,11 @@ export class SceneApp extends AppPage {
     await expect(this.getText(text)).toBeVisible();
   }
 
-  /** The preview's biometric prompt is a browser dialog. Later prompts are dismissed. */
-  async enableAppLock(): Promise<void> {
+  /** Accepts the browser dialog that stands in for a system prompt. Other dialogs are dismissed. */
+  async enableSwitch(name: string): Promise<void> {
     this.page.once('dialog', (dialog) => dialog.accept());
-    await this.pressControls('App lock');
-    await expect(this.getControl('switch', 'App lock')).toBeChecked();
+    await this.pressControls(name);
+    await expect(this.getControl('switch', name)).toBeChecked();
   }
 
   async failStorageWrites(): Promise<void> {

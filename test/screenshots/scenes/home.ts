@@ -1,4 +1,4 @@
-import { addFailedPlan, seedLongestPlanTexts } from '../plan-seeds';
+import { addFailedPlan, addGeneratingPlan, seedLongestPlanTexts } from '../plan-seeds';
 import type { Sequence } from '../scene';
 import { corruptPlan, renewSubscription } from '../seeds';
 
@@ -79,6 +79,11 @@ export const HOME_SEQUENCES: Sequence[] = [
       ['day-complete-last', 'All ten are in', (app) => app.openRoute('/day-complete/10')],
       ['creating-plan-early', 'Start the check-in', (app) => app.openRoute('/creating-plan')],
     ],
+  },
+  {
+    login: 'finished',
+    seed: addGeneratingPlan,
+    scenes: [['home-plan-generating', 'Check on it']],
   },
   {
     login: 'finished',

@@ -53,7 +53,10 @@ export const JOURNAL_SEQUENCES: Sequence[] = [
   {
     login: 'free',
     setUp: (app) => app.network.stallQuery('journalEntries'),
-    scenes: [['journal-loading', 'Loading your journal', (app) => app.pressControls('Journal')]],
+    scenes: [
+      ['journal-loading', 'Loading your journal', (app) => app.pressControls('Journal')],
+      ['recap-loading', 'Loading your journal', (app) => app.openRoute('/recap')],
+    ],
   },
   {
     login: 'free',

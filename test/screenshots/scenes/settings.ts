@@ -16,7 +16,13 @@ export const SETTINGS_SEQUENCES: Sequence[] = [
   {
     login: 'subscriber',
     scenes: [
-      ['settings', 'Time', (app) => app.pressControls('Settings', 'Daily reminder'), scrollToTop],
+      [
+        'settings',
+        'Time',
+        (app) => app.pressControls('Settings'),
+        (app) => app.enableSwitch('Daily reminder'),
+        scrollToTop,
+      ],
       [
         'settings-name',
         'What should Pip call you?',
@@ -67,7 +73,9 @@ export const SETTINGS_SEQUENCES: Sequence[] = [
       [
         'reminder-time',
         'What time suits you?',
-        (app) => app.pressControls('Settings', 'Daily reminder', /^Time/),
+        (app) => app.pressControls('Settings'),
+        (app) => app.enableSwitch('Daily reminder'),
+        (app) => app.pressControls(/^Time/),
       ],
       ['country', 'Search countries', (app) => app.pressControls(/^Back$/, /^Country/)],
       ['export', 'What to export', (app) => app.pressControls(/^Back$/, 'Export my data')],
@@ -107,6 +115,12 @@ export const SETTINGS_SEQUENCES: Sequence[] = [
     login: 'free',
     scenes: [
       ['settings-free', 'Reply length', (app) => app.pressControls('Settings')],
+      [
+        'settings-notifications-off',
+        'Notifications are off',
+        (app) => app.pressControls('Daily reminder'),
+        scrollToTop,
+      ],
       ['display', 'Easy on your eyes', (app) => app.pressControls('Display')],
       [
         'home-high-contrast',
@@ -117,7 +131,7 @@ export const SETTINGS_SEQUENCES: Sequence[] = [
         'app-lock',
         'Tendril is locked',
         (app) => app.pressControls('Settings', 'Display', 'Reset to defaults', /^Back$/),
-        (app) => app.enableAppLock(),
+        (app) => app.enableSwitch('App lock'),
         (app) => app.openRoute('/'),
       ],
     ],
