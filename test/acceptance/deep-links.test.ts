@@ -62,7 +62,8 @@ async function createUserWithFailedPlan() {
 /** Waits for a screen that has its content, and that is crisis help or offers it. */
 function waitForUsableScreen() {
   return waitFor(() => {
-    expect(screen.queryAllByRole('progressbar', { busy: true })).toHaveLength(0);
+    // `toHaveLength` takes seconds to print the elements' fibers, at each failed attempt.
+    expect(screen.queryAllByRole('progressbar', { busy: true }).length).toBe(0);
     expect(screen.queryAllByRole('heading').length).toBeGreaterThan(0);
     if (screen.getPathname() !== '/crisis') screen.getByRole('button', { name: 'Get help' });
   });
