@@ -8,6 +8,8 @@ import { runScript } from './run-script';
 
 // Babel and React allocate many short-lived objects, so a larger young generation saves collections.
 const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`;
+// In one test run, the Firestore emulator spends more on the optimizing compiler than it gains.
+const JAVA_TOOL_OPTIONS = `${process.env.JAVA_TOOL_OPTIONS ?? ''} -XX:TieredStopAtLevel=1`;
 
 // Runs Jest with this script's arguments while the Auth and Firestore emulators are up.
 runScript(async () => {
@@ -18,7 +20,10 @@ runScript(async () => {
   const { status } = spawnSync(
     'firebase',
     ['emulators:exec', '--config=firebase.test.json', '--project=demo-tendril-test', jestCommand],
-    { stdio: 'inherit', env: { ...process.env, METADATA_SERVER_DETECTION: 'none', NODE_OPTIONS } },
+    {
+      stdio: 'inherit',
+      env: { ...process.env, METADATA_SERVER_DETECTION: 'none', NODE_OPTIONS, JAVA_TOOL_OPTIONS },
+    },
   );
   process.exitCode = status ?? 1;
 });

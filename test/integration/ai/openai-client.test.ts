@@ -127,7 +127,7 @@ describe('streamText', () => {
   it.each<[string, ModelHandler]>([
     ['stalls before its headers', () => undefined],
     ['stalls after a chunk', (response) => writeChunk(response, { content: 'Half a' })],
-    ['asks for a retry after the deadline', sendStatus(429, 1000)],
+    ['asks for a retry after the deadline', sendStatus(429, 2 * SHORT_TIMEOUT_MS)],
   ])('times out when the server %s', async (_behavior, handler) => {
     const client = await createClient(handler, SHORT_TIMEOUT_MS);
 

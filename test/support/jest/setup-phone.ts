@@ -43,6 +43,11 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-US', languageCode: 'en', regionCode: 'US' }]),
 }));
 
+// React captures a stack for each element that it creates, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
+// The preset's version is a mock function, which records each of React's many calls.
+performance.now = () => Date.now();
+
 beforeEach(async () => {
   resetDeviceState();
   await AsyncStorage.clear();
