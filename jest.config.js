@@ -32,12 +32,19 @@ function createNodeProject(displayName, testMatch) {
 
 function createPhoneProject(platform, setupFileName) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const createTransformer = (supportsReactCompiler) => [
+  const createTransformer = ({ isAppSource }) => [
     'babel-jest',
     {
-      presets: ['babel-preset-expo'],
+      // Reanimated is mocked, and compiling its own worklets is slow.
+      presets: [['babel-preset-expo', { worklets: isAppSource, reanimated: isAppSource }]],
       plugins: ['@babel/plugin-transform-dynamic-import'],
-      caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform, supportsReactCompiler },
+      caller: {
+        name: 'metro',
+        bundler: 'jest',
+        engine: 'hermes',
+        platform,
+        supportsReactCompiler: isAppSource,
+      },
     },
   ];
   return {
@@ -47,13 +54,13 @@ function createPhoneProject(platform, setupFileName) {
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
     transform: {
       // The first matching pattern wins: app source is compiled as it is in a release.
-      '/apps/mobile/src/.*(?<!\\.test)\\.tsx?$': createTransformer(true),
+      '/apps/mobile/src/.*(?<!\\.test)\\.tsx?$': createTransformer({ isAppSource: true }),
       // Firebase's large bundles are standard JavaScript, and need only their imports converted.
       '/node_modules/@?firebase/.*\\.m?js$': [
         'babel-jest',
         { plugins: ['@babel/plugin-transform-modules-commonjs'], compact: true },
       ],
-      '\\.m?[jt]sx?$': createTransformer(false),
+      '\\.m?[jt]sx?$': createTransformer({ isAppSource: false }),
       ...preset.transform,
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

@@ -1,9 +1,13 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumOptions } from './dev/stack/chromium';
 import { E2E_STACK } from './dev/stack/stacks';
 
 const baseURL = `http://127.0.0.1:${E2E_STACK.ports.app}`;
+// Metro's default leaves one of two cores idle.
+const exportCommand = `expo export --platform web --no-minify --max-workers ${availableParallelism()}`;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -23,8 +27,7 @@ export default defineConfig({
     launchOptions: getChromiumOptions(),
   },
   webServer: {
-    command:
-      'npm exec -w dev/mobile -- expo export --platform web --no-minify && node --import tsx test/e2e/start-server.ts',
+    command: `npm exec -w dev/mobile -- ${exportCommand} && node --import tsx test/e2e/start-server.ts`,
     cwd: __dirname,
     env: { EXPO_PUBLIC_STACK: 'e2e', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     url: baseURL,

@@ -6,8 +6,13 @@ import { checkPrerequisites } from '../dev/stack/check-prerequisites';
 import testConfig from '../firebase.test.json';
 import { runScript } from './run-script';
 
-// Babel and React allocate many short-lived objects, so a larger young generation saves collections.
-const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`;
+const NODE_OPTIONS = [
+  process.env.NODE_OPTIONS ?? '',
+  // Babel and React allocate many short-lived objects, so a larger young generation saves collections.
+  '--max-semi-space-size=64',
+  // Jest's workers occupy the cores, and V8's background threads would compete with them.
+  '--v8-pool-size=1',
+].join(' ');
 // In one test run, the Firestore emulator spends more on the optimizing compiler than it gains.
 const JAVA_TOOL_OPTIONS = `${process.env.JAVA_TOOL_OPTIONS ?? ''} -XX:TieredStopAtLevel=1`;
 
